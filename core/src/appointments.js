@@ -1,0 +1,38 @@
+import { sumAmounts } from "./money.js";
+import { HOUR, toMs } from "./time.js";
+
+const NEXT_STATUSES = {
+  pending: ["confirmed", "cancelled"],
+  confirmed: ["completed", "no_show", "cancelled"],
+  completed: [],
+  no_show: [],
+  cancelled: [],
+};
+
+export const STATUSES = Object.keys(NEXT_STATUSES);
+export const CHANGE_CUTOFF_HOURS = 2;
+
+const STATUSES_BY_PARTY = { owner: STATUSES, staff: ["completed", "no_show"], client: ["cancelled"] };
+
+export const canTransition = (from, to) => NEXT_STATUSES[from].includes(to);
+
+/** A live appointment is still to happen: it can be moved or cancelled. */
+export const isLive = ({ status }) => NEXT_STATUSES[status].length > 0;
+
+/** `party` is "owner", "staff" or "client". */
+export const partyMaySet = (party, status) => STATUSES_BY_PARTY[party].includes(status);
+
+export const clientMayChange = (appointment, now) =>
+  isLive(appointment) && toMs(appointment.start) - toMs(now) >= CHANGE_CUTOFF_HOURS * HOUR;
+
+/** Services taken back to back in one visit. The longest clean-up among them follows the last. */
+export const visitOf = (services) => ({
+  lines: services.map(({ id, name, durationMin, price }) => ({ serviceId: id, name, durationMin, price })),
+  durationMin: services.reduce((total, { durationMin }) => total + durationMin, 0),
+  bufferMin: Math.max(...services.map(({ bufferMin = 0 }) => bufferMin)),
+  price: sumAmounts(services.map(({ price }) => price)),
+});
+
+export const offersAll = (member, serviceIds) => serviceIds.every((id) => member.serviceIds.includes(id));
+
+export const visitName = (lines) => lines.map(({ name }) => name).join(" + ");

@@ -1,0 +1,29 @@
+// Every refusal that the API can give: code → [HTTP status, message]. The app words each code for its reader.
+export const ERRORS = {
+  invalid_input: [400, "Some fields are missing or not valid."],
+  unreadable_request: [400, "The request could not be read."],
+  signed_out: [401, "Sign in to do this."],
+  forbidden: [403, "You are not allowed to do this."],
+  not_found: [404, "There is nothing here."],
+  key_reused: [409, "This Idempotency-Key was already used with another request."],
+  limit_reached: [409, "A limit has been reached."],
+  too_large: [413, "The request is too large."],
+  wrong_type: [415, "This type of content is not accepted."],
+  too_often: [429, "Too many requests."],
+  internal: [500, "Something went wrong on our side."],
+  unavailable: [503, "The service is briefly unavailable. Try again."],
+
+  // Accounts
+  sms_unavailable: [400, "This server sends no text messages. Use an e-mail address."],
+  wrong_code: [401, "The code is wrong or has expired."],
+  code_just_sent: [429, "A code was just sent. Wait 30 seconds before asking for another."],
+  code_not_sent: [503, "The code could not be sent. Try again."],
+
+  // Booking
+  not_offered: [400, "That service is not offered by that team member."],
+  slot_taken: [409, "That time was just taken."],
+  slot_unavailable: [409, "That time is not open for booking."],
+  too_many_bookings: [409, "A client may hold 10 future bookings per business."],
+  too_late: [409, "A booking can be changed until 2 hours before it starts."],
+  bad_transition: [409, "The appointment's status does not allow this."],
+};

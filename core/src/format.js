@@ -1,0 +1,46 @@
+import "moment/locale/es.js";
+import "moment/locale/fr.js";
+
+import moment from "moment-timezone";
+
+import { DEFAULT_LOCALE, LOCALES } from "./locales.js";
+
+// Importing a locale makes it moment's default.
+moment.locale(DEFAULT_LOCALE);
+
+const SHARED_PATTERNS = { time: "HH:mm", weekday: "dddd", shortWeekday: "ddd", dayOfMonth: "D", shortDate: "D MMM" };
+const DAY_FIRST = { day: "dddd D MMMM", shortDay: "ddd D MMM", fullDate: "D MMMM YYYY", month: "MMMM YYYY" };
+const PATTERNS = {
+  en: DAY_FIRST,
+  fr: { ...DAY_FIRST, day: "dddd Do MMMM", fullDate: "Do MMMM YYYY" },
+  es: { ...DAY_FIRST, day: "dddd D [de] MMMM", fullDate: "D [de] MMMM [de] YYYY", month: "MMMM [de] YYYY" },
+};
+
+const createFormats = (locale) => {
+  // An instant comes with the zone to show it in; a "YYYY-MM-DD" date comes alone.
+  const local = (value, timezone) => (timezone ? moment.tz(value, timezone) : moment.utc(value)).locale(locale);
+  const dates = Object.entries({ ...SHARED_PATTERNS, ...PATTERNS[locale] }).map(([name, pattern]) => [
+    name,
+    (value, timezone) => local(value, timezone).format(pattern),
+  ]);
+  const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const currencies = {};
+
+  return {
+    ...Object.fromEntries(dates),
+    weekdayName: (weekday) => moment.localeData(locale).weekdays()[weekday],
+    ago: (instant, now) => local(instant).from(moment.max(local(now), local(instant))),
+    number: (value) => numbers.format(value),
+    money: (amount, currency) =>
+      (currencies[currency] ??= new Intl.NumberFormat(locale, { style: "currency", currency })).format(Number(amount)),
+    /** An amount as the reader would type it. */
+    typedAmount: (amount) => amount.replace(".", numbers.format(0.5)[1]),
+  };
+};
+
+const FORMATS = Object.fromEntries(LOCALES.map((locale) => [locale, createFormats(locale)]));
+
+export const formatsFor = (locale) => FORMATS[locale];
+
+/** Spanish and French write days and months in lower case, except to open a line. */
+export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);

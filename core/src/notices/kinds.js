@@ -1,0 +1,34 @@
+import { paths } from "../paths.js";
+
+// Each kind of notice: its type in the API, the side of the app that lists it, its sound, the toggle in
+// `notifPrefs` that silences it (null: none does) and where it leads.
+
+const toClient = {
+  type: "booking_change",
+  side: "client",
+  sound: "appointment",
+  toggle: null,
+  target: ({ appointmentId }) => paths.booking(appointmentId),
+};
+
+const toTeam = {
+  type: "booking_change",
+  side: "work",
+  sound: "business",
+  toggle: "business",
+  target: ({ appointmentId }) => paths.appointment(appointmentId),
+};
+
+export const NOTICE_KINDS = {
+  business_booked: toClient,
+  business_confirmed: toClient,
+  business_moved: toClient,
+  business_cancelled: toClient,
+  request_lapsed: toClient,
+
+  team_booked: toTeam,
+  team_requested: toTeam,
+  team_moved: toTeam,
+  team_cancelled: toTeam,
+  team_request_lapsed: toTeam,
+};

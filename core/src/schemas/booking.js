@@ -1,0 +1,39 @@
+import * as z from "zod";
+
+import { STATUSES } from "../appointments.js";
+import { LIMITS } from "../limits.js";
+import { dayNumberOf, MINUTES_PER_DAY } from "../time.js";
+import { commaList, date, id, instant, numeric, page, paragraph } from "./fields.js";
+
+const LONGEST_RANGE_DAYS = 92;
+
+const extraServiceIds = z
+  .array(id)
+  .max(LIMITS.servicesPerVisit - 1)
+  .default([]);
+const note = paragraph(LIMITS.noteLength).default("");
+const durationMin = numeric(z.int().min(5).max(MINUTES_PER_DAY).multipleOf(5).optional());
+
+const visitSearch = { serviceId: id, extraServiceIds: commaList(extraServiceIds), moving: id.optional() };
+
+export const slotSearch = z.object({ ...visitSearch, date });
+
+export const availabilitySearch = z
+  .object({ ...visitSearch, staffId: id.optional(), from: date, to: date })
+  .refine(({ from, to }) => from <= to, { message: "ends_before_start", path: ["to"] })
+  .refine(({ from, to }) => !(dayNumberOf(to) - dayNumberOf(from) >= LONGEST_RANGE_DAYS), {
+    message: `range_too_long:${LONGEST_RANGE_DAYS}`,
+    path: ["to"],
+  });
+
+export const newBooking = z.object({ serviceId: id, extraServiceIds, start: instant, staffId: id.nullish(), note });
+
+export const manualBooking = newBooking.extend({ staffId: id, clientRecordId: id.nullish(), durationMin });
+
+export const move = z.object({ start: instant, staffId: id.nullish(), durationMin });
+
+export const statusChange = z.object({ status: z.enum(STATUSES), freeRemaining: z.boolean().optional() });
+
+export const bookingList = z.object({ when: z.enum(["upcoming", "past"]).default("upcoming"), ...page });
+
+export const agendaSearch = z.object({ date });

@@ -1,0 +1,48 @@
+import moment from "moment-timezone";
+
+// Instants are milliseconds here. A date is "YYYY-MM-DD"; a day number counts dates from 1970-01-01.
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const MINUTES_PER_DAY = DAY / MINUTE;
+
+/** Takes a Date, an ISO string or milliseconds. */
+export const toMs = (instant) => new Date(instant).getTime();
+export const toIso = (instant) => new Date(instant).toISOString();
+export const later = (instant, elapsedMs) => new Date(toMs(instant) + elapsedMs);
+export const minutesBetween = (start, end) => (toMs(end) - toMs(start)) / MINUTE;
+
+export const dayNumberOf = (date) => Date.parse(date) / DAY;
+export const dateOfDay = (dayNumber) => toIso(dayNumber * DAY).slice(0, 10);
+export const addDays = (date, days) => dateOfDay(dayNumberOf(date) + days);
+
+/** 0 is Sunday. */
+export const weekdayOfDay = (dayNumber) => (dayNumber + 4) % 7;
+
+/** The zone's name as the IANA database spells it, or null. */
+export const timeZoneNamed = (name) => moment.tz.names().find((known) => known.toLowerCase() === name.toLowerCase()) ?? null;
+
+const wallClockMs = (timezone, instant) => toMs(instant) - moment.tz.zone(timezone).utcOffset(toMs(instant)) * MINUTE;
+
+export const dayNumberIn = (timezone, instant) => Math.floor(wallClockMs(timezone, instant) / DAY);
+export const dateIn = (timezone, instant) => dateOfDay(dayNumberIn(timezone, instant));
+export const minuteOfDayIn = (timezone, instant) => Math.floor((wallClockMs(timezone, instant) % DAY) / MINUTE);
+
+/** When the zone's clocks show that minute of that day. A skipped time moves forward; a repeated one is its first. */
+export const instantAt = (timezone, dayNumber, minuteOfDay = 0) => {
+  const wallClock = dayNumber * DAY + minuteOfDay * MINUTE;
+  return wallClock + moment.tz.zone(timezone).parse(wallClock) * MINUTE;
+};
+
+/** From the start of one date to the end of another, as [start, end). */
+export const spanOfDates = (timezone, from, to = from) => [
+  instantAt(timezone, dayNumberOf(from)),
+  instantAt(timezone, dayNumberOf(to) + 1),
+];
+
+export const minuteOfTime = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+export const timeOfMinute = (minute) => `${twoDigits(Math.floor(minute / 60) % 24)}:${twoDigits(minute % 60)}`;
