@@ -1,5 +1,5 @@
 import { sumAmounts } from "./money.js";
-import { HOUR, toMs } from "./time.js";
+import { HOUR, MINUTE, toMs } from "./time.js";
 
 const NEXT_STATUSES = {
   pending: ["confirmed", "cancelled"],
@@ -11,6 +11,9 @@ const NEXT_STATUSES = {
 
 export const STATUSES = Object.keys(NEXT_STATUSES);
 export const CHANGE_CUTOFF_HOURS = 2;
+
+/** A business places appointments on this grid. */
+export const AGENDA_STEP_MIN = 5;
 
 const STATUSES_BY_PARTY = { owner: STATUSES, staff: ["completed", "no_show"], client: ["cancelled"] };
 
@@ -24,6 +27,13 @@ export const partyMaySet = (party, status) => STATUSES_BY_PARTY[party].includes(
 
 export const clientMayChange = (appointment, now) =>
   isLive(appointment) && toMs(appointment.start) - toMs(now) >= CHANGE_CUTOFF_HOURS * HOUR;
+
+/** The end that would free the rest of a visit which is over now, or null if no time is left to free. */
+export const earlyEnd = ({ start, end }, now) => {
+  const step = AGENDA_STEP_MIN * MINUTE;
+  const soonest = Math.max(Math.ceil(toMs(now) / step) * step, toMs(start) + step);
+  return soonest < toMs(end) ? new Date(soonest) : null;
+};
 
 /** Services taken back to back in one visit. The longest clean-up among them follows the last. */
 export const visitOf = (services) => ({

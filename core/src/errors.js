@@ -17,7 +17,17 @@ export const ERRORS = {
   sms_unavailable: [400, "This server sends no text messages. Use an e-mail address."],
   wrong_code: [401, "The code is wrong or has expired."],
   code_just_sent: [429, "A code was just sent. Wait 30 seconds before asking for another."],
+  too_many_codes: [429, "The limit is 5 unused codes an hour for an address, and 60 for a network."],
+  sms_cap_reached: [429, "The daily cap on text messages has been reached. Use an e-mail address."],
   code_not_sent: [503, "The code could not be sent. Try again."],
+
+  // Pictures
+  unreadable_image: [400, "The picture is damaged or cut short."],
+  too_many_pixels: [413, "A picture is limited to 50 megapixels."],
+  not_jpeg: [415, "A picture must be a JPEG."],
+
+  // Businesses
+  currency_fixed: [409, "The currency is fixed by the first booking or cash entry."],
 
   // Booking
   not_offered: [400, "That service is not offered by that team member."],

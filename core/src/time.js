@@ -22,7 +22,8 @@ export const addDays = (date, days) => dateOfDay(dayNumberOf(date) + days);
 export const weekdayOfDay = (dayNumber) => (dayNumber + 4) % 7;
 
 /** The zone's name as the IANA database spells it, or null. */
-export const timeZoneNamed = (name) => moment.tz.names().find((known) => known.toLowerCase() === name.toLowerCase()) ?? null;
+export const timeZoneNamed = (name) =>
+  moment.tz.names().find((known) => known.toLowerCase() === name.toLowerCase()) ?? null;
 
 const wallClockMs = (timezone, instant) => toMs(instant) - moment.tz.zone(timezone).utcOffset(toMs(instant)) * MINUTE;
 

@@ -1,0 +1,4 @@
+import { launchDevServer } from "./launch.js";
+
+const { url } = await launchDevServer();
+console.log(`Citrine's API is at ${url}`);

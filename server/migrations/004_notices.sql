@@ -1,0 +1,18 @@
+-- A notice holds references, not names: it is worded when it is read.
+CREATE TABLE notices (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  seq bigint GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL REFERENCES users,
+  kind text NOT NULL,
+  business_id uuid,
+  appointment_id uuid REFERENCES appointments ON DELETE CASCADE,
+  staff_id uuid,
+  -- The user whom it is about, where no appointment names them.
+  person_id uuid,
+  -- What was true when it was sent and is not personal, such as the start.
+  facts jsonb NOT NULL DEFAULT '{}',
+  read boolean NOT NULL DEFAULT false,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX notices_by_reader ON notices (user_id, seq);
+CREATE INDEX ON notices (appointment_id) WHERE appointment_id IS NOT NULL;

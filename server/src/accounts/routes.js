@@ -1,0 +1,21 @@
+import { codeAnswer, codeRequest, profileChange } from "@citrine/core/schemas/accounts";
+
+import { get, patch, post } from "../http/route.js";
+import { changeProfile, readProfile } from "./profile.js";
+import { signOut } from "./sessions.js";
+import { requestSignInCode, signIn } from "./signIn.js";
+
+// Sign-in has its own limits, counted in the database.
+const signingIn = { access: "public", transaction: false, counted: false };
+
+export const accountRoutes = [
+  get("/auth/methods", { access: "public" }, ({ sms }) => ({ email: true, sms: Boolean(sms) })),
+  post("/auth/request-code", { ...signingIn, body: codeRequest }, (context, { body, ip }) =>
+    requestSignInCode(context, { ...body, ip }),
+  ),
+  post("/auth/verify", { ...signingIn, body: codeAnswer }, (context, { body }) => signIn(context, body)),
+  post("/auth/sign-out", {}, signOut),
+
+  get("/me", {}, (context) => readProfile(context, context.user.id)),
+  patch("/me", { body: profileChange }, (context, { body }) => changeProfile(context, body)),
+];

@@ -1,0 +1,33 @@
+import { clientMayChange } from "@citrine/core/appointments";
+
+import { workplaceOf } from "../businesses/access.js";
+import { found, Problem } from "../http/problem.js";
+import { findAppointment, lockAppointment } from "./queries.js";
+
+/** What the user is to an appointment, strongest first: any of "owner", "staff" (their own) and "client". */
+export const partiesOf = (user, { businessId, staffId, clientId }) => {
+  const workplace = workplaceOf(user, businessId);
+  return [
+    workplace?.isOwner && "owner",
+    workplace?.staffId === staffId && "staff",
+    clientId === user.id && "client",
+  ].filter(Boolean);
+};
+
+/** An appointment exists only for its parties. */
+export const loadAppointment = async ({ db, user }, appointmentId, { lock = false } = {}) => {
+  if (lock) await lockAppointment(db, { appointmentId });
+  const appointment = await findAppointment(db, { appointmentId });
+  return found(appointment && partiesOf(user, appointment).length > 0 && appointment);
+};
+
+/** The first of the user's parts that `mayAct`. */
+export const actingParty = ({ user }, appointment, mayAct) => {
+  const party = partiesOf(user, appointment).find(mayAct);
+  if (!party) throw new Problem("forbidden");
+  return party;
+};
+
+export const refuseLateClient = ({ now }, party, appointment) => {
+  if (party === "client" && !clientMayChange(appointment, now)) throw new Problem("too_late");
+};

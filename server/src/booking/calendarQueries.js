@@ -1,0 +1,50 @@
+import { epochMs } from "../db/fragments.js";
+import { many, one } from "../db/statement.js";
+
+const spans = (start, end) =>
+  `coalesce(json_agg(json_build_array(${epochMs(start)}, ${epochMs(end)}) ORDER BY ${start}), '[]')`;
+
+/** The `staff m` row as the slot engine takes it, between $earliest and $latest, leaving out appointment $movingId. */
+export const MEMBER_CALENDAR = `
+  json_build_object(
+    'id', m.id,
+    'weeklyHours', m.weekly_hours,
+    'timeOff', (
+      SELECT ${spans("starts_at", "ends_at")} FROM time_off
+      WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
+        AND ends_at > $earliest AND starts_at < $latest
+    ),
+    'booked', (
+      SELECT ${spans("starts_at", "blocked_until")} FROM appointments
+      WHERE staff_id = m.id AND status <> 'cancelled' AND id IS DISTINCT FROM $movingId
+        AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < $latest
+        AND blocked_until > $earliest
+    )
+  )`;
+
+// Whoever has an appointment may keep it when it moves, even if they no longer offer its services.
+const CAN_TAKE_VISIT = `
+  m.removed_at IS NULL AND m.id = coalesce($staffId, m.id)
+  AND (m.service_ids @> $serviceIds::uuid[] OR m.id = $currentStaffId)`;
+
+export const findOffer = one(`
+  SELECT b.id AS business_id, b.timezone, b.approve_bookings,
+    (
+      SELECT json_agg(json_build_object(
+        'id', id, 'name', name, 'durationMin', duration_min, 'bufferMin', buffer_min, 'price', price::text
+      ))
+      FROM services WHERE id = ANY($serviceIds::uuid[]) AND business_id = b.id AND active
+    ) AS services,
+    (SELECT json_agg(${MEMBER_CALENDAR} ORDER BY m.seq) FROM staff m WHERE m.business_id = b.id AND ${CAN_TAKE_VISIT}) AS team
+  FROM services v JOIN businesses b ON b.id = v.business_id
+  WHERE v.id = ($serviceIds::uuid[])[1] AND b.listed`);
+
+export const lockMembersForVisit = many(`
+  SELECT m.id FROM staff m
+  WHERE m.business_id = (SELECT business_id FROM services WHERE id = ($serviceIds::uuid[])[1]) AND ${CAN_TAKE_VISIT}
+  ORDER BY m.id FOR NO KEY UPDATE`);
+
+export const findMemberCalendar = one(`
+  SELECT ${MEMBER_CALENDAR} AS calendar, b.timezone
+  FROM staff m JOIN businesses b ON b.id = m.business_id
+  WHERE m.id = $staffId AND m.business_id = $businessId AND m.removed_at IS NULL`);

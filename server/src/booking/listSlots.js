@@ -1,0 +1,35 @@
+import { availability, teamStarts } from "@citrine/core/slots";
+import { DAY, HOUR, later, MINUTE, toIso } from "@citrine/core/time";
+
+import { found } from "../http/problem.js";
+import { findMember } from "../team/queries.js";
+import { loadAppointment } from "./access.js";
+import { loadOffer, LONGEST_VISIT } from "./offer.js";
+
+// The zone is not known until the query answers, so it asks for those dates in every zone.
+const FURTHEST_EAST = 14 * HOUR;
+const FURTHEST_WEST = 12 * HOUR;
+
+const prepareSearch = async (context, { businessId, staffId, serviceId, extraServiceIds, moving, from, to }) => {
+  const { team, visit, timezone, ...offer } = await loadOffer(context, {
+    serviceIds: [serviceId, ...extraServiceIds],
+    staffId,
+    moving: moving && (await loadAppointment(context, moving)),
+    earliest: later(from, -FURTHEST_EAST),
+    latest: later(to, DAY + FURTHEST_WEST + LONGEST_VISIT),
+  });
+  if (businessId) found(offer.businessId === businessId);
+  if (staffId && team.length === 0) found((await findMember(context.db, { staffId }))?.businessId === offer.businessId);
+  return { team, search: { ...visit, timezone, from, to, now: context.now } };
+};
+
+export const listSlots = async (context, { date, ...wanted }) => {
+  const { team, search } = await prepareSearch(context, { ...wanted, from: date, to: date });
+  const duration = search.durationMin * MINUTE;
+  return { items: teamStarts(team, search).map((start) => ({ start: toIso(start), end: toIso(start + duration) })) };
+};
+
+export const listAvailability = async (context, wanted) => {
+  const { team, search } = await prepareSearch(context, wanted);
+  return { items: availability(team, search) };
+};

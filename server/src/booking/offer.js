@@ -1,0 +1,64 @@
+import { visitOf } from "@citrine/core/appointments";
+import { freeStarts } from "@citrine/core/slots";
+import { dateIn, HOUR, later, minutesBetween, toMs } from "@citrine/core/time";
+
+import { found, invalid, Problem } from "../http/problem.js";
+import { findOffer, lockMembersForVisit } from "./calendarQueries.js";
+
+/** No visit and its clean-up last longer than this. */
+export const LONGEST_VISIT = 26 * HOUR;
+
+/** The asked services in the asked order, from those that the business has on offer. */
+export const visitFrom = (services, serviceIds) => {
+  const asked = serviceIds.map((serviceId) => services.find(({ id }) => id === serviceId));
+  found(asked[0]);
+  if (asked.includes(undefined)) throw invalid({ extraServiceIds: "invalid" });
+  return visitOf(asked);
+};
+
+/** A booked visit keeps its own length, whatever has become of its services. */
+export const lengthOf = ({ start, end, blockedUntil }) => ({
+  durationMin: minutesBetween(start, end),
+  bufferMin: minutesBetween(end, blockedUntil),
+});
+
+/**
+ * A visit, and the calendars between `earliest` and `latest` of those who could take it, in team order.
+ * `moving` is an appointment that needs another time; its services then stand in for `serviceIds`.
+ */
+export const loadOffer = async ({ db }, { serviceIds, staffId, moving, earliest, latest, lock = false }) => {
+  const wanted = {
+    serviceIds: moving ? moving.lines.map(({ serviceId }) => serviceId) : serviceIds,
+    staffId,
+    movingId: moving?.id,
+    currentStaffId: moving?.staffId,
+    earliest,
+    latest,
+  };
+  // A statement of its own, so that the next one sees what the last holder of the lock booked.
+  if (lock) await lockMembersForVisit(db, wanted);
+  const { services, team, ...business } = found(await findOffer(db, wanted));
+  return { ...business, team: team ?? [], visit: moving ? lengthOf(moving) : visitFrom(services ?? [], serviceIds) };
+};
+
+/** The offer and its first `member` who is free at `start`, locked until the transaction ends. */
+export const claimStart = async (context, { start, ...wanted }) => {
+  const offer = await loadOffer(context, {
+    ...wanted,
+    earliest: start,
+    latest: later(start, LONGEST_VISIT),
+    lock: true,
+  });
+  const { timezone, visit } = offer;
+  if (offer.team.length === 0) throw new Problem("not_offered");
+
+  const date = dateIn(timezone, start);
+  const search = { ...visit, timezone, from: date, to: date, now: context.now };
+  const isFree = (member) => freeStarts(member, search).includes(toMs(start));
+  const free = offer.team.filter(isFree);
+  const member = free.find(({ id }) => id === wanted.moving?.staffId) ?? free[0];
+  if (member) return { ...offer, member };
+
+  const onlyBookingsAreInTheWay = offer.team.some((busy) => isFree({ ...busy, booked: [] }));
+  throw new Problem(onlyBookingsAreInTheWay ? "slot_taken" : "slot_unavailable");
+};

@@ -1,0 +1,45 @@
+import { whereabouts } from "../businesses/presentBusiness.js";
+import { mediaUrl } from "../media/urls.js";
+import { partiesOf } from "./access.js";
+
+const businessOf = (context, row) => ({
+  id: row.businessId,
+  name: row.businessName,
+  phone: row.businessPhone,
+  pictureUrl: mediaUrl(context, row.pictureId),
+  bookable: row.listed,
+  ...whereabouts(row, row.status === "confirmed"),
+});
+
+/** An appointment as its viewer may see it. */
+export const presentAppointment = (context, row) => {
+  const parties = partiesOf(context.user, row);
+  const appointment = {
+    id: row.id,
+    businessId: row.businessId,
+    clientId: row.clientId,
+    clientRecordId: row.clientRecordId,
+    staffId: row.staffId,
+    staffName: row.staffName,
+    serviceId: row.lines[0].serviceId,
+    lines: row.lines,
+    price: row.price,
+    currency: row.currency,
+    start: row.start,
+    end: row.end,
+    timezone: row.timezone,
+    status: row.status,
+    cancelledBy: row.cancelledBy,
+    note: row.note,
+    createdAt: row.createdAt,
+  };
+  if (parties.includes("client")) appointment.business = businessOf(context, row);
+  if (parties.includes("owner")) appointment.clientPhone = row.clientPhone;
+  if (parties.includes("owner") || parties.includes("staff")) {
+    appointment.clientName = row.clientName;
+    appointment.clientDeleted = row.clientDeleted;
+    appointment.walkIn = row.walkIn;
+    appointment.blockedUntil = row.blockedUntil;
+  }
+  return appointment;
+};

@@ -1,0 +1,80 @@
+import { many, one } from "../db/statement.js";
+
+/** What `presentAppointment` needs, for the appointments in `source`. */
+export const selectAppointments = (source = "appointments") => `
+  SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
+    a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.revision, a.created_at,
+    m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
+    c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
+    b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,
+    b.address, b.postcode, b.locality, b.exact_point, b.lat, b.lng, b.hide_address
+  FROM ${source} a
+  JOIN businesses b ON b.id = a.business_id
+  JOIN staff m ON m.id = a.staff_id
+  JOIN client_records c ON c.id = a.client_record_id`;
+
+export const findAppointment = one(`${selectAppointments()} WHERE a.id = $appointmentId`);
+
+export const lockAppointment = many(`SELECT FROM appointments WHERE id = $appointmentId FOR NO KEY UPDATE`);
+
+const UPCOMING = `a.status IN ('pending', 'confirmed') AND a.ends_at > $now`;
+
+export const findUpcoming = many(`
+  ${selectAppointments()}
+  WHERE a.client_id = $userId AND ${UPCOMING} AND ($id::uuid IS NULL OR (a.starts_at, a.id) > ($start, $id))
+  ORDER BY a.starts_at, a.id LIMIT $limit + 1`);
+
+export const findPast = many(`
+  ${selectAppointments()}
+  WHERE a.client_id = $userId AND NOT (${UPCOMING}) AND ($id::uuid IS NULL OR (a.starts_at, a.id) < ($start, $id))
+  ORDER BY a.starts_at DESC, a.id DESC LIMIT $limit + 1`);
+
+export const lockLapsedRequests = many(`
+  WITH lapsed AS (
+    SELECT * FROM appointments WHERE status = 'pending' AND starts_at <= $now LIMIT 200 FOR NO KEY UPDATE SKIP LOCKED
+  ) ${selectAppointments("lapsed")}`);
+
+export const countFutureBookings = one(`
+  SELECT count(*) FROM appointments
+  WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')`);
+
+export const insertAppointment = one(`
+  WITH saved AS (
+    INSERT INTO appointments (
+      business_id, client_id, client_record_id, staff_id, lines, price, starts_at, ends_at, blocked_until, status, note,
+      remind_at, created_at
+    ) VALUES (
+      $businessId, $clientId, $clientRecordId, $staffId, $lines, $price, $start, $end, $blockedUntil, $status, $note,
+      $remindAt, $now
+    ) RETURNING *
+  ) ${selectAppointments("saved")}`);
+
+export const updateAppointment = one(`
+  WITH saved AS (
+    UPDATE appointments
+    SET staff_id = $staffId, starts_at = $start, ends_at = $end, blocked_until = $blockedUntil, status = $status,
+      cancelled_by = $cancelledBy, revision = revision + 1,
+      remind_at = CASE WHEN starts_at = $start AND status = $status THEN remind_at ELSE $remindAt END
+    WHERE id = $id RETURNING *
+  ) ${selectAppointments("saved")}`);
+
+// The two updates below change nothing: they lock the record and give it back.
+export const ensureAccountRecord = one(`
+  INSERT INTO client_records (business_id, user_id, name, folded_name, phone, email, created_at)
+  VALUES ($businessId, $userId, $name, $foldedName, $phone, $email, $now)
+  ON CONFLICT (user_id, business_id) WHERE user_id IS NOT NULL DO UPDATE SET notes = client_records.notes
+  RETURNING id, user_id`);
+
+export const ensureWalkInRecord = one(`
+  INSERT INTO client_records (business_id, name, folded_name, walk_in, created_at)
+  VALUES ($businessId, '', '', true, $now)
+  ON CONFLICT (business_id) WHERE walk_in DO UPDATE SET notes = client_records.notes
+  RETURNING id, user_id`);
+
+export const lockClientRecord = one(`
+  SELECT id, user_id FROM client_records
+  WHERE id = $clientRecordId AND business_id = $businessId AND NOT deleted FOR NO KEY UPDATE`);
+
+// The lock keeps the account from being deleted while its details are copied.
+export const findContact = one(`
+  SELECT display_name AS name, phone, email FROM users WHERE id = $userId AND deleted_at IS NULL FOR SHARE`);

@@ -1,0 +1,29 @@
+import pg from "pg";
+
+import { Problem } from "../http/problem.js";
+
+const { DATE, INT8 } = pg.types.builtins;
+pg.types.setTypeParser(DATE, String);
+pg.types.setTypeParser(INT8, Number);
+
+export const connectionOptions = (databaseUrl) => ({
+  connectionString: databaseUrl,
+  application_name: "citrine",
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+});
+
+export const createPool = (databaseUrl, log) => {
+  const pool = new pg.Pool({ ...connectionOptions(databaseUrl), max: 12, idleTimeoutMillis: 60_000 });
+  // Without listeners, a connection that drops would end the process.
+  const noteLoss = (error) => log.warn({ err: error }, "database connection lost");
+  pool.on("error", noteLoss);
+  pool.on("connect", (client) => client.on("error", noteLoss));
+  return pool;
+};
+
+/** Rethrows what pg threw, as a 503 if the database could not be reached or ended the connection. */
+export const rethrowFromDatabase = (error) => {
+  const answered = error instanceof pg.DatabaseError && !/^(08|53|57P|55000)/.test(error.code);
+  throw answered ? error : new Problem("unavailable", { cause: error });
+};

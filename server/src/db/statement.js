@@ -1,0 +1,33 @@
+import { rethrowFromDatabase } from "./pool.js";
+
+let statementCount = 0;
+
+const camelCase = (column) => column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+
+/**
+ * Turns SQL with `$named` parameters into a prepared statement, `(db, values) => rows`.
+ * Columns come back in camelCase, and a value that is not given is NULL.
+ */
+export const many = (sql) => {
+  const parameters = [...new Set(sql.match(/(?<=\$)[a-z]\w*/gi))];
+  const text = sql.replace(/\$([a-z]\w*)/gi, (_match, parameter) => `$${parameters.indexOf(parameter) + 1}`);
+  const name = `citrine_${(statementCount += 1)}`;
+  let keys;
+
+  return async (db, given = {}) => {
+    const values = parameters.map((parameter) => given[parameter]);
+    const { rows, fields } = await db.query({ name, text, values, rowMode: "array" }).catch(rethrowFromDatabase);
+    keys ??= fields.map((field) => camelCase(field.name));
+    return rows.map((cells) => {
+      const row = {};
+      for (let index = 0; index < keys.length; index += 1) row[keys[index]] = cells[index];
+      return row;
+    });
+  };
+};
+
+/** Like `many`, for the first row or undefined. */
+export const one = (sql) => {
+  const run = many(sql);
+  return async (db, given) => (await run(db, given))[0];
+};

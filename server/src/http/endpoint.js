@@ -1,0 +1,61 @@
+import { id } from "@citrine/core/schemas/fields";
+
+import { userOfToken } from "../accounts/sessions.js";
+import { requireAccess } from "../businesses/access.js";
+import { transact } from "../db/transact.js";
+import { readJson, uploadReader } from "./bodies.js";
+import { createOnce } from "./idempotency.js";
+import { found, parseInput, Problem } from "./problem.js";
+
+const bearerToken = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
+
+const readParams = (route, request) => {
+  const params = { ...request.params };
+  for (const name in params) {
+    if (name.endsWith("Id")) params[name] = found(id.safeParse(params[name]).data);
+  }
+  return route.params ? { ...params, ...parseInput(route.params, params) } : params;
+};
+
+const run = (route, context, input) => {
+  const work = (workContext) => route.handler(workContext, input);
+  if (!route.transaction) return work(context);
+  const key = route.creates && input.headers["idempotency-key"];
+  return key ? createOnce(context, { route: route.name, key, input }, work) : transact(context, work);
+};
+
+/** The Express handler for a declared route: who is asking, may they, is it valid, do it, answer. */
+export const endpoint = (route, newContext, countRequest) => {
+  const readBody = route.upload ? uploadReader(route.upload) : route.body && readJson;
+
+  return async (request, response) => {
+    const context = newContext();
+    response.setHeader("Server-Time", context.now.toISOString());
+
+    const token = bearerToken(request);
+    if (token) context.user = await userOfToken(context, token);
+    if (!context.user && route.access !== "public") throw new Problem("signed_out");
+    if (route.counted) await countRequest(context.user?.id ?? request.ip);
+
+    const params = readParams(route, request);
+    if (route.access === "team" || route.access === "owner") {
+      await requireAccess(context, params.businessId, route.access);
+    }
+
+    if (readBody) await readBody(request, response);
+    const reply = await run(route, context, {
+      params,
+      query: route.query && parseInput(route.query, request.query),
+      body: route.body && parseInput(route.body, request.body ?? {}),
+      file: request.file,
+      headers: request.headers,
+      get ip() {
+        return request.ip;
+      },
+    });
+
+    if (typeof reply === "function") await reply(response);
+    else if (reply === undefined) response.status(204).end();
+    else response.status(route.creates ? 201 : 200).json(reply);
+  };
+};

@@ -1,0 +1,17 @@
+import { invalid } from "./problem.js";
+
+/** The sort key that a cursor holds, checked against `schema`; undefined on the first page. */
+export const readCursor = (cursor, schema) => {
+  if (!cursor) return undefined;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, "base64url")));
+  } catch {
+    throw invalid({ cursor: "invalid" });
+  }
+};
+
+/** `{items, nextCursor}` from rows that were fetched with `limit + 1`. */
+export const pageOf = (rows, { limit, keyOf, present }) => ({
+  items: rows.slice(0, limit).map((row) => present(row)),
+  nextCursor: rows.length > limit ? Buffer.from(JSON.stringify(keyOf(rows[limit - 1]))).toString("base64url") : null,
+});

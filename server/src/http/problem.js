@@ -1,0 +1,31 @@
+import { ERRORS } from "@citrine/core/errors";
+import { fieldErrors } from "@citrine/core/schemas/fields";
+
+/** A refusal from the catalogue in core. Any other error is answered as a 500 that says nothing. */
+export class Problem extends Error {
+  constructor(code, { message, fields, retryAfterSeconds, cause } = {}) {
+    const [status, usualMessage] = ERRORS[code];
+    super(message ?? usualMessage, { cause });
+    Object.assign(this, { code, status, fields, retryAfterSeconds });
+  }
+}
+
+/** A 400 from `{field: code}`. */
+export const invalid = (fields) =>
+  new Problem("invalid_input", { fields, message: `Check these fields: ${Object.keys(fields).join(", ")}.` });
+
+export const parseInput = (schema, input) => {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw invalid(fieldErrors(error));
+  return data;
+};
+
+/** The record, or a 404. */
+export const found = (record) => {
+  if (!record) throw new Problem("not_found");
+  return record;
+};
+
+export const refuseAtLimit = (count, limit, what) => {
+  if (count >= limit) throw new Problem("limit_reached", { message: `The limit is ${limit} ${what}.` });
+};

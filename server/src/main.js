@@ -1,0 +1,35 @@
+import { createPool } from "./db/pool.js";
+import { createDiskStore } from "./gateways/diskStore.js";
+import { createHttpSms } from "./gateways/httpSms.js";
+import { createSmtpMail } from "./gateways/smtpMail.js";
+import { createLog } from "./log.js";
+import { startServer } from "./server.js";
+import { readSettings, SettingsError } from "./settings.js";
+
+const run = async () => {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.LOG_LEVEL);
+  const db = createPool(settings.DATABASE_URL, log);
+  const server = await startServer({
+    settings,
+    log,
+    db,
+    clock: { now: () => new Date() },
+    mail: createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: settings.SMS_URL ? createHttpSms(settings.SMS_URL) : null,
+    mediaStore: await createDiskStore(settings.MEDIA_DIR),
+  });
+  log.info({ host: settings.HOST, port: server.port }, "listening");
+
+  const stop = async () => {
+    await server.stop();
+    await db.end();
+  };
+  process.once("SIGTERM", stop).once("SIGINT", stop);
+};
+
+run().catch((error) => {
+  console.error("Citrine could not start.");
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,48 @@
+import { randomUUID } from "node:crypto";
+
+import { LIMITS } from "@citrine/core/limits";
+import sharp from "sharp";
+
+import { Problem } from "../http/problem.js";
+import { fileName, removeFiles, SIZES } from "./files.js";
+import { insertMedia } from "./queries.js";
+import { mediaUrl } from "./urls.js";
+
+const THUMBNAIL_EDGE = 480;
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+const unreadable = (cause) => {
+  throw new Problem("unreadable_image", { cause });
+};
+
+// sharp writes no metadata unless asked to.
+const fitTo = (bytes, edge) =>
+  sharp(bytes, { autoOrient: true })
+    .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(unreadable);
+
+const renderSizes = async (bytes) => {
+  if (!bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) throw new Problem("not_jpeg");
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(unreadable);
+  if (width * height > LIMITS.imagePixels) throw new Problem("too_many_pixels");
+
+  const full = await fitTo(bytes, LIMITS.imageEdge);
+  return { full, thumb: await fitTo(full.data, THUMBNAIL_EDGE) };
+};
+
+export const uploadImage = async (context, bytes) => {
+  const { db, mediaStore, now, user } = context;
+  const images = await renderSizes(bytes);
+  const { width, height } = images.full.info;
+  const id = randomUUID();
+  try {
+    for (const size of SIZES) await mediaStore.save(fileName(id, size), images[size].data);
+    await insertMedia(db, { id, ownerId: user.id, width, height, now });
+  } catch (cause) {
+    await Promise.allSettled([removeFiles(context, id)]);
+    throw new Problem("unavailable", { cause });
+  }
+  return { url: mediaUrl(context, id), width, height };
+};

@@ -1,0 +1,26 @@
+import { many, one } from "../db/statement.js";
+
+export const insertNotices = many(`
+  INSERT INTO notices (user_id, kind, business_id, appointment_id, staff_id, person_id, facts, created_at)
+  SELECT id, $kind, $businessId, $appointmentId, $staffId, $personId, $facts, $now
+  FROM users
+  WHERE id = ANY($userIds) AND deleted_at IS NULL AND coalesce((notif_prefs -> $toggle::text)::boolean, true)
+  RETURNING id, user_id`);
+
+const NOTICE = `
+  SELECT n.id, n.seq, n.user_id, n.kind, n.business_id, n.appointment_id, n.facts, n.read, n.created_at, reader.locale,
+    b.name AS business_name, b.timezone, a.lines, m.name AS staff_name,
+    coalesce(c.name, person.display_name) AS person_name,
+    coalesce(c.deleted, person.deleted_at IS NOT NULL) AS person_deleted
+  FROM notices n
+  JOIN users reader ON reader.id = n.user_id
+  LEFT JOIN businesses b ON b.id = n.business_id
+  LEFT JOIN appointments a ON a.id = n.appointment_id
+  LEFT JOIN client_records c ON c.id = a.client_record_id
+  LEFT JOIN staff m ON m.id = n.staff_id
+  LEFT JOIN users person ON person.id = n.person_id`;
+
+export const findNotice = one(`${NOTICE} WHERE n.id = $noticeId`);
+
+export const findNotices = many(`
+  ${NOTICE} WHERE n.user_id = $userId AND n.seq < $before ORDER BY n.seq DESC LIMIT $limit + 1`);

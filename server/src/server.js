@@ -1,0 +1,38 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+import { migrate } from "./db/migrate.js";
+import { routes, sweeps, tasks } from "./features.js";
+import { createApi } from "./http/api.js";
+import { runSweeps, startWorker } from "./jobs/worker.js";
+import { startBus } from "./realtime/bus.js";
+import { serveSockets } from "./realtime/sockets.js";
+
+/**
+ * Starts Citrine on the outside world that it is handed: `{settings, log, db, clock, mail, sms, mediaStore}`.
+ * `mount` lets an entry point put routes of its own around the API.
+ */
+export const startServer = async (world, { mount = (api) => api } = {}) => {
+  const { settings, log, db, clock } = world;
+  await migrate(db, log);
+
+  const bus = await startBus(settings.DATABASE_URL, log);
+  // What every use case takes first. A request adds its `user`; a transaction replaces `db` and `publish`.
+  const newContext = () => ({ ...world, publish: bus.publish, now: clock.now(), user: null });
+
+  const httpServer = createServer(mount(createApi(routes, newContext)));
+  const sockets = serveSockets(httpServer, bus, newContext);
+  const worker = await startWorker({ tasks, sweeps }, newContext);
+  await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
+
+  return {
+    port: httpServer.address().port,
+    newContext,
+    sweep: () => runSweeps(sweeps, newContext()),
+    stop: async () => {
+      sockets.close();
+      await Promise.all([once(httpServer.close(), "close"), worker.stop()]);
+      await bus.stop();
+    },
+  };
+};

@@ -1,0 +1,50 @@
+import { resolve } from "node:path";
+
+import * as z from "zod";
+
+const wholeNumber = z.coerce.number().int().min(0);
+const webAddress = z.url({ protocol: /^https?$/ });
+
+const SETTINGS = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//)
+    .describe("PostgreSQL's address, such as postgres://user:password@host/citrine"),
+  PORT: wholeNumber.max(65_535).describe("the port to listen on"),
+  PUBLIC_URL: webAddress
+    .overwrite((url) => url.replace(/\/+$/, ""))
+    .describe("the address at which phones reach this server, such as https://api.example.com"),
+  APP_SECRET: z.string().min(16).describe("a random text of at least 16 characters"),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).describe("the mail server, such as smtps://user:password@host"),
+  MAIL_FROM: z.string().includes("@").describe("the sender of mail, such as Citrine <hello@example.com>"),
+  MEDIA_DIR: z
+    .string()
+    .overwrite((folder) => resolve(folder))
+    .describe("the folder for uploaded pictures"),
+  HOST: z.string().default("127.0.0.1").describe("the address to listen on"),
+  SMS_URL: webAddress.optional().describe("the address of the SMS gateway"),
+  SMS_DAILY_CAP: wholeNumber.default(1000).describe("the most text messages to send in a day"),
+  TRUST_PROXY: z
+    .union([wholeNumber, z.string()])
+    .default("loopback")
+    .describe("the proxies' addresses, or how many stand in front"),
+  RATE_LIMIT_PER_MINUTE: wholeNumber.min(1).default(600).describe("how many requests a user may make in a minute"),
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error", "silent"])
+    .default("info")
+    .describe("debug, info, warn, error or silent"),
+});
+
+export class SettingsError extends Error {}
+
+/** The checked settings from an environment. An empty variable counts as unset. */
+export const readSettings = (environment) => {
+  const given = Object.fromEntries(Object.keys(SETTINGS.shape).map((name) => [name, environment[name] || undefined]));
+  const { data, error } = SETTINGS.safeParse(given);
+  if (data) return data;
+
+  const faulty = [...new Set(error.issues.map(({ path }) => path[0]))];
+  const explain = (name) =>
+    `${name} is ${given[name] ? "not valid" : "missing"}: set it to ${SETTINGS.shape[name].description}.`;
+  throw new SettingsError(faulty.map(explain).join("\n"));
+};

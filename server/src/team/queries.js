@@ -1,0 +1,41 @@
+import { epochMs } from "../db/fragments.js";
+import { many, one } from "../db/statement.js";
+
+const MEMBER = `
+  SELECT m.id, m.business_id, m.user_id, m.name, m.service_ids::text[], m.weekly_hours, u.avatar_id,
+    coalesce((
+      SELECT json_agg(json_build_array(${epochMs("starts_at")}, ${epochMs("ends_at")}) ORDER BY starts_at)
+      FROM time_off WHERE business_id = m.business_id AND staff_id = m.id
+    ), '[]') AS time_off
+  FROM staff m LEFT JOIN users u ON u.id = m.user_id
+  WHERE m.removed_at IS NULL`;
+
+export const findMember = one(`${MEMBER} AND m.id = $staffId`);
+export const findTeam = many(`${MEMBER} AND m.business_id = $businessId ORDER BY m.seq`);
+
+// Whatever books a member or changes when they work locks their row first; several rows in id order.
+export const lockMembers = many(`
+  SELECT id, business_id, user_id, removed_at FROM staff WHERE id = ANY($staffIds) ORDER BY id FOR NO KEY UPDATE`);
+
+export const lockWholeTeam = many(`
+  SELECT id FROM staff WHERE business_id = $businessId AND removed_at IS NULL ORDER BY id FOR NO KEY UPDATE`);
+
+export const countTeam = one(`SELECT count(*) FROM staff WHERE business_id = $businessId AND removed_at IS NULL`);
+
+export const countOwnServices = one(`
+  SELECT count(*) FROM services WHERE business_id = $businessId AND id = ANY($serviceIds)`);
+
+export const insertMember = one(`
+  INSERT INTO staff (business_id, user_id, name) VALUES ($businessId, $userId, $name) RETURNING id`);
+
+export const updateMember = many(`
+  UPDATE staff
+  SET name = coalesce($name, name), service_ids = coalesce($serviceIds, service_ids),
+    weekly_hours = coalesce($weeklyHours, weekly_hours)
+  WHERE id = $staffId`);
+
+export const replaceTimeOff = many(`
+  WITH dropped AS (DELETE FROM time_off WHERE business_id = $businessId AND staff_id = $staffId)
+  INSERT INTO time_off (business_id, staff_id, starts_at, ends_at)
+  SELECT $businessId, $staffId, period.start, period."end"
+  FROM json_to_recordset($periods) period (start timestamptz, "end" timestamptz)`);
