@@ -45,7 +45,6 @@ export default defineConfig([
   },
   {
     files: ["*.js", "{server,dev,test,bench}/**", "core/test/**", "app/*.config.js", "app/test/**"],
-    ignores: ["**/*.!(js|jsx|cjs)"],
     languageOptions: { globals: globals.node },
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
