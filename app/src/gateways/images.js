@@ -18,7 +18,12 @@ const saveJpeg = async (image, compress = USUAL_QUALITY) => {
 
 const middleSquare = ({ width, height }) => {
   const side = Math.min(width, height);
-  return { originX: Math.floor((width - side) / 2), originY: Math.floor((height - side) / 2), width: side, height: side };
+  return {
+    originX: Math.floor((width - side) / 2),
+    originY: Math.floor((height - side) / 2),
+    width: side,
+    height: side,
+  };
 };
 
 const fitToLimits = async (uri, square) => {
@@ -44,7 +49,12 @@ export const images = {
     const options = { mediaTypes: ["images"], ...(square && most === 1 && { allowsEditing: true, aspect: [1, 1] }) };
     const { canceled, assets } = await (camera
       ? takePhoto(options)
-      : ImagePicker.launchImageLibraryAsync({ ...options, allowsMultipleSelection: most > 1, orderedSelection: most > 1, selectionLimit: most }));
+      : ImagePicker.launchImageLibraryAsync({
+          ...options,
+          allowsMultipleSelection: most > 1,
+          orderedSelection: most > 1,
+          selectionLimit: most,
+        }));
     if (canceled) return [];
 
     // One at a time, since a decoded photo takes about 50 MB. Older Android pickers ignore the selection limit.

@@ -12,6 +12,10 @@ export const links = {
     const subscription = Linking.addEventListener("url", ({ url }) => handler(url));
     return () => subscription.remove();
   },
-  open: (url) => Linking.openURL(url).then(() => true, () => false),
+  open: (url) =>
+    Linking.openURL(url).then(
+      () => true,
+      () => false,
+    ),
   openSettings: () => Linking.openSettings(),
 };

@@ -19,7 +19,9 @@ const freshPosition = (ask) =>
 export const location = {
   async locate({ ask = false } = {}) {
     try {
-      const { granted } = await (ask ? Location.requestForegroundPermissionsAsync() : Location.getForegroundPermissionsAsync());
+      const { granted } = await (ask
+        ? Location.requestForegroundPermissionsAsync()
+        : Location.getForegroundPermissionsAsync());
       if (!granted) return { problem: "denied" };
 
       const { coords } = (await Location.getLastKnownPositionAsync(RECENT_AND_CLOSE)) ?? (await freshPosition(ask));

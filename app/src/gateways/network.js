@@ -11,6 +11,8 @@ export const createNetwork = (apiUrl) => {
   return {
     // Both are null while a check is under way, which is no reason to show the offline banner.
     onChange: (handler) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) => handler(isConnected !== false && isInternetReachable !== false)),
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        handler(isConnected !== false && isInternetReachable !== false),
+      ),
   };
 };

@@ -5,7 +5,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
  * A value that can't be read counts as missing. A write that fails rejects.
  */
 export const storage = {
-  read: (key) => AsyncStorage.getItem(key).then(JSON.parse).catch(() => null),
+  read: (key) =>
+    AsyncStorage.getItem(key)
+      .then(JSON.parse)
+      .catch(() => null),
   write: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
