@@ -5,10 +5,12 @@ import { agendaRoutes } from "./agenda/routes.js";
 import { lapseRequests } from "./booking/lapseRequests.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { businessRoutes } from "./businesses/routes.js";
+import { discoverRoutes } from "./discover/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
 import { mediaRoutes } from "./media/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
+import { placeRoutes } from "./places/routes.js";
 import { serviceRoutes } from "./services/routes.js";
 import { teamRoutes } from "./team/routes.js";
 
@@ -18,8 +20,10 @@ export const routes = [
   ...agendaRoutes,
   ...bookingRoutes,
   ...businessRoutes,
+  ...discoverRoutes,
   ...mediaRoutes,
   ...noticeRoutes,
+  ...placeRoutes,
   ...serviceRoutes,
   ...teamRoutes,
 ];

@@ -1,0 +1,8 @@
+import { nearbySearch } from "@citrine/core/schemas/businesses";
+
+import { get } from "../http/route.js";
+import { searchNearby } from "./searchNearby.js";
+
+export const discoverRoutes = [
+  get("/businesses", { query: nearbySearch }, (context, { query }) => searchNearby(context, query)),
+];
