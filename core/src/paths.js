@@ -3,4 +3,6 @@ export const paths = {
   business: (businessId) => `/b/${businessId}`,
   booking: (appointmentId) => `/bookings/${appointmentId}`,
   appointment: (appointmentId) => `/appointments/${appointmentId}`,
+  openBusiness: () => "/open-business",
+  joinTeam: () => "/join",
 };

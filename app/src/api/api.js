@@ -1,0 +1,35 @@
+import { createApi } from "@reduxjs/toolkit/query/react";
+
+import { sendRequest } from "./http";
+
+/** A query provides the tags that it depends on; a change or an event invalidates them. */
+export const TAGS = [
+  "Appointments",
+  "Business",
+  "Cash",
+  "Clients",
+  "Follows",
+  "Me",
+  "Notices",
+  "Posts",
+  "Services",
+  "Slots",
+  "Team",
+];
+
+/** Each resource's file adds its endpoints to this. What is cached shows at once, and is refreshed behind it. */
+export const api = createApi({
+  baseQuery: sendRequest,
+  tagTypes: TAGS,
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});
+
+/** The options of an infinite query over `{items, nextCursor}` pages, from the request for its first page. */
+export const paged = (firstPage) => ({
+  infiniteQueryOptions: { initialPageParam: "", getNextPageParam: ({ nextCursor }) => nextCursor },
+  query: ({ queryArg, pageParam }) => {
+    const request = firstPage(queryArg);
+    return { ...request, params: { ...request.params, cursor: pageParam || undefined } };
+  },
+});

@@ -1,0 +1,28 @@
+import { api, paged } from "./api";
+import { get, post } from "./http";
+
+const providesTags = ["Appointments"];
+// Also after a refusal: a time that was just taken must leave the list.
+const invalidatesTags = ["Appointments", "Slots"];
+
+export const {
+  useBookingsInfiniteQuery,
+  useAppointmentQuery,
+  useBookMutation,
+  useSetStatusMutation,
+  useRescheduleMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    bookings: build.infiniteQuery({ ...paged((when) => get("/appointments", { when })), providesTags }),
+    appointment: build.query({ query: (appointmentId) => get(`/appointments/${appointmentId}`), providesTags }),
+    book: build.mutation({ query: (booking) => post("/appointments", booking), invalidatesTags }),
+    setStatus: build.mutation({
+      query: ({ appointmentId, ...change }) => post(`/appointments/${appointmentId}/status`, change),
+      invalidatesTags,
+    }),
+    reschedule: build.mutation({
+      query: ({ appointmentId, ...move }) => post(`/appointments/${appointmentId}/reschedule`, move),
+      invalidatesTags,
+    }),
+  }),
+});

@@ -1,0 +1,9 @@
+import { StyleSheet } from "react-native";
+
+import { colors } from "../../../theme";
+
+export const styles = StyleSheet.create({
+  disc: { width: 44, height: 44, borderRadius: 22, backgroundColor: colors.tint },
+  line: { width: "80%", height: 12, borderRadius: 6, backgroundColor: colors.page },
+  short: { width: "50%", backgroundColor: colors.tint },
+});

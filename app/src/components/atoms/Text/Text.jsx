@@ -1,0 +1,15 @@
+import { Text as NativeText } from "react-native";
+
+import { styles } from "./styles";
+
+/** `variant` is one of the names in styles.js. */
+const Text = ({ variant = "body", color, centered, lines, style, ...props }) => (
+  <NativeText
+    numberOfLines={lines}
+    maxFontSizeMultiplier={2}
+    style={[styles[variant], color && { color }, centered && styles.centered, style]}
+    {...props}
+  />
+);
+
+export default Text;

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+
+import { colors, tones } from "../../../theme";
+import Column from "../../atoms/Column/Column";
+import Icon from "../../atoms/Icon/Icon";
+import Text from "../../atoms/Text/Text";
+import Touchable from "../../atoms/Touchable/Touchable";
+import { styles } from "./styles";
+
+/** A row of a Section. It starts with a tinted `icon` or any `leading`, and ends with `trailing` and a chevron. */
+const ListRow = ({ icon, tone = "info", leading, title, detail, trailing, chevron = true, children, ...props }) => {
+  const Frame = props.onPress ? Touchable : View;
+  return (
+    <Frame style={styles.row} {...props}>
+      {icon ? (
+        <View style={[styles.icon, { backgroundColor: tones[tone].ground }]}>
+          <Icon name={icon} size={18} color={tones[tone].ink} />
+        </View>
+      ) : (
+        leading
+      )}
+      <Column fill gap={0}>
+        <Text variant="strong" color={tone === "danger" ? tones.danger.ink : undefined}>
+          {title}
+        </Text>
+        {detail ? <Text variant="small">{detail}</Text> : null}
+        {children}
+      </Column>
+      {trailing}
+      {props.onPress && chevron ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null}
+    </Frame>
+  );
+};
+
+export default ListRow;

@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+
+import { space, tones } from "../../../theme";
+
+export const styles = StyleSheet.create({
+  bar: { justifyContent: "center", padding: space.tight, backgroundColor: tones.warning.ground },
+});

@@ -1,0 +1,56 @@
+import { useMemo } from "react";
+import { ActivityIndicator, FlatList, View } from "react-native";
+
+import { useAction, useI18n, useIsTablet } from "../../../hooks";
+import { colors, space } from "../../../theme";
+import Button from "../../atoms/Button/Button";
+import Column from "../../atoms/Column/Column";
+import Loaded from "../Loaded/Loaded";
+import { styles } from "./styles";
+
+/**
+ * The `items` of a query, infinite or not, as the body of a `<Screen scroll={false}>`. It draws only what is near the
+ * screen, pulls to refresh, and takes two columns on a tablet. `empty` shows when there are no items.
+ */
+const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap, keyOf = ({ id }) => id, ...list }) => {
+  const { t } = useI18n();
+  const usualColumns = useIsTablet() ? 2 : 1;
+  const columnCount = columns ?? usualColumns;
+  const { currentData: data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
+  const [refresh, refreshing] = useAction(() => query.refetch());
+  const spaced = { padding: gap / 2 };
+
+  const more = isError ? (
+    <Button variant="link" title={t("common.retry")} onPress={fetchNextPage} />
+  ) : (
+    <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} style={styles.more} />
+  );
+
+  return (
+    <FlatList
+      // FlatList cannot change its columns while mounted.
+      key={columnCount}
+      numColumns={columnCount}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={[spaced, { width: `${100 / columnCount}%` }]}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <Column style={spaced}>{header}</Column> : null}
+      ListEmptyComponent={
+        <View style={spaced}>
+          <Loaded query={query}>{() => empty}</Loaded>
+        </View>
+      }
+      ListFooterComponent={hasNextPage && items.length > 0 ? more : null}
+      onEndReached={() => hasNextPage && !isFetching && !isError && fetchNextPage()}
+      onRefresh={refresh}
+      refreshing={refreshing}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { padding: space.card - gap / 2 }]}
+      {...list}
+    />
+  );
+};
+
+export default PagedList;

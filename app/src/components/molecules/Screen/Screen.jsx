@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useBottomInset } from "../../../hooks";
+import Column from "../../atoms/Column/Column";
+import Header from "../Header/Header";
+import OfflineBar from "../OfflineBar/OfflineBar";
+import { styles } from "./styles";
+
+/**
+ * A whole screen: the header (which takes the other props, and `belowTitle`), a padded body that scrolls, and a
+ * `footer` that stays above the keyboard. `narrow` suits forms on a tablet. With `scroll={false}` the body is bare,
+ * for a list that scrolls by itself.
+ */
+const Screen = ({ belowTitle, footer, narrow, scroll = true, children, ...header }) => {
+  const { left, right } = useSafeAreaInsets();
+  const aboveHomeBar = { paddingBottom: useBottomInset() };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header {...header}>{belowTitle}</Header>
+      <OfflineBar />
+      <View style={[styles.body, { paddingLeft: left, paddingRight: right }, !footer && aboveHomeBar]}>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, narrow && styles.narrow]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, aboveHomeBar]}>
+          <Column style={[styles.footerContent, styles.narrow]}>{footer}</Column>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Screen;

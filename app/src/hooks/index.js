@@ -1,0 +1,13 @@
+export { useGateways } from "../gateways/context";
+export { useOverlays } from "../overlays/context";
+export { useAction } from "./useAction";
+export { useCall } from "./useCall";
+export { useCreate } from "./useCreate";
+export { useDebounced } from "./useDebounced";
+export { useDiscardGuard } from "./useDiscardGuard";
+export { useI18n } from "./useI18n";
+export { useBottomInset, useIsInTabs, useIsTablet } from "./useLayout";
+export { useNow, useToday } from "./useNow";
+export { useReportError } from "./useReportError";
+export { useSchemaForm } from "./useSchemaForm";
+export { useIsOnline, useUser, useWorkplace } from "./useSession";

@@ -1,0 +1,55 @@
+import { capitalise, formatsFor } from "@citrine/core/format";
+import { LOCALES } from "@citrine/core/locales";
+import { dayNumberOf } from "@citrine/core/time";
+import { createTranslator } from "@citrine/core/translator";
+
+import { strings } from "./strings";
+
+const translatorFor = createTranslator(strings);
+
+const NEARBY_DAYS = { "-1": "common.yesterday", 0: "common.today", 1: "common.tomorrow" };
+
+const createI18n = (locale) => {
+  const t = translatorFor(locale);
+  const basic = formatsFor(locale);
+
+  const format = {
+    ...basic,
+    duration: (totalMinutes) => {
+      const hours = Math.floor(totalMinutes / 60);
+      const minutes = totalMinutes % 60;
+      const parts = [hours && t("common.hours", { hours }), (minutes || !hours) && t("common.minutes", { minutes })];
+      return parts.filter(Boolean).join(" ");
+    },
+    distance: (km) => t("common.kilometres", { km: basic.number(km) }),
+    /** "Thu 17 Jun, 16:30". */
+    moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,
+    /** "16:30 to 17:15". */
+    timeRange: ({ start, end }, timezone) =>
+      t("common.timeRange", { start: basic.time(start, timezone), end: basic.time(end, timezone) }),
+    /** "yesterday", "today" or "tomorrow"; undefined for any other date. */
+    nearbyDay: (date, today) => {
+      const key = NEARBY_DAYS[dayNumberOf(date) - dayNumberOf(today)];
+      return key && t(key);
+    },
+  };
+
+  return {
+    locale,
+    t,
+    format,
+    wordError: (error) => t(`errors.${error?.code}`, { defaultValue: t("errors.internal") }),
+    wordFieldError: (code) => {
+      const [name, limit] = code.split(":");
+      const values = { limit: limit && basic.number(Number(limit)), defaultValue: t("fieldErrors.invalid") };
+      return t(`fieldErrors.${name}`, values);
+    },
+    /** The name on an appointment, as the team sees it. */
+    wordClient: ({ clientName, clientDeleted }) =>
+      clientDeleted ? t("common.deletedUser") : clientName || t("common.walkIn"),
+  };
+};
+
+const BY_LOCALE = Object.fromEntries(LOCALES.map((locale) => [locale, createI18n(locale)]));
+
+export const i18nFor = (locale) => BY_LOCALE[locale];

@@ -1,0 +1,26 @@
+export default {
+  en: {
+    upcoming: "Upcoming",
+    past: "Past",
+    serviceWith: "%{service} with %{name}",
+    noneUpcoming: "You have no upcoming bookings",
+    nonePast: "Your past visits will be listed here",
+    discover: "Find somewhere nearby",
+  },
+  es: {
+    upcoming: "Próximas",
+    past: "Pasadas",
+    serviceWith: "%{service} con %{name}",
+    noneUpcoming: "No tienes citas próximas",
+    nonePast: "Aquí verás tus citas pasadas",
+    discover: "Buscar cerca de ti",
+  },
+  fr: {
+    upcoming: "À venir",
+    past: "Passés",
+    serviceWith: "%{service} avec %{name}",
+    noneUpcoming: "Aucun rendez-vous à venir",
+    nonePast: "Vos rendez-vous passés apparaîtront ici",
+    discover: "Trouver un salon à proximité",
+  },
+};

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { useWorkplace } from "../hooks";
+import * as screens from "./screens/tabs";
+import TabBar from "./TabBar/TabBar";
+import { usePendingPath } from "./usePendingPath";
+
+const Tabs = createBottomTabNavigator();
+
+const TAB_SETS = {
+  client: ["Discover", "Feed", "Bookings", "Notifications", "Profile"],
+  owner: ["Agenda", "Clients", "Cash", "Showcase", "Manage"],
+  staff: ["Agenda", "Notifications", "Profile"],
+};
+
+const Home = () => {
+  const workplace = useWorkplace();
+  const workTabs = workplace?.isOwner ? TAB_SETS.owner : TAB_SETS.staff;
+  const tabs = workplace ? workTabs : TAB_SETS.client;
+  usePendingPath();
+
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map((name) => screens[name] && <Tabs.Screen key={name} name={name} component={screens[name]} />)}
+    </Tabs.Navigator>
+  );
+};
+
+export default Home;

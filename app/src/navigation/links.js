@@ -1,0 +1,13 @@
+import { paths } from "@citrine/core/paths";
+import { getStateFromPath } from "@react-navigation/native";
+
+const LINKED_SCREENS = {
+  BusinessProfile: paths.business(":businessId"),
+  BookingDetail: paths.booking(":appointmentId"),
+  Appointment: paths.appointment(":appointmentId"),
+  OpenBusiness: paths.openBusiness(),
+  JoinTeam: paths.joinTeam(),
+};
+
+/** The `{name, params}` that a path opens, or undefined. Its query string joins the params. */
+export const routeOfPath = (path) => getStateFromPath(path, { screens: LINKED_SCREENS })?.routes[0];

@@ -1,0 +1,2 @@
+// The screens of someone who is signed out, by route name.
+export {};

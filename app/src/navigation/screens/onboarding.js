@@ -1,0 +1,2 @@
+// The screens of someone who has signed in but has no name yet, by route name.
+export {};

@@ -1,0 +1,3 @@
+// The screens of the tab bars, by route name.
+export { default as Profile } from "../../screens/account/Profile";
+export { default as Bookings } from "../../screens/client/Bookings";

@@ -1,0 +1,36 @@
+import { useDispatch } from "react-redux";
+
+import { ListRow, Section } from "../../../components";
+import { useI18n, useUser, useWorkplace } from "../../../hooks";
+import { CLIENT_SIDE, sideChosen } from "../../../store/session";
+
+const SidesSection = () => {
+  const { t } = useI18n();
+  const dispatch = useDispatch();
+  const current = useWorkplace();
+  const others = useUser().workplaces.filter((workplace) => workplace !== current);
+
+  return (
+    <Section title={t("profile.switchTo")}>
+      {current ? (
+        <ListRow
+          icon="compass-outline"
+          title={t("profile.clientSide")}
+          detail={t("profile.clientSideHint")}
+          onPress={() => dispatch(sideChosen(CLIENT_SIDE))}
+        />
+      ) : null}
+      {others.map(({ businessId, name, isOwner }) => (
+        <ListRow
+          key={businessId}
+          icon="storefront-outline"
+          title={name}
+          detail={t(isOwner ? "profile.asOwner" : "profile.asStaff")}
+          onPress={() => dispatch(sideChosen(businessId))}
+        />
+      ))}
+    </Section>
+  );
+};
+
+export default SidesSection;

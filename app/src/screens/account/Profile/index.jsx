@@ -1,0 +1,33 @@
+import { displayPhone } from "@citrine/core/contact";
+
+import { Avatar, ListCard, Screen, Text } from "../../../components";
+import { useGateways, useI18n, useUser } from "../../../hooks";
+import AccountSection from "./AccountSection";
+import PreferencesSection from "./PreferencesSection";
+import SidesSection from "./SidesSection";
+
+const Profile = ({ navigation }) => {
+  const { t } = useI18n();
+  const { config } = useGateways();
+  const user = useUser();
+
+  return (
+    <Screen title={t("tabs.Profile")} narrow>
+      <ListCard
+        label={t("profile.edit")}
+        leading={<Avatar name={user.displayName} url={user.avatarUrl} size={64} />}
+        title={user.displayName}
+        detail={user.email ?? displayPhone(user.phone)}
+        onPress={() => navigation.navigate("EditProfile")}
+      />
+      <SidesSection />
+      <PreferencesSection />
+      <AccountSection />
+      <Text variant="small" centered>
+        {t("profile.version", { version: config.version })}
+      </Text>
+    </Screen>
+  );
+};
+
+export default Profile;

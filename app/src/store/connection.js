@@ -1,0 +1,29 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+// Smaller differences are the network's delay, and not worth a render.
+const CLOCK_TOLERANCE_MS = 5000;
+
+const connection = createSlice({
+  name: "connection",
+  initialState: { online: true, clock: { offset: 0, setAt: 0 } },
+  reducers: {
+    serverAnswered: (state, { payload: { serverTime, deviceTime } }) => {
+      state.online = true;
+      const offset = serverTime - deviceTime;
+      if (Math.abs(offset - state.clock.offset) > CLOCK_TOLERANCE_MS) state.clock = { offset, setAt: deviceTime };
+    },
+    /** Something failed to reach the server; `watchConnection` finds out whether it is really away. */
+    connectionDoubted: () => {},
+    wentOffline: (state) => {
+      state.online = false;
+    },
+  },
+  selectors: {
+    selectIsOnline: ({ online }) => online,
+    selectClock: ({ clock }) => clock,
+  },
+});
+
+export const { serverAnswered, connectionDoubted, wentOffline } = connection.actions;
+export const { selectIsOnline, selectClock } = connection.selectors;
+export default connection;
