@@ -1,0 +1,33 @@
+import App from "@citrine/app/src/App";
+import { device } from "@citrine/app/src/gateways/device";
+import { images } from "@citrine/app/src/gateways/images";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+
+import BrowserMap from "./standIns/BrowserMap.jsx";
+import { links } from "./standIns/links.js";
+import { location } from "./standIns/location.js";
+import { network } from "./standIns/network.js";
+import { storage, tokenStore } from "./standIns/storage.js";
+
+const doNothing = () => {};
+
+const gateways = {
+  config: { apiUrl: window.location.origin, version: Constants.expoConfig.version },
+  crashReports: { record: (error) => console.error(error) },
+  device,
+  haptics: { success: doNothing, warning: doNothing, tap: doNothing },
+  images: { ...images, formPart: async ({ uri }) => (await fetch(uri)).blob() },
+  links,
+  location,
+  map: { isAvailable: true, View: BrowserMap },
+  network,
+  splash: { hide: doNothing },
+  storage,
+  tokenStore,
+  WebSocket,
+};
+
+const BrowserApp = () => <App gateways={gateways} />;
+
+registerRootComponent(BrowserApp);

@@ -1,0 +1,6 @@
+/** Where in localStorage one of the browser's phones keeps its things. Frames of one page each have a name. */
+export const keysOfPhone = (name = "a") => ({
+  token: `${name}/token`,
+  handset: `${name}/handset`,
+  stored: (key) => `${name}/storage/${key}`,
+});

@@ -1,0 +1,14 @@
+import { keysOfPhone } from "../phoneKeys.js";
+
+export const pageParameters = new URLSearchParams(window.location.search);
+
+export const keys = keysOfPhone(pageParameters.get("phone") ?? undefined);
+
+const USUAL = {
+  /** A point, "denied" or "unavailable". */
+  position: { lat: 40.4168, lng: -3.7038 },
+  mapFails: false,
+};
+
+/** The state of the pretend hardware, which the dev panel and the journeys set. */
+export const handset = () => ({ ...USUAL, ...JSON.parse(localStorage.getItem(keys.handset)) });

@@ -1,0 +1,18 @@
+import { pageParameters } from "./handset.js";
+import { onWindow } from "./onWindow.js";
+
+window.openedLinks = [];
+
+const open = async (url) => {
+  window.openedLinks.push(url);
+  // Only our own pages really open: a browser has no dialler, and nothing may leave this machine.
+  return url.startsWith(window.location.origin) && Boolean(window.open(url));
+};
+
+/** A link arrives as `?link=` or as a "link" event on the window. Those opened are kept in `window.openedLinks`. */
+export const links = {
+  initialUrl: async () => pageParameters.get("link"),
+  onUrl: (handler) => onWindow(["link"], ({ detail }) => handler(detail)),
+  open,
+  openSettings: () => open("app-settings:"),
+};
