@@ -1,0 +1,30 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+import { defineConfig } from "@playwright/test";
+
+const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
+const chromium = process.env.CHROMIUM_PATH ?? ["chromium", "chromium-browser"].flatMap(onPath).find(existsSync);
+if (!chromium) throw new Error("Chromium is not on PATH. Set CHROMIUM_PATH to its program.");
+
+export default defineConfig({
+  globalSetup: "./support/globalSetup.js",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  use: {
+    launchOptions: { executablePath: chromium, args: ["--disable-gpu", "--disable-quic"] },
+    viewport: { width: 390, height: 844 },
+    locale: "en-ES",
+    timezoneId: "Europe/Madrid",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "journeys", testDir: "journeys" },
+    { name: "tours", testDir: "tours", use: { language: "fr" } },
+  ],
+});

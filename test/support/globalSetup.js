@@ -1,0 +1,1 @@
+export { exportApp as default } from "@citrine/dev/web/exportApp.js";

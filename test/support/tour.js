@@ -1,0 +1,58 @@
+import { join } from "node:path";
+
+import { i18nFor } from "./appWords.js";
+import { expectAccessible, expectInLanguage } from "./inspections.js";
+import { expect, test } from "./journey.js";
+
+const ALBUMS = join(import.meta.dirname, "../../screenshots");
+const USUAL_SIZE = { width: 390, height: 844 };
+const SIZES = [{ width: 320, height: 640 }, { width: 820, height: 1180 }, USUAL_SIZE];
+const LONG_ENDING = " de Montmorency-Villanueva y Fernández de Córdoba del Valle";
+const LONGEST_NAME = 60;
+const TRANSITION_MS = 250;
+
+const photograph = async (page, folder, name) => {
+  for (const size of SIZES) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(TRANSITION_MS);
+    await page.screenshot({ path: join(ALBUMS, folder, String(size.width), `${name}.png`) });
+  }
+};
+
+/**
+ * A walk through some screens in one language. Under `npm test` each `look` checks the language and accessibility;
+ * under `npm run screens` it takes photographs.
+ */
+export const tour = test.extend({
+  language: ["fr", { option: true }],
+  longNames: [false, { option: true }],
+  album: [undefined, { option: true }],
+
+  /** The app's own `t`, to find controls in any language. */
+  t: ({ language }, provide) => provide(i18nFor(language).t),
+  format: ({ language }, provide) => provide(i18nFor(language).format),
+
+  /** Wraps each name that users would type, so that one album can show it at its longest. */
+  named: ({ longNames }, provide) =>
+    provide((name) => (longNames ? `${name}${LONG_ENDING}`.slice(0, LONGEST_NAME).trim() : name)),
+
+  openPhone: ({ openPhone, language }, provide) =>
+    provide(async (person, options) => {
+      await person?.patch("/me", { locale: language });
+      return openPhone(person, { locale: `${language}-ES`, ...options });
+    }),
+
+  /** `look(page, "Route" or "Route-state")`. It waits for loading to end, unless the state is "loading". */
+  look: ({ album, language, t }, provide) =>
+    provide(async (page, name) => {
+      if (!name.endsWith("-loading"))
+        await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+      if (album) return photograph(page, album, name);
+      await page.waitForTimeout(TRANSITION_MS);
+      await expectInLanguage(page, language, name);
+      await expectAccessible(page, name);
+    }),
+});
+
+export { expect };
+export * from "./locators.js";
