@@ -1,0 +1,35 @@
+import { registerRootComponent } from "expo";
+
+import App from "./src/App";
+import { config } from "./src/gateways/config";
+import { createCrashReports } from "./src/gateways/crashReports";
+import { device } from "./src/gateways/device";
+import { haptics } from "./src/gateways/haptics";
+import { images } from "./src/gateways/images";
+import { links } from "./src/gateways/links";
+import { location } from "./src/gateways/location";
+import { createMap } from "./src/gateways/map";
+import { createNetwork } from "./src/gateways/network";
+import { createSplash } from "./src/gateways/splash";
+import { storage } from "./src/gateways/storage";
+import { tokenStore } from "./src/gateways/tokenStore";
+
+const gateways = {
+  config,
+  crashReports: createCrashReports(),
+  device,
+  haptics,
+  images,
+  links,
+  location,
+  map: createMap(),
+  network: createNetwork(config.apiUrl),
+  splash: createSplash(),
+  storage,
+  tokenStore,
+  WebSocket,
+};
+
+const PhoneApp = () => <App gateways={gateways} />;
+
+registerRootComponent(PhoneApp);

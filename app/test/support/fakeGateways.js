@@ -1,0 +1,38 @@
+import { View } from "react-native";
+
+const fakeStorage = (saved) => {
+  const values = new Map(Object.entries(saved));
+  return {
+    read: async (key) => values.get(key) ?? null,
+    write: async (key, value) => void values.set(key, JSON.parse(JSON.stringify(value))),
+    remove: async (key) => void values.delete(key),
+    keys: async () => [...values.keys()],
+  };
+};
+
+const fakeTokenStore = (token) => {
+  const { read, write, remove } = fakeStorage({ token });
+  return { read: () => read("token"), write: (value) => write("token", value), clear: () => remove("token") };
+};
+
+/** An English-language phone in Madrid, on which `user`, if given, has signed in. */
+export const fakeGateways = (user) => ({
+  config: { apiUrl: "https://api.citrine.test", version: "1.0.0" },
+  crashReports: { record: jest.fn() },
+  device: { languages: () => ["en"], country: () => "ES", timezone: () => "Europe/Madrid" },
+  haptics: { success: jest.fn(), warning: jest.fn(), tap: jest.fn() },
+  images: { pick: jest.fn(async () => []), formPart: ({ uri }) => uri },
+  links: {
+    initialUrl: async () => null,
+    onUrl: jest.fn(() => () => {}),
+    open: jest.fn(async () => true),
+    openSettings: jest.fn(),
+  },
+  location: { locate: jest.fn(async () => ({ point: { lat: 40.4168, lng: -3.7038 } })) },
+  map: { isAvailable: true, View },
+  network: { onChange: jest.fn(() => () => {}) },
+  splash: { hide: jest.fn() },
+  storage: fakeStorage(user ? { session: { user } } : {}),
+  tokenStore: fakeTokenStore(user && "token"),
+  WebSocket,
+});

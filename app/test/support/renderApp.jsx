@@ -1,0 +1,17 @@
+import { renderAsync } from "@testing-library/react-native";
+
+import App from "../../src/App";
+import { fakeGateways } from "./fakeGateways";
+import { fakeServer } from "./fakeServer";
+
+/**
+ * Renders the whole app on fake timers, signed in as `user` or else as a guest.
+ * `answers` go to fakeServer, and `gateways` replace some of fakeGateways.
+ */
+export const renderApp = async ({ user, answers, gateways: replaced } = {}) => {
+  jest.useFakeTimers();
+  const requests = fakeServer({ "GET /me": user, ...answers });
+  const gateways = { ...fakeGateways(user), ...replaced };
+  await renderAsync(<App gateways={gateways} />);
+  return { gateways, requests };
+};
