@@ -46,3 +46,6 @@ export { default as Sheet } from "./molecules/Sheet/Sheet";
 export { default as StatusPill } from "./molecules/StatusPill/StatusPill";
 export { default as TextField } from "./molecules/TextField/TextField";
 export { default as ToggleRow } from "./molecules/ToggleRow/ToggleRow";
+export { default as TimeField } from "./molecules/TimeField/TimeField";
+export { default as DateField } from "./molecules/DateField/DateField";
+export { default as WeeklyHoursField } from "./molecules/WeeklyHoursField/WeeklyHoursField";

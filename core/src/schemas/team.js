@@ -8,9 +8,11 @@ const weeklyInterval = z
   .object({ weekday: z.int().min(0).max(6), start: time.refine((start) => start < "24:00", "invalid_time"), end: time })
   .refine(({ start, end }) => start !== end, { message: "ends_before_start", path: ["end"] });
 
+export const INTERVALS_PER_DAY = 6;
+
 export const weeklyHours = z
   .array(weeklyInterval)
-  .max(42)
+  .max(7 * INTERVALS_PER_DAY)
   .transform((intervals, context) => {
     const overlapping = firstOverlappingInterval(intervals);
     if (overlapping >= 0) return refuse(context, "hours_overlap", [overlapping, "start"]);

@@ -5,3 +5,4 @@ export { default as errors } from "./errors";
 export { default as fieldErrors } from "./fieldErrors";
 export { default as profile } from "./profile";
 export { default as tabs } from "./tabs";
+export { default as hours } from "./hours";
