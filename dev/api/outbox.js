@@ -8,6 +8,7 @@ export const createOutbox = () => {
       messages.unshift(message);
       messages.splice(KEPT_MESSAGES);
     },
+    empty: () => messages.splice(0),
     /** Newest first; without an address, everyone's. */
     sentTo: (address) => messages.filter(({ to }) => !address || to === address),
   };
