@@ -35,6 +35,8 @@ CREATE TABLE appointments (
   status text NOT NULL CHECK (status IN ('pending', 'confirmed', 'completed', 'no_show', 'cancelled')),
   cancelled_by text CHECK (cancelled_by IN ('client', 'business')),
   note text NOT NULL DEFAULT '',
+  -- The business waived the price, so the visit counts as zero unless income is linked to it.
+  no_charge boolean NOT NULL DEFAULT false,
   -- Counts changes of time and status.
   revision integer NOT NULL DEFAULT 0,
   -- When the next reminder falls due.
