@@ -1,7 +1,9 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
+import { getCountries, getCountryCallingCode, isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
 import * as z from "zod";
 
+export const COUNTRIES = getCountries();
 export const isCountry = isSupportedCountry;
+export const callingCodeOf = (country) => `+${getCountryCallingCode(country)}`;
 
 // Phones paste numbers with invisible direction marks and narrow spaces.
 const visibleText = (typed) =>

@@ -12,6 +12,8 @@ export const TAGS = [
   "Me",
   "Notices",
   "Posts",
+  // What never changes while the app runs, but must load again if it failed offline.
+  "Reference",
   "Services",
   "Slots",
   "Team",

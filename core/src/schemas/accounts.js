@@ -32,6 +32,6 @@ export const profileChange = z
     homeLabel: line(200).nullable(),
     pushToken: line(200).nullable(),
     notifPrefs: z.object({ reminders: toggle, follows: toggle, business: toggle, messages: toggle }),
-    acceptTerms: z.literal(true),
+    acceptTerms: z.literal(true, "terms_not_accepted"),
   })
   .partial();

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { DEFAULT_LOCALE } from "../locales.js";
 import * as field from "./fields.js";
 
 export const placeSearch = z.object({
@@ -9,3 +10,5 @@ export const placeSearch = z.object({
 });
 
 export const pointQuery = z.object({ lat: field.numeric(field.latitude), lng: field.numeric(field.longitude) });
+
+export const countriesQuery = z.object({ locale: field.locale.default(DEFAULT_LOCALE) });

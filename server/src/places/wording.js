@@ -5,6 +5,8 @@ import { wordsOf } from "./keys.js";
 const COUNTRY_NAMES = new Map(LOCALES.map((locale) => [locale, new Intl.DisplayNames(locale, { type: "region" })]));
 const COUNTRY_INITIALS = { US: "USA EEUU EE UU", GB: "UK" };
 
+export const countryName = (country, locale) => COUNTRY_NAMES.get(locale).of(country);
+
 /** Whether each word starts a word of the place's name, region or country, as "or" and "usa" do for Portland. */
 export const describes = (words, { name, region, regionCode, country }) => {
   const countryNames = [...COUNTRY_NAMES.values()].map((names) => names.of(country));
@@ -14,7 +16,7 @@ export const describes = (words, { name, region, regionCode, country }) => {
 };
 
 export const presentPlace = ({ postcode, name, region, country, lat, lng }, locale) => ({
-  label: [postcode ? `${postcode} ${name}` : name, region !== name && region, COUNTRY_NAMES.get(locale).of(country)]
+  label: [postcode ? `${postcode} ${name}` : name, region !== name && region, countryName(country, locale)]
     .filter(Boolean)
     .join(", "),
   name,

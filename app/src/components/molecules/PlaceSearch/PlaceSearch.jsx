@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import { usePlacesQuery } from "../../../api/places";
+import { useDebounced, useDeviceCountry, useI18n } from "../../../hooks";
+import { space } from "../../../theme";
+import Column from "../../atoms/Column/Column";
+import Skeleton from "../../atoms/Skeleton/Skeleton";
+import CountryPicker from "../CountryPicker/CountryPicker";
+import Field from "../Field/Field";
+import Loaded from "../Loaded/Loaded";
+import SearchBox from "../SearchBox/SearchBox";
+import PlaceList from "./PlaceList";
+
+const MOST_SHOWN = 6;
+
+/** Finds a city or postcode, in a screen or a sheet. `onPick` gets `{label, name, postcode, country, point}`. */
+const PlaceSearch = ({ onPick }) => {
+  const { t } = useI18n();
+  const [country, setCountry] = useState(useDeviceCountry());
+  const [typed, setTyped] = useState("");
+  const q = useDebounced(typed.trim());
+  const places = usePlacesQuery({ q, country, limit: MOST_SHOWN }, { skip: !q });
+
+  const list = ({ items }) => <PlaceList places={items} onPick={onPick} />;
+  // The last answer stays while the next is on its way, so the list doesn't blink at each letter.
+  const meanwhile = places.data ? list(places.data) : <Skeleton cards={1} />;
+
+  return (
+    <Column gap={space.card}>
+      <CountryPicker value={country} onChange={setCountry} />
+      <Field label={t("places.search")}>
+        <SearchBox label={t("places.search")} placeholder={t("places.startTyping")} value={typed} onChange={setTyped} />
+      </Field>
+      {q ? (
+        <Loaded query={places} placeholder={meanwhile}>
+          {list}
+        </Loaded>
+      ) : null}
+    </Column>
+  );
+};
+
+export default PlaceSearch;

@@ -1,0 +1,3 @@
+import { EVERYONE, row } from "../row.js";
+
+export const rows = [row("GET /countries", EVERYONE)];
