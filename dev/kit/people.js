@@ -6,6 +6,8 @@ export const MADRID = { lat: 40.4168, lng: -3.7038 };
 
 export const lastCodeSentTo = (server, address) => /\b\d{6}\b/.exec(server.outbox.sentTo(address)[0].text)[0];
 
+export const codeOtherThan = (code) => `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
+
 /** Signs in through the API with the code from the outbox. Gives a caller that also has `id` and `identifier`. */
 export const signIn = async (server, identifier) => {
   const visitor = callerFor(server);

@@ -13,7 +13,7 @@ export const intoSession =
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    signInMethods: build.query({ query: () => get("/auth/methods") }),
+    signInMethods: build.query({ query: () => get("/auth/methods"), providesTags: ["Reference"] }),
     requestCode: build.mutation({ query: (body) => post("/auth/request-code", body) }),
     verifyCode: build.mutation({ queryFn: intoSession((body) => post("/auth/verify", body), signedIn) }),
     signOut: build.mutation({

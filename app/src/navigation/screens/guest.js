@@ -1,2 +1,3 @@
 // The screens of someone who is signed out, by route name.
-export {};
+export { default as EnterCode } from "../../screens/guest/EnterCode";
+export { default as Welcome } from "../../screens/guest/Welcome";

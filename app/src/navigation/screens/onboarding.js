@@ -1,2 +1,2 @@
 // The screens of someone who has signed in but has no name yet, by route name.
-export {};
+export { default as Onboarding } from "../../screens/guest/Onboarding";

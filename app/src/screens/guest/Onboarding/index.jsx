@@ -1,0 +1,28 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import PlaceStep from "./PlaceStep";
+import ProfileStep from "./ProfileStep";
+import RoleStep from "./RoleStep";
+import { useOnboardingForm } from "./useOnboardingForm";
+
+const Steps = createNativeStackNavigator();
+
+const STEPS = Object.entries({ RoleStep, ProfileStep, PlaceStep });
+
+/** One form over a stack of steps, so that every way of going back works and loses nothing. */
+const Onboarding = () => {
+  const form = useOnboardingForm();
+  return (
+    <Steps.Navigator screenOptions={{ headerShown: false }}>
+      {STEPS.map(([name, Step], index) => (
+        <Steps.Screen key={name} name={name}>
+          {({ navigation }) => (
+            <Step form={form} navigation={navigation} progress={{ step: index + 1, steps: STEPS.length }} />
+          )}
+        </Steps.Screen>
+      ))}
+    </Steps.Navigator>
+  );
+};
+
+export default Onboarding;
