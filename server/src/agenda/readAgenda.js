@@ -1,13 +1,35 @@
-import { spanOfDates, toIso } from "@citrine/core/time";
+import { later, spanOfDates, toIso, toMs } from "@citrine/core/time";
 
+import { LONGEST_VISIT } from "../booking/offer.js";
 import { presentAppointment } from "../booking/presentAppointment.js";
 import { workplaceOf } from "../businesses/access.js";
-import { findAgenda } from "./queries.js";
+import { mediaUrl } from "../media/urls.js";
+import { findAgenda, findAgendaFrame } from "./queries.js";
 
-/** The appointments that start on a date. Staff get only their own. */
+const presentColumn = (context, { avatarId, timeOff, ...member }) => ({
+  ...member,
+  avatarUrl: mediaUrl(context, avatarId),
+  timeOff: timeOff.map(([start, end]) => ({ start: toIso(start), end: toIso(end) })),
+});
+
+/** All that it takes to draw one date. Staff get only their own column. */
 export const readAgenda = async (context, businessId, { date }) => {
-  const { isOwner, staffId, timezone } = workplaceOf(context.user, businessId);
+  const { db, now, user } = context;
+  const { isOwner, staffId, timezone } = workplaceOf(user, businessId);
   const [from, to] = spanOfDates(timezone, date).map(toIso);
-  const rows = await findAgenda(context.db, { businessId, from, to, staffId: isOwner ? null : staffId });
-  return { items: rows.map((row) => presentAppointment(context, row)) };
+  const period = { businessId, from, to, staffId: isOwner ? null : staffId };
+
+  const [rows, { team, requestCount }] = await Promise.all([
+    findAgenda(db, period),
+    // Time off is read as far as a visit that starts on this date can reach.
+    findAgendaFrame(db, { ...period, now, latest: later(to, LONGEST_VISIT) }),
+  ]);
+  const appointments = rows.map((row) => presentAppointment(context, row));
+
+  return {
+    items: appointments.filter(({ start }) => toMs(start) >= toMs(from)),
+    carriedOver: appointments.filter(({ start }) => toMs(start) < toMs(from)),
+    team: (team ?? []).map((member) => presentColumn(context, member)),
+    ...(isOwner && { requestCount }),
+  };
 };

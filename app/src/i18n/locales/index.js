@@ -1,3 +1,4 @@
+export { default as agenda } from "./agenda";
 export { default as bookings } from "./bookings";
 export { default as categories } from "./categories";
 export { default as common } from "./common";

@@ -1,3 +1,4 @@
 // The screens of the tab bars, by route name.
 export { default as Profile } from "../../screens/account/Profile";
 export { default as Bookings } from "../../screens/client/Bookings";
+export { default as Agenda } from "../../screens/business/Agenda";

@@ -1,5 +1,8 @@
 import { TUESDAY } from "@citrine/dev/kit/salon.js";
 
-import { row, TEAM } from "../row.js";
+import { OWNER, row, TEAM } from "../row.js";
 
-export const rows = [row("GET /businesses/:businessId/agenda", TEAM, { query: { date: TUESDAY } })];
+export const rows = [
+  row("GET /businesses/:businessId/agenda", TEAM, { query: { date: TUESDAY } }),
+  row("GET /businesses/:businessId/requests", OWNER),
+];

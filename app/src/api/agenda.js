@@ -1,0 +1,19 @@
+import { api, paged } from "./api";
+import { get, post } from "./http";
+
+export const { useAgendaQuery, useRequestsInfiniteQuery, useBookManuallyMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    agenda: build.query({
+      query: ({ businessId, date }) => get(`/businesses/${businessId}/agenda`, { date }),
+      providesTags: ["Appointments", "Team"],
+    }),
+    requests: build.infiniteQuery({
+      ...paged((businessId) => get(`/businesses/${businessId}/requests`)),
+      providesTags: ["Appointments"],
+    }),
+    bookManually: build.mutation({
+      query: ({ businessId, ...booking }) => post(`/businesses/${businessId}/appointments`, booking),
+      invalidatesTags: ["Appointments", "Slots"],
+    }),
+  }),
+});

@@ -1,0 +1,46 @@
+import { subtractSpans } from "@citrine/core/hours";
+import { HOUR, MINUTE, toMs } from "@citrine/core/time";
+
+// Where things go on the grid. Height is elapsed time from `origin`, the instant at the top of a column, so a day on
+// which the clocks change is an hour shorter or taller and nothing on it overlaps.
+
+export const HOUR_HEIGHT = 96;
+export const RULER_WIDTH = 46;
+
+const NARROWEST_COLUMN = 104;
+const CELL = 30 * MINUTE;
+
+export const offsetOf = (instant, origin) => ((toMs(instant) - origin) / HOUR) * HOUR_HEIGHT;
+
+export const frameOf = ([start, end], origin) => ({ top: offsetOf(start, origin), height: offsetOf(end, start) });
+
+/** Columns share the width. When they don't all fit, the last on screen is cut in half to show that there are more. */
+export const columnWidthFor = (gridWidth, columnCount) => {
+  const room = gridWidth - RULER_WIDTH;
+  const fitting = room / NARROWEST_COLUMN;
+  return room / (columnCount <= fitting ? columnCount : Math.round(fitting) - 0.5);
+};
+
+const stepsThrough = ([from, to], step) =>
+  Array.from({ length: Math.ceil((to - from) / step) }, (_unused, index) => from + index * step);
+
+export const hoursOf = (span) => stepsThrough(span, HOUR);
+
+/** What can be tapped: each half hour of a span, less what is taken, so a cell begins where a visit ends. */
+export const freeCells = (span, taken) =>
+  subtractSpans(
+    stepsThrough(span, CELL).map((start) => [start, start + CELL]),
+    taken,
+  );
+
+/** The [first, last) of equal parts to draw: those on screen from `scrolledPast`, and `spare` more on each side. */
+export const partsNear = ({ scrolledPast, partSize, screenSize, spare }) => [
+  Math.max(scrolledPast - spare, 0),
+  scrolledPast + Math.ceil(screenSize / partSize) + 1 + spare,
+];
+
+/** The stretch of a span between two of its hours, counted from its top. */
+export const sliceOfSpan = ([from, to], firstHour, lastHour) => [
+  from + firstHour * HOUR,
+  Math.min(from + lastHour * HOUR, to),
+];

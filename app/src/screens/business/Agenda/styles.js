@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+
+import { colors, sizes, space } from "../../../theme";
+
+export const styles = StyleSheet.create({
+  date: {
+    flex: 1,
+    minHeight: sizes.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.tight,
+  },
+  requests: { padding: space.tight, backgroundColor: colors.card },
+});
