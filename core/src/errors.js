@@ -29,6 +29,15 @@ export const ERRORS = {
   // Businesses
   currency_fixed: [409, "The currency is fixed by the first booking or cash entry."],
 
+  // Team
+  wrong_invite: [404, "The invite code is wrong, used or expired."],
+  already_joined: [409, "This team member has already joined."],
+  already_in_team: [409, "You are already in this team."],
+  owner_stays: [409, "The owner cannot be removed from the team."],
+  too_much_time_off: [409, "The limit is 200 coming periods of time off for a member, and 200 for the business."],
+  nobody_free: [409, "No such colleague offers the service and is free at that time."],
+  too_many_invite_tries: [429, "The limit is 10 wrong invite codes an hour for an account, and 60 for a network."],
+
   // Booking
   not_offered: [400, "That service is not offered by that team member."],
   slot_taken: [409, "That time was just taken."],

@@ -11,6 +11,7 @@ export const LIMITS = {
   largestPage: 100,
   businessesPerOwner: 10,
   staffPerBusiness: 100,
+  timeOffPeriods: 200,
   servicesPerBusiness: 500,
   servicesPerVisit: 5,
   futureBookingsPerBusiness: 10,

@@ -1,14 +1,19 @@
 import { signUp } from "./people.js";
 
-/** Gives one of `salon.team` an account of their own, and returns its caller. */
-export const joinTeam = async (server, salon, member) => {
-  const person = await signUp(server, { role: "staff", displayName: member.name });
-  const values = [person.id, member.id, salon.business.id];
-  await server.db.query("UPDATE staff SET user_id = $1 WHERE id = $2 AND business_id = $3", values);
+/** Invites one of `salon.team`, who signs up and joins. Gives their caller. */
+export const joinTeam = async (server, salon, member, profile) => {
+  const person = await signUp(server, { role: "staff", displayName: member.name, ...profile });
+  const { code } = await salon.owner.post(`/staff/${member.id}/invite`);
+  await person.post("/invites/accept", { code });
   return person;
 };
 
-export const removeFromTeam = async (server, salon, member) => {
-  const values = [server.clock.now(), member.id, salon.business.id];
-  await server.db.query("UPDATE staff SET removed_at = $1 WHERE id = $2 AND business_id = $3", values);
-};
+export const removeFromTeam = (_server, salon, member) => salon.owner.delete(`/staff/${member.id}`);
+
+/** Gives one of `salon.team` a whole day off, or closes the salon for it when `member` is null. */
+export const takeDayOff = (salon, member, date) =>
+  salon.owner.post(`${salon.path}/time-off`, {
+    staffId: member?.id,
+    start: salon.at("00:00", date),
+    end: salon.at("24:00", date),
+  });

@@ -12,6 +12,8 @@ import { mediaRoutes } from "./media/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
 import { serviceRoutes } from "./services/routes.js";
+import { forgetPastClashes } from "./team/affectedBookings.js";
+import { forgetOldInviteTries } from "./team/invites.js";
 import { teamRoutes } from "./team/routes.js";
 
 export const routes = [
@@ -32,4 +34,11 @@ export const routes = [
 export const tasks = {};
 
 /** Work that falls due with time, each `(context)`. They run every minute, and are safe to run twice at once. */
-export const sweeps = [lapseRequests, forgetOldCodes, forgetIdleSessions, forgetOldReplies];
+export const sweeps = [
+  lapseRequests,
+  forgetOldCodes,
+  forgetIdleSessions,
+  forgetOldReplies,
+  forgetOldInviteTries,
+  forgetPastClashes,
+];

@@ -7,6 +7,7 @@ const STALE_AFTER = {
   // Anything may have happened while there was no socket.
   ready: TAGS,
   appointment_changed: ["Appointments", "Slots"],
+  team_changed: ["Me", "Team", "Appointments", "Slots"],
   slot_taken: ["Slots"],
   notification: ["Notices"],
 };

@@ -1,8 +1,5 @@
-import { epochMs } from "../db/fragments.js";
+import { spans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
-
-const spans = (start, end) =>
-  `coalesce(json_agg(json_build_array(${epochMs(start)}, ${epochMs(end)}) ORDER BY ${start}), '[]')`;
 
 /** The `staff m` row as the slot engine takes it, between $earliest and $latest, leaving out appointment $movingId. */
 export const MEMBER_CALENDAR = `

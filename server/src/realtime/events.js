@@ -22,4 +22,11 @@ export const slotTaken = ({ businessId, staffId, start, end }) => ({
   data: { businessId, staffId, start, end },
 });
 
+/** Members without an account stand as null among the `userIds`. */
+export const teamChanged = (userIds, businessId) => ({
+  to: [...new Set(userIds)].filter(Boolean).map(rooms.user),
+  event: "team_changed",
+  data: { businessId },
+});
+
 export const sessionEnded = (sessionId) => ({ to: [rooms.session(sessionId)], event: "session_ended" });

@@ -1,12 +1,12 @@
-import { epochMs } from "../db/fragments.js";
+import { spans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
 const MEMBER = `
   SELECT m.id, m.business_id, m.user_id, m.name, m.service_ids::text[], m.weekly_hours, u.avatar_id,
-    coalesce((
-      SELECT json_agg(json_build_array(${epochMs("starts_at")}, ${epochMs("ends_at")}) ORDER BY starts_at)
-      FROM time_off WHERE business_id = m.business_id AND staff_id = m.id
-    ), '[]') AS time_off
+    (SELECT expires_at FROM invites WHERE staff_id = m.id) AS invite_expires_at,
+    (
+      SELECT ${spans("starts_at", "ends_at")} FROM time_off WHERE business_id = m.business_id AND staff_id = m.id
+    ) AS time_off
   FROM staff m LEFT JOIN users u ON u.id = m.user_id
   WHERE m.removed_at IS NULL`;
 
@@ -34,8 +34,15 @@ export const updateMember = many(`
     weekly_hours = coalesce($weeklyHours, weekly_hours)
   WHERE id = $staffId`);
 
-export const replaceTimeOff = many(`
-  WITH dropped AS (DELETE FROM time_off WHERE business_id = $businessId AND staff_id = $staffId)
-  INSERT INTO time_off (business_id, staff_id, starts_at, ends_at)
-  SELECT $businessId, $staffId, period.start, period."end"
-  FROM json_to_recordset($periods) period (start timestamptz, "end" timestamptz)`);
+export const markRemoved = many(`
+  WITH uninvited AS (DELETE FROM invites WHERE staff_id = $staffId),
+    freed AS (DELETE FROM time_off WHERE business_id = $businessId AND staff_id = $staffId AND ends_at > $now)
+  UPDATE staff SET removed_at = $now WHERE id = $staffId`);
+
+export const lockLiveAppointments = many(`
+  SELECT FROM appointments WHERE staff_id = $staffId AND status IN ('pending', 'confirmed')
+  ORDER BY id FOR NO KEY UPDATE`);
+
+export const deleteWorkCopies = many(`
+  WITH replies AS (DELETE FROM saved_replies WHERE user_id = $userId AND reply ->> 'staffId' = $staffId)
+  DELETE FROM notices WHERE user_id = $userId AND business_id = $businessId AND kind = ANY($workKinds)`);

@@ -18,6 +18,7 @@ export default {
     hours_overlap: "This shift overlaps another. Shorten or remove one of them.",
     range_too_long: "Choose at most %{limit} days.",
     not_your_upload: "That photo is no longer available. Add it again.",
+    already_over: "That time has already passed.",
   },
   es: {
     required: "Este dato es obligatorio.",
@@ -38,6 +39,7 @@ export default {
     hours_overlap: "Este turno se solapa con otro. Acorta o quita uno de los dos.",
     range_too_long: "Elige %{limit} días como máximo.",
     not_your_upload: "Esa foto ya no está disponible. Añádela de nuevo.",
+    already_over: "Esa hora ya ha pasado.",
   },
   fr: {
     required: "Ce champ est obligatoire.",
@@ -58,5 +60,6 @@ export default {
     hours_overlap: "Cette plage en chevauche une autre. Raccourcissez ou retirez l’une des deux.",
     range_too_long: "Choisissez %{limit} jours au maximum.",
     not_your_upload: "Cette photo n’est plus disponible. Ajoutez-la de nouveau.",
+    already_over: "Cette heure est déjà passée.",
   },
 };
