@@ -4,5 +4,6 @@ export const paths = {
   booking: (appointmentId) => `/bookings/${appointmentId}`,
   appointment: (appointmentId) => `/appointments/${appointmentId}`,
   openBusiness: () => "/open-business",
+  setUpBusiness: () => "/set-up-business",
   joinTeam: () => "/join",
 };

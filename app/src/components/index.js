@@ -52,3 +52,4 @@ export { default as TextField } from "./molecules/TextField/TextField";
 export { default as TimeField } from "./molecules/TimeField/TimeField";
 export { default as ToggleRow } from "./molecules/ToggleRow/ToggleRow";
 export { default as WeeklyHoursField } from "./molecules/WeeklyHoursField/WeeklyHoursField";
+export { default as SetupChecklist } from "./molecules/SetupChecklist/SetupChecklist";

@@ -6,6 +6,7 @@ const LINKED_SCREENS = {
   BookingDetail: paths.booking(":appointmentId"),
   Appointment: paths.appointment(":appointmentId"),
   OpenBusiness: paths.openBusiness(),
+  SetUpBusiness: paths.setUpBusiness(),
   JoinTeam: paths.joinTeam(),
 };
 

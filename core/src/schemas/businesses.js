@@ -5,6 +5,7 @@ import { normalisePhone } from "../contact.js";
 import { LIMITS, RADIUS_KM } from "../limits.js";
 import { timeZoneNamed } from "../time.js";
 import * as field from "./fields.js";
+import { weeklyHours } from "./team.js";
 
 const category = z.enum(CATEGORIES);
 
@@ -14,7 +15,10 @@ const businessFields = z.object({
   address: field.requiredLine(200),
   country: field.country,
   phone: field.requiredLine(40),
-  postcode: field.line(20).optional(),
+  postcode: field
+    .line(20)
+    .transform((typed) => typed || null)
+    .nullish(),
   point: field.point.optional(),
   timezone: field
     .line(60)
@@ -41,6 +45,11 @@ export const withNormalPhone = (country) => (fields, context) => {
 
 export const newBusiness = businessFields.transform(withNormalPhone());
 export const businessChange = (country) => businessFields.partial().transform(withNormalPhone(country));
+
+/** The app always sends the pin that the owner saw. */
+export const pinnedBusiness = businessFields.extend({ point: field.point }).transform(withNormalPhone());
+
+export const firstHours = z.object({ weeklyHours: weeklyHours.refine(({ length }) => length > 0, "required") });
 
 export const nearbySearch = z.object({
   lat: field.numeric(field.latitude),

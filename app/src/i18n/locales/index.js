@@ -10,3 +10,7 @@ export { default as places } from "./places";
 export { default as profile } from "./profile";
 export { default as signIn } from "./signIn";
 export { default as tabs } from "./tabs";
+export { default as manage } from "./manage";
+export { default as services } from "./services";
+export { default as setup } from "./setup";
+export { default as usualServices } from "./usualServices";

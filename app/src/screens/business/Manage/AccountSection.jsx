@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { ListRow, Section } from "../../../components";
+import { useI18n } from "../../../hooks";
+
+const AccountSection = () => {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  return (
+    <Section title={t("profile.account")}>
+      <ListRow
+        icon="person-circle-outline"
+        title={t("manage.settings")}
+        detail={t("manage.settingsHint")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+    </Section>
+  );
+};
+
+export default AccountSection;

@@ -1,0 +1,29 @@
+import { displayPhone } from "@citrine/core/contact";
+import { useNavigation } from "@react-navigation/native";
+
+import { Avatar, ListCard, Text } from "../../../components";
+import { useI18n } from "../../../hooks";
+import { colors } from "../../../theme";
+import { joinDetails } from "../../../utils/joinDetails";
+
+const BusinessCard = ({ business }) => {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      leading={<Avatar name={business.name} url={business.pictureUrl} size={64} square />}
+      title={business.name}
+      detail={joinDetails(t(`categories.${business.category}`), displayPhone(business.phone))}
+      onPress={() => navigation.navigate("BusinessDetails")}
+    >
+      <Text variant="small" lines={2}>
+        {joinDetails(business.address, business.locality)}
+      </Text>
+      <Text variant="label" color={colors.money}>
+        {t("manage.editDetails")}
+      </Text>
+    </ListCard>
+  );
+};
+
+export default BusinessCard;

@@ -1,0 +1,35 @@
+import { useBusinessQuery } from "../../../api/businesses";
+import { Column, Grid, Loaded, Screen, SetupChecklist, Skeleton } from "../../../components";
+import { useI18n, useIsTablet, useWorkplace } from "../../../hooks";
+import { space } from "../../../theme";
+import SidesSection from "../../account/Profile/SidesSection";
+import AccountSection from "./AccountSection";
+import BookingSection from "./BookingSection";
+import BusinessCard from "./BusinessCard";
+import WorkSection from "./WorkSection";
+
+const Manage = () => {
+  const { t } = useI18n();
+  const business = useBusinessQuery(useWorkplace().businessId);
+
+  return (
+    <Screen title={t("tabs.Manage")}>
+      <Loaded query={business} placeholder={<Skeleton cards={1} />}>
+        {(loaded) => <BusinessCard business={loaded} />}
+      </Loaded>
+      <SetupChecklist />
+      <Grid columns={useIsTablet() ? 2 : 1} gap={space.card}>
+        <Column gap={space.card}>
+          <WorkSection />
+          {business.data ? <BookingSection business={business.data} /> : null}
+        </Column>
+        <Column gap={space.card}>
+          <AccountSection />
+          <SidesSection />
+        </Column>
+      </Grid>
+    </Screen>
+  );
+};
+
+export default Manage;
