@@ -45,4 +45,12 @@ export const ERRORS = {
   too_many_bookings: [409, "A client may hold 10 future bookings per business."],
   too_late: [409, "A booking can be changed until 2 hours before it starts."],
   bad_transition: [409, "The appointment's status does not allow this."],
+
+  // Cash
+  day_closed: [409, "That cash day is closed."],
+  day_open: [409, "That cash day is already open."],
+  day_not_started: [409, "That day has not started yet."],
+  already_voided: [409, "That entry is already voided."],
+  already_paid: [409, "That appointment has a payment."],
+  payment_changed: [409, "What is paid for that appointment is no longer paidBefore."],
 };

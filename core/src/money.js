@@ -5,6 +5,11 @@ export const fromCents = (cents) => (cents / 100).toFixed(2);
 export const sumAmounts = (amounts) => fromCents(amounts.reduce((total, amount) => total + toCents(amount), 0));
 export const subtractAmounts = (amount, less) => fromCents(toCents(amount) - toCents(less));
 
+/** False for a fraction of a currency that has none, such as the yen. */
+export const fitsCurrency = (amount, currency) =>
+  toCents(amount) % 100 === 0 ||
+  new Intl.NumberFormat("en", { style: "currency", currency }).resolvedOptions().maximumFractionDigits > 0;
+
 const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const GROUPED = /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,2}))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -37,6 +37,10 @@ CREATE TABLE appointments (
   note text NOT NULL DEFAULT '',
   -- The business waived the price, so the visit counts as zero unless income is linked to it.
   no_charge boolean NOT NULL DEFAULT false,
+  -- Its linked income, kept by a trigger on cash_entries, so that unpaid visits are found without reading the rest.
+  paid numeric(16, 2) NOT NULL DEFAULT 0 CHECK (paid >= 0),
+  awaits_payment boolean NOT NULL
+    GENERATED ALWAYS AS (status = 'completed' AND price > 0 AND paid = 0 AND NOT no_charge) STORED,
   -- Counts changes of time and status.
   revision integer NOT NULL DEFAULT 0,
   -- When the next reminder falls due.
@@ -51,4 +55,5 @@ CREATE INDEX appointments_by_business ON appointments (business_id, starts_at);
 CREATE INDEX appointments_by_client ON appointments (client_id, starts_at) WHERE client_id IS NOT NULL;
 CREATE INDEX appointments_by_record ON appointments (client_record_id, starts_at);
 CREATE INDEX appointments_pending ON appointments (business_id, starts_at) WHERE status = 'pending';
+CREATE INDEX appointments_awaiting_payment ON appointments (business_id, starts_at, id) WHERE awaits_payment;
 CREATE INDEX appointments_to_remind ON appointments (remind_at) WHERE remind_at IS NOT NULL;

@@ -39,3 +39,17 @@ CREATE TABLE cash_closings (
   PRIMARY KEY (business_id, day_key, seq),
   FOREIGN KEY (business_id, day_key) REFERENCES cash_days ON DELETE CASCADE
 );
+
+-- Keeps appointments.paid true, whoever writes an entry. Taking money for a visit also ends its "no charge".
+CREATE FUNCTION count_payment() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  counts_now integer := (NEW.voided_at IS NULL)::integer;
+  counted_before integer := (TG_OP = 'UPDATE' AND OLD.voided_at IS NULL)::integer;
+BEGIN
+  UPDATE appointments SET paid = paid + NEW.amount * (counts_now - counted_before), no_charge = false
+  WHERE id = NEW.appointment_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER count_payment AFTER INSERT OR UPDATE OF voided_at ON cash_entries
+  FOR EACH ROW WHEN (NEW.type = 'income' AND NEW.appointment_id IS NOT NULL) EXECUTE FUNCTION count_payment();

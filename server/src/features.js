@@ -5,6 +5,7 @@ import { agendaRoutes } from "./agenda/routes.js";
 import { lapseRequests } from "./booking/lapseRequests.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { businessRoutes } from "./businesses/routes.js";
+import { cashRoutes } from "./cash/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
@@ -22,6 +23,7 @@ export const routes = [
   ...agendaRoutes,
   ...bookingRoutes,
   ...businessRoutes,
+  ...cashRoutes,
   ...discoverRoutes,
   ...mediaRoutes,
   ...noticeRoutes,

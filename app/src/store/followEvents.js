@@ -8,6 +8,7 @@ const STALE_AFTER = {
   ready: TAGS,
   appointment_changed: ["Appointments", "Slots"],
   team_changed: ["Me", "Team", "Appointments", "Slots"],
+  cash_changed: ["Cash", "Appointments"],
   slot_taken: ["Slots"],
   notification: ["Notices"],
 };

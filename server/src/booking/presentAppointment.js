@@ -34,7 +34,12 @@ export const presentAppointment = (context, row) => {
     createdAt: row.createdAt,
   };
   if (parties.includes("client")) appointment.business = businessOf(context, row);
-  if (parties.includes("owner")) appointment.clientPhone = row.clientPhone;
+  if (parties.includes("owner")) {
+    appointment.clientPhone = row.clientPhone;
+    appointment.paid = row.paid;
+    appointment.noCharge = row.noCharge;
+    appointment.awaitsPayment = row.awaitsPayment;
+  }
   if (parties.includes("owner") || parties.includes("staff")) {
     appointment.clientName = row.clientName;
     appointment.clientDeleted = row.clientDeleted;

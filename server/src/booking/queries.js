@@ -4,6 +4,7 @@ import { many, one } from "../db/statement.js";
 export const selectAppointments = (source = "appointments") => `
   SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
     a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.revision, a.created_at,
+    a.paid, a.no_charge, a.awaits_payment,
     m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
     c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
     b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,

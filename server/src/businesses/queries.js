@@ -23,7 +23,12 @@ export const lockBusiness = one(`
 
 export const countOwnedBusinesses = one(`SELECT count(*) FROM businesses WHERE owner_id = $userId`);
 
-export const hasTakings = one(`SELECT EXISTS (SELECT FROM appointments WHERE business_id = $businessId)`);
+export const hasTakings = one(`
+  SELECT EXISTS (
+    SELECT FROM appointments WHERE business_id = $businessId
+    UNION ALL
+    SELECT FROM cash_entries WHERE business_id = $businessId
+  )`);
 
 export const insertBusiness = one(`
   INSERT INTO businesses (

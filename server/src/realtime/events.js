@@ -29,4 +29,10 @@ export const teamChanged = (userIds, businessId) => ({
   data: { businessId },
 });
 
+export const cashChanged = (ownerId, businessId) => ({
+  to: [rooms.user(ownerId)],
+  event: "cash_changed",
+  data: { businessId },
+});
+
 export const sessionEnded = (sessionId) => ({ to: [rooms.session(sessionId)], event: "session_ended" });
