@@ -27,6 +27,7 @@ export const ERRORS = {
   not_jpeg: [415, "A picture must be a JPEG."],
 
   // Businesses
+  home_needs_approval: [409, "A business at a home address always approves its bookings."],
   currency_fixed: [409, "The currency is fixed by the first booking or cash entry."],
 
   // Team

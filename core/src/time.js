@@ -25,6 +25,8 @@ export const weekdayOfDay = (dayNumber) => (dayNumber + 4) % 7;
 export const timeZoneNamed = (name) =>
   moment.tz.names().find((known) => known.toLowerCase() === name.toLowerCase()) ?? null;
 
+export const timeZonesOf = (country) => moment.tz.zonesForCountry(country) ?? [];
+
 const wallClockMs = (timezone, instant) => toMs(instant) - moment.tz.zone(timezone).utcOffset(toMs(instant)) * MINUTE;
 
 export const dayNumberIn = (timezone, instant) => Math.floor(wallClockMs(timezone, instant) / DAY);

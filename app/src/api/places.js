@@ -3,7 +3,7 @@ import { get } from "./http";
 
 const providesTags = ["Reference"];
 
-export const { usePlacesQuery, useLazyPlaceAtQuery, useCountriesQuery } = api.injectEndpoints({
+export const { usePlacesQuery, usePlaceAtQuery, useLazyPlaceAtQuery, useCountriesQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     places: build.query({ query: (search) => get("/places", search), providesTags }),
     /** `{locality, country, timezone, currency}` at a point. */

@@ -35,6 +35,7 @@ export { default as Header } from "./molecules/Header/Header";
 export { default as ListCard } from "./molecules/ListCard/ListCard";
 export { default as ListRow } from "./molecules/ListRow/ListRow";
 export { default as Loaded } from "./molecules/Loaded/Loaded";
+export { default as LoadedScreen } from "./molecules/LoadedScreen/LoadedScreen";
 export { default as Menu } from "./molecules/Menu/Menu";
 export { default as OfflineBar } from "./molecules/OfflineBar/OfflineBar";
 export { default as PagedList } from "./molecules/PagedList/PagedList";

@@ -18,6 +18,7 @@ export const presentBusiness = (context, row) => ({
   phone: row.phone,
   timezone: row.timezone,
   currency: row.currency,
+  currencyFixed: row.currencyFixed ?? undefined,
   pictureUrl: mediaUrl(context, row.pictureId),
   isPrivate: row.isPrivate,
   approveBookings: row.approveBookings,

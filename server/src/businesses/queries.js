@@ -6,6 +6,12 @@ export const BUSINESS_COLUMNS = `
   b.lng, b.geohash, b.timezone, b.currency, b.picture_id, b.is_private, b.approve_bookings, b.hide_address,
   b.follower_count, b.rating_count, b.rating_stars, b.listed`;
 
+const HAS_TAKINGS = `EXISTS (
+  SELECT FROM appointments WHERE business_id = $businessId
+  UNION ALL
+  SELECT FROM cash_entries WHERE business_id = $businessId
+)`;
+
 export const businessExists = one(`SELECT id FROM businesses WHERE id = $businessId AND erased_at IS NULL`);
 
 export const findListing = one(`SELECT id, listed FROM businesses WHERE id = $businessId`);
@@ -14,7 +20,8 @@ export const findBusiness = one(`
   SELECT ${BUSINESS_COLUMNS},
     b.hide_address AND EXISTS (
       SELECT FROM appointments WHERE client_id = $viewerId AND business_id = b.id AND status = 'confirmed'
-    ) AS viewer_is_expected
+    ) AS viewer_is_expected,
+    CASE WHEN b.owner_id = $viewerId THEN ${HAS_TAKINGS} END AS currency_fixed
   FROM businesses b
   WHERE b.id = $businessId`);
 
@@ -23,12 +30,7 @@ export const lockBusiness = one(`
 
 export const countOwnedBusinesses = one(`SELECT count(*) FROM businesses WHERE owner_id = $userId`);
 
-export const hasTakings = one(`
-  SELECT EXISTS (
-    SELECT FROM appointments WHERE business_id = $businessId
-    UNION ALL
-    SELECT FROM cash_entries WHERE business_id = $businessId
-  )`);
+export const hasTakings = one(`SELECT ${HAS_TAKINGS}`);
 
 export const insertBusiness = one(`
   INSERT INTO businesses (

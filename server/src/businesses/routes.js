@@ -2,8 +2,9 @@ import { newBusiness } from "@citrine/core/schemas/businesses";
 import * as z from "zod";
 
 import { get, patch, post } from "../http/route.js";
+import { changeBusiness } from "./changeBusiness.js";
+import { openBusiness } from "./openBusiness.js";
 import { readBusiness } from "./readBusiness.js";
-import { changeBusiness, openBusiness } from "./saveBusiness.js";
 
 export const businessRoutes = [
   post("/businesses", { body: newBusiness, creates: true }, (context, { body }) => openBusiness(context, body)),

@@ -14,3 +14,4 @@ export { default as manage } from "./manage";
 export { default as services } from "./services";
 export { default as setup } from "./setup";
 export { default as usualServices } from "./usualServices";
+export { default as details } from "./details";

@@ -13,10 +13,14 @@ import PlaceList from "./PlaceList";
 
 const MOST_SHOWN = 6;
 
-/** Finds a city or postcode, in a screen or a sheet. `onPick` gets `{label, name, postcode, country, point}`. */
-const PlaceSearch = ({ onPick }) => {
+/**
+ * Finds a city or postcode, in a screen or a sheet. It asks for the `country` unless given one.
+ * `onPick` gets `{label, name, postcode, country, point}`.
+ */
+const PlaceSearch = ({ country: givenCountry, onPick }) => {
   const { t } = useI18n();
-  const [country, setCountry] = useState(useDeviceCountry());
+  const [chosenCountry, setCountry] = useState(useDeviceCountry());
+  const country = givenCountry ?? chosenCountry;
   const [typed, setTyped] = useState("");
   const q = useDebounced(typed.trim());
   const places = usePlacesQuery({ q, country, limit: MOST_SHOWN }, { skip: !q });
@@ -27,9 +31,15 @@ const PlaceSearch = ({ onPick }) => {
 
   return (
     <Column gap={space.card}>
-      <CountryPicker value={country} onChange={setCountry} />
+      {givenCountry ? null : <CountryPicker value={country} onChange={setCountry} />}
       <Field label={t("places.search")}>
-        <SearchBox label={t("places.search")} placeholder={t("places.startTyping")} value={typed} onChange={setTyped} />
+        <SearchBox
+          label={t("places.search")}
+          placeholder={t("places.startTyping")}
+          value={typed}
+          onChange={setTyped}
+          autoFocus={Boolean(givenCountry)}
+        />
       </Field>
       {q ? (
         <Loaded query={places} placeholder={meanwhile}>

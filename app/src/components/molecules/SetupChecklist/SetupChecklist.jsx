@@ -10,9 +10,10 @@ import Card from "../../atoms/Card/Card";
 import Pill from "../../atoms/Pill/Pill";
 import Row from "../../atoms/Row/Row";
 import Text from "../../atoms/Text/Text";
+import { styles } from "./styles";
 
-/** Tells an owner what is left to do, for as long as the business cannot be booked. */
-const SetupChecklist = ({ style }) => {
+/** Tells an owner what is left to do, for as long as the business cannot be booked. `inset` suits a bare page. */
+const SetupChecklist = ({ inset }) => {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { businessId, isOwner } = useWorkplace();
@@ -24,7 +25,7 @@ const SetupChecklist = ({ style }) => {
   const done = ["details", "service", "hours"].filter((step) => !missing.includes(step));
 
   return (
-    <Card edge style={style}>
+    <Card edge style={inset && styles.inset}>
       <Text role="heading" aria-level={2} variant="heading">
         {t("setup.notBookable")}
       </Text>

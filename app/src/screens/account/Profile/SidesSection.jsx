@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useDispatch } from "react-redux";
 
 import { ListRow, Section } from "../../../components";
@@ -6,6 +7,7 @@ import { CLIENT_SIDE, sideChosen } from "../../../store/session";
 
 const SidesSection = () => {
   const { t } = useI18n();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const current = useWorkplace();
   const others = useUser().workplaces.filter((workplace) => workplace !== current);
@@ -29,6 +31,12 @@ const SidesSection = () => {
           onPress={() => dispatch(sideChosen(businessId))}
         />
       ))}
+      <ListRow
+        icon="add-circle-outline"
+        title={t("details.open")}
+        detail={t("details.openHint")}
+        onPress={() => navigation.navigate("OpenBusiness")}
+      />
     </Section>
   );
 };

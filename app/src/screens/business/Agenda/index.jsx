@@ -2,7 +2,7 @@ import { spanOfDates } from "@citrine/core/time";
 import { useCallback, useMemo, useState } from "react";
 
 import { useAgendaQuery } from "../../../api/agenda";
-import { IconButton, Loaded, Screen } from "../../../components";
+import { IconButton, Loaded, Screen, SetupChecklist } from "../../../components";
 import { useI18n, useNow, useToday, useWorkplace } from "../../../hooks";
 import { joinDetails } from "../../../utils/joinDetails";
 import DayGrid from "./DayGrid";
@@ -58,6 +58,7 @@ const Agenda = ({ navigation }) => {
       }
       scroll={false}
     >
+      <SetupChecklist inset />
       <RequestsBanner count={query.data?.requestCount} />
       {isList ? (
         <DayList query={query} onOpen={open} onAdd={isOwner ? add : undefined} />

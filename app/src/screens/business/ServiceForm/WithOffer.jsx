@@ -1,7 +1,7 @@
 import { useBusinessQuery } from "../../../api/businesses";
 import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
-import { Loaded, Screen } from "../../../components";
+import { LoadedScreen } from "../../../components";
 import { useWorkplace } from "../../../hooks";
 
 /** Draws a screen from the workplace's `{business, services, team}`, once all are in. `refresh` reads them again. */
@@ -9,17 +9,10 @@ const WithOffer = ({ title, children }) => {
   const { businessId } = useWorkplace();
   const queries = [useBusinessQuery(businessId), useServicesQuery(businessId), useTeamQuery(businessId)];
   const refresh = () => Promise.all(queries.map(({ refetch }) => refetch()));
-  const content = (
-    <Loaded query={queries}>
+  return (
+    <LoadedScreen title={title} query={queries}>
       {(business, services, team) => children({ business, services: services.items, team: team.items, refresh })}
-    </Loaded>
-  );
-  return queries.every(({ data }) => data) ? (
-    content
-  ) : (
-    <Screen title={title} narrow>
-      {content}
-    </Screen>
+    </LoadedScreen>
   );
 };
 
