@@ -8,6 +8,7 @@ const invalidatesTags = ["Appointments", "Slots"];
 export const {
   useBookingsInfiniteQuery,
   useAppointmentQuery,
+  useLazyAppointmentQuery,
   useBookMutation,
   useSetStatusMutation,
   useRescheduleMutation,

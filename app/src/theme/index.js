@@ -20,6 +20,7 @@ export const colors = {
   night: "#242a47",
   glass: "rgba(255, 255, 255, 0.12)",
   frost: "rgba(255, 255, 255, 0.3)",
+  inset: "rgba(0, 0, 0, 0.2)",
   shade: "rgba(0, 0, 0, 0.55)",
 };
 

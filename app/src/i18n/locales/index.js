@@ -15,3 +15,5 @@ export { default as services } from "./services";
 export { default as setup } from "./setup";
 export { default as usualServices } from "./usualServices";
 export { default as details } from "./details";
+export { default as cash } from "./cash";
+export { default as cashEntry } from "./cashEntry";

@@ -6,3 +6,8 @@ export { default as ServiceForm } from "../../screens/business/ServiceForm";
 export { default as SetUpBusiness } from "../../screens/business/SetUpBusiness";
 export { default as OpenBusiness } from "../../screens/business/OpenBusiness";
 export { default as BusinessDetails } from "../../screens/business/BusinessDetails";
+export { default as AwaitingPayment } from "../../screens/business/AwaitingPayment";
+export { default as CashDay } from "../../screens/business/CashDay";
+export { default as CashEntry } from "../../screens/business/CashEntry";
+export { default as CloseCashDay } from "../../screens/business/CloseCashDay";
+export { default as PastCashDays } from "../../screens/business/PastCashDays";

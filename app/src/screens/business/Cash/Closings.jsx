@@ -1,0 +1,43 @@
+import { ListRow, Section, Text } from "../../../components";
+import { useI18n } from "../../../hooks";
+import { joinDetails } from "../../../utils/joinDetails";
+import DifferencePill from "./DifferencePill";
+import { useTimeOnDay } from "./useTimeOnDay";
+
+/** Each closing and reopening of a day, latest first. */
+const Closings = ({ day }) => {
+  const { t, format } = useI18n();
+  const timeOf = useTimeOnDay(day.dayKey);
+  const money = (amount) => format.money(amount, day.currency);
+
+  const rowsOf = ({ closedAt, reopenedAt, totals, openingFloat, expectedCash, countedCash, difference }, index) => [
+    <ListRow
+      key={`closed ${index}`}
+      icon="lock-closed-outline"
+      title={joinDetails(t("cash.closed"), timeOf(closedAt))}
+      detail={
+        countedCash &&
+        t("cash.close.count", {
+          counted: money(countedCash),
+          expected: money(expectedCash),
+          float: money(openingFloat),
+        })
+      }
+      trailing={<Text variant="money">{money(totals.net)}</Text>}
+    >
+      <DifferencePill difference={difference} />
+    </ListRow>,
+    reopenedAt && (
+      <ListRow
+        key={`reopened ${index}`}
+        icon="lock-open-outline"
+        tone="warning"
+        title={joinDetails(t("cash.reopen.done"), timeOf(reopenedAt))}
+      />
+    ),
+  ];
+
+  return <Section title={t("cash.close.history")}>{day.closings.flatMap(rowsOf).reverse()}</Section>;
+};
+
+export default Closings;

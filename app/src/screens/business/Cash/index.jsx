@@ -1,0 +1,35 @@
+import { ListRow, Loaded, Screen, Section, Text } from "../../../components";
+import { useI18n } from "../../../hooks";
+import AddEntryButton from "./AddEntryButton";
+import AwaitingBanner from "./AwaitingBanner";
+import DayBook from "./DayBook";
+import { useCashDay } from "./useCashDay";
+
+const Cash = ({ navigation }) => {
+  const { t } = useI18n();
+  const today = useCashDay();
+
+  return (
+    <Screen title={t("tabs.Cash")} actions={<AddEntryButton day={today.currentData} />}>
+      <Loaded query={today}>
+        {(day) => (
+          <DayBook day={day}>
+            <AwaitingBanner day={day} />
+          </DayBook>
+        )}
+      </Loaded>
+      <Section>
+        <ListRow
+          icon="calendar-outline"
+          title={t("cash.past.title")}
+          onPress={() => navigation.navigate("PastCashDays")}
+        />
+      </Section>
+      <Text variant="small" centered>
+        {t("cash.notATill")}
+      </Text>
+    </Screen>
+  );
+};
+
+export default Cash;

@@ -1,0 +1,24 @@
+import { useReopenCashDayMutation } from "../../../api/cash";
+import { useAction, useI18n, useOverlays } from "../../../hooks";
+
+/** `[ask, busy]`. `ask(question?)` offers to reopen the day, in the given title and message or the usual ones. */
+export const useReopen = (day, onReopened) => {
+  const { t } = useI18n();
+  const { confirm } = useOverlays();
+  const [reopen] = useReopenCashDayMutation();
+
+  return useAction(async (question) => {
+    const agreed = await confirm({
+      tone: "warning",
+      icon: "lock-closed-outline",
+      title: t("cash.reopen.title"),
+      message: t("cash.reopen.message"),
+      yes: t("cash.reopen.yes"),
+      no: t("cash.reopen.no"),
+      ...question,
+    });
+    if (!agreed) return;
+    await reopen({ businessId: day.businessId, dayKey: day.dayKey }).unwrap();
+    onReopened?.();
+  });
+};

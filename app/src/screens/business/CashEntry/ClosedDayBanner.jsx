@@ -1,0 +1,21 @@
+import { Banner } from "../../../components";
+import { useI18n } from "../../../hooks";
+import { useReopen } from "../Cash/useReopen";
+
+/** Lets a closed day be reopened without leaving the form. */
+const ClosedDayBanner = ({ day, form }) => {
+  const { t } = useI18n();
+  const [askToReopen] = useReopen(day, () => form.clearErrors("root"));
+  if (!day?.closed) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="lock-closed"
+      title={t("cash.refused")}
+      message={t("cash.reopen.action")}
+      onPress={askToReopen}
+    />
+  );
+};
+
+export default ClosedDayBanner;
