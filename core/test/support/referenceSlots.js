@@ -25,8 +25,9 @@ const wallMinutes = (shown) => Date.parse(`${shown.replace(" ", "T")}Z`) / MINUT
 
 /** The first minute that shows a time. One that the clocks skip falls where it would have without the change. */
 const indexOfTime = (timeline, wanted) => {
-  const before = timeline.findIndex(({ shown }) => shown >= wanted) - 1;
-  return before + wallMinutes(wanted) - wallMinutes(timeline[before].shown);
+  const reached = timeline.findIndex(({ shown }) => shown >= wanted);
+  if (timeline[reached].shown === wanted) return reached;
+  return reached - 1 + wallMinutes(wanted) - wallMinutes(timeline[reached - 1].shown);
 };
 
 const isClear = (minutes, spans) =>
