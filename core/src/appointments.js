@@ -11,6 +11,7 @@ const NEXT_STATUSES = {
 
 export const STATUSES = Object.keys(NEXT_STATUSES);
 export const CHANGE_CUTOFF_HOURS = 2;
+export const MOST_STARS = 5;
 
 /** A business places appointments on this grid. */
 export const AGENDA_STEP_MIN = 5;

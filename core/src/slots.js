@@ -59,11 +59,12 @@ export const teamStarts = (team, search) =>
     ? freeStarts(team[0], search)
     : [...new Set(team.flatMap((member) => freeStarts(member, search)))].sort(ascending);
 
-/** A row for each date of the search. An open day without slots is full. */
+/** A row for each date of the search. A day is open while working time is left in it, and full if it has no slots. */
 export const availability = (team, search) => {
-  const { timezone, from, to } = search;
+  const { timezone, from, to, now } = search;
   const starts = teamStarts(team, search);
-  const open = openSpans(team, timezone, spanOfDates(timezone, from, to));
+  const [earliest, latest] = spanOfDates(timezone, from, to);
+  const open = openSpans(team, timezone, [Math.max(earliest, toMs(now)), latest]);
   const days = [];
   let counted = 0;
   for (let day = dayNumberOf(from), lastDay = dayNumberOf(to); day <= lastDay; day += 1) {

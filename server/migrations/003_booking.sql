@@ -41,6 +41,8 @@ CREATE TABLE appointments (
   paid numeric(16, 2) NOT NULL DEFAULT 0 CHECK (paid >= 0),
   awaits_payment boolean NOT NULL
     GENERATED ALWAYS AS (status = 'completed' AND price > 0 AND paid = 0 AND NOT no_charge) STORED,
+  -- The client's rating. It is also counted in the business's rating_count and rating_stars.
+  stars smallint CHECK (stars BETWEEN 1 AND 5),
   -- Counts changes of time and status.
   revision integer NOT NULL DEFAULT 0,
   -- When the next reminder falls due.

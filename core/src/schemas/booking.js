@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { STATUSES } from "../appointments.js";
+import { MOST_STARS, STATUSES } from "../appointments.js";
 import { LIMITS } from "../limits.js";
 import { dayNumberOf, MINUTES_PER_DAY } from "../time.js";
 import { commaList, date, id, instant, numeric, page, paragraph } from "./fields.js";
@@ -28,11 +28,15 @@ export const availabilitySearch = z
 
 export const newBooking = z.object({ serviceId: id, extraServiceIds, start: instant, staffId: id.nullish(), note });
 
+export const bookingNote = newBooking.pick({ note: true });
+
 export const manualBooking = newBooking.extend({ staffId: id, clientRecordId: id.nullish(), durationMin });
 
 export const move = z.object({ start: instant, staffId: id.nullish(), durationMin });
 
 export const statusChange = z.object({ status: z.enum(STATUSES), freeRemaining: z.boolean().optional() });
+
+export const rating = z.object({ stars: numeric(z.int().min(1).max(MOST_STARS)) });
 
 export const bookingList = z.object({ when: z.enum(["upcoming", "past"]).default("upcoming"), ...page });
 

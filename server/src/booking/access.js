@@ -31,3 +31,9 @@ export const actingParty = ({ user }, appointment, mayAct) => {
 export const refuseLateClient = ({ now }, party, appointment) => {
   if (party === "client" && !clientMayChange(appointment, now)) throw new Problem("too_late");
 };
+
+/** The error code that keeps the user from rating a visit, if any. A team cannot rate its own business. */
+export const ratingRefusal = (user, { businessId, clientId, status, listed }) => {
+  if (clientId !== user.id || workplaceOf(user, businessId) || !listed) return "forbidden";
+  return status === "completed" ? null : "bad_transition";
+};

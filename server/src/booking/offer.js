@@ -1,6 +1,6 @@
 import { visitOf } from "@citrine/core/appointments";
 import { freeStarts } from "@citrine/core/slots";
-import { dateIn, HOUR, later, minutesBetween, toMs } from "@citrine/core/time";
+import { dateIn, HOUR, later, MINUTES_PER_DAY, minutesBetween, toMs } from "@citrine/core/time";
 
 import { found, invalid, Problem } from "../http/problem.js";
 import { findOffer, lockMembersForVisit } from "./calendarQueries.js";
@@ -13,7 +13,10 @@ export const visitFrom = (services, serviceIds) => {
   const asked = serviceIds.map((serviceId) => services.find(({ id }) => id === serviceId));
   found(asked[0]);
   if (asked.includes(undefined)) throw invalid({ extraServiceIds: "invalid" });
-  return visitOf(asked);
+
+  const visit = visitOf(asked);
+  if (visit.durationMin > MINUTES_PER_DAY) throw invalid({ extraServiceIds: `too_big:${MINUTES_PER_DAY}` });
+  return visit;
 };
 
 /** A booked visit keeps its own length, whatever has become of its services. */

@@ -1,6 +1,9 @@
 import { whereabouts } from "../businesses/presentBusiness.js";
 import { mediaUrl } from "../media/urls.js";
-import { partiesOf } from "./access.js";
+import { partiesOf, ratingRefusal } from "./access.js";
+
+/** Where an appointment is. A home's street shows only while it is confirmed. */
+export const placeOf = (row) => whereabouts(row, row.status === "confirmed");
 
 const businessOf = (context, row) => ({
   id: row.businessId,
@@ -8,7 +11,7 @@ const businessOf = (context, row) => ({
   phone: row.businessPhone,
   pictureUrl: mediaUrl(context, row.pictureId),
   bookable: row.listed,
-  ...whereabouts(row, row.status === "confirmed"),
+  ...placeOf(row),
 });
 
 /** An appointment as its viewer may see it. */
@@ -33,7 +36,11 @@ export const presentAppointment = (context, row) => {
     note: row.note,
     createdAt: row.createdAt,
   };
-  if (parties.includes("client")) appointment.business = businessOf(context, row);
+  if (parties.includes("client")) {
+    appointment.business = businessOf(context, row);
+    appointment.stars = row.stars;
+    appointment.mayRate = !ratingRefusal(context.user, row);
+  }
   if (parties.includes("owner")) {
     appointment.clientPhone = row.clientPhone;
     appointment.paid = row.paid;

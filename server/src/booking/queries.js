@@ -3,7 +3,7 @@ import { many, one } from "../db/statement.js";
 /** What `presentAppointment` needs, for the appointments in `source`. */
 export const selectAppointments = (source = "appointments") => `
   SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
-    a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.revision, a.created_at,
+    a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.stars, a.revision, a.created_at,
     a.paid, a.no_charge, a.awaits_payment,
     m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
     c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
@@ -58,6 +58,13 @@ export const updateAppointment = one(`
       remind_at = CASE WHEN starts_at = $start AND status = $status THEN remind_at ELSE $remindAt END
     WHERE id = $id RETURNING *
   ) ${selectAppointments("saved")}`);
+
+export const saveRating = many(`
+  WITH rated AS (UPDATE appointments SET stars = $stars WHERE id = $appointmentId RETURNING business_id)
+  UPDATE businesses
+  SET rating_count = rating_count + ($earlierStars::smallint IS NULL)::integer,
+    rating_stars = rating_stars + $stars - coalesce($earlierStars, 0)
+  FROM rated WHERE id = rated.business_id`);
 
 // The two updates below change nothing: they lock the record and give it back.
 export const ensureAccountRecord = one(`

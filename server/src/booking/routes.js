@@ -3,8 +3,10 @@ import * as schemas from "@citrine/core/schemas/booking";
 import { get, post } from "../http/route.js";
 import { bookAsClient } from "./bookAsClient.js";
 import { bookAsOwner } from "./bookAsOwner.js";
+import { calendarFile } from "./calendarFile.js";
 import { listAvailability, listSlots } from "./listSlots.js";
 import { moveAppointment } from "./moveAppointment.js";
+import { rateVisit } from "./rateVisit.js";
 import { listBookings, readAppointment } from "./readBookings.js";
 import { setStatus } from "./setStatus.js";
 
@@ -34,4 +36,11 @@ export const bookingRoutes = [
   post("/appointments/:appointmentId/reschedule", { body: schemas.move }, (context, { params, body }) =>
     moveAppointment(context, params.appointmentId, body),
   ),
+  post("/appointments/:appointmentId/rating", { body: schemas.rating }, (context, { params, body }) =>
+    rateVisit(context, params.appointmentId, body),
+  ),
+  get("/appointments/:appointmentId/calendar.ics", {}, async (context, { params }) => {
+    const file = await calendarFile(context, params.appointmentId);
+    return (response) => response.attachment("citrine.ics").send(file);
+  }),
 ];

@@ -28,4 +28,10 @@ export const rows = [
     const { id, end } = await book();
     return { appointmentId: id, body: { start: end } };
   }),
+  row("POST /appointments/:appointmentId/rating", ["client"], async ({ book, owner }) => {
+    const { id } = await book();
+    await owner.post(`/appointments/${id}/status`, { status: "completed" });
+    return { appointmentId: id, body: { stars: 5 } };
+  }),
+  row("GET /appointments/:appointmentId/calendar.ics", ["client", ...TEAM]),
 ];
