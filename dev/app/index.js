@@ -8,6 +8,7 @@ import BrowserMap from "./standIns/BrowserMap.jsx";
 import { links } from "./standIns/links.js";
 import { location } from "./standIns/location.js";
 import { network } from "./standIns/network.js";
+import { sharing } from "./standIns/sharing.js";
 import { storage, tokenStore } from "./standIns/storage.js";
 
 const doNothing = () => {};
@@ -22,6 +23,7 @@ const gateways = {
   location,
   map: { isAvailable: true, View: BrowserMap },
   network,
+  sharing,
   splash: { hide: doNothing },
   storage,
   tokenStore,

@@ -6,6 +6,7 @@ export default {
     noneUpcoming: "You have no upcoming bookings",
     nonePast: "Your past visits will be listed here",
     discover: "Find somewhere nearby",
+    noMapsApp: "This device has no maps app to open.",
   },
   es: {
     upcoming: "Próximas",
@@ -14,6 +15,7 @@ export default {
     noneUpcoming: "No tienes citas próximas",
     nonePast: "Aquí verás tus citas pasadas",
     discover: "Buscar cerca de ti",
+    noMapsApp: "Este dispositivo no tiene ninguna app de mapas.",
   },
   fr: {
     upcoming: "À venir",
@@ -22,5 +24,6 @@ export default {
     noneUpcoming: "Aucun rendez-vous à venir",
     nonePast: "Vos rendez-vous passés apparaîtront ici",
     discover: "Trouver un salon à proximité",
+    noMapsApp: "Aucune application de cartes n’est installée sur cet appareil.",
   },
 };

@@ -1,0 +1,13 @@
+window.sharedLinks = [];
+
+/** A shared file is downloaded. Shared links are kept in `window.sharedLinks`. */
+export const sharing = {
+  async shareFile({ name, mimeType, bytes, text }) {
+    const href = URL.createObjectURL(new Blob([bytes ?? text], { type: mimeType }));
+    Object.assign(document.createElement("a"), { href, download: name }).click();
+    URL.revokeObjectURL(href);
+  },
+  async shareLink(link) {
+    window.sharedLinks.push(link);
+  },
+};
