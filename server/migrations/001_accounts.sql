@@ -27,7 +27,8 @@ CREATE INDEX ON sessions (last_seen_at);
 -- Addresses and codes stand here only as keyed hashes.
 CREATE TABLE one_time_codes (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  identifier_hash text NOT NULL,
+  -- NULL for a code that could not be sent.
+  identifier_hash text,
   ip_hash text NOT NULL,
   code_hash text NOT NULL,
   locale text NOT NULL,

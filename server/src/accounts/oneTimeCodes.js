@@ -55,7 +55,7 @@ export const sendCode = async (context, { identifier, purpose, ip, locale = DEFA
       footer: t("footer"),
     });
   } catch (error) {
-    await queries.deleteCode(context.db, stored);
+    await queries.withdrawCode(context.db, stored);
     throw error instanceof Problem ? error : new Problem("code_not_sent", { cause: error });
   }
 };

@@ -18,7 +18,9 @@ export const insertCode = one(`
   VALUES ($identifierHash, $ipHash, $codeHash, $locale, $now)
   RETURNING id`);
 
-export const deleteCode = many(`DELETE FROM one_time_codes WHERE id = $id`);
+// The row stays, to count against its network. One that was guessed at meanwhile also counts against its address, or
+// each failure to send would give five more guesses.
+export const withdrawCode = many(`UPDATE one_time_codes SET identifier_hash = NULL WHERE id = $id AND wrong_tries = 0`);
 
 // Only the newest code counts. Checking and counting in one statement leaves parallel guesses no extra tries.
 export const tryCode = one(`

@@ -5,6 +5,7 @@ import { requireAccess } from "../businesses/access.js";
 import { transact } from "../db/transact.js";
 import { readJson, uploadReader } from "./bodies.js";
 import { createOnce } from "./idempotency.js";
+import { networkOf } from "./network.js";
 import { found, parseInput, Problem } from "./problem.js";
 
 const bearerToken = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
@@ -35,7 +36,7 @@ export const endpoint = (route, newContext, countRequest) => {
     const token = bearerToken(request);
     if (token) context.user = await userOfToken(context, token);
     if (!context.user && route.access !== "public") throw new Problem("signed_out");
-    if (route.counted) await countRequest(context.user?.id ?? request.ip);
+    if (route.counted) await countRequest(context.user?.id ?? networkOf(request.ip));
 
     const params = readParams(route, request);
     if (route.access === "team" || route.access === "owner") {
@@ -50,7 +51,7 @@ export const endpoint = (route, newContext, countRequest) => {
       file: request.file,
       headers: request.headers,
       get ip() {
-        return request.ip;
+        return networkOf(request.ip);
       },
     });
 
