@@ -3,6 +3,7 @@ import { userInfo } from "node:os";
 import pg from "pg";
 
 const DEV_MARK = "Made by Citrine's dev entry";
+const EXAMPLE = "  DATABASE_URL=postgres://user:password@localhost:5432/citrine_dev";
 const DUPLICATE_DATABASE = "42P04";
 const NO_SUCH_DATABASE = "3D000";
 
@@ -14,7 +15,8 @@ export const withDatabase = (url, name) => Object.assign(new URL(url), { pathnam
 const nameOf = (url) => decodeURIComponent(new URL(url).pathname.slice(1));
 
 export const devDatabaseUrl = () => {
-  const url = new URL(process.env.DATABASE_URL || "postgres://localhost:5432");
+  const url = URL.parse(process.env.DATABASE_URL || "postgres://localhost:5432");
+  if (!url) throw new SetupError(`DATABASE_URL is not valid. Write it like this:\n${EXAMPLE}`);
   url.username ||= process.env.PGUSER ?? userInfo().username;
   return nameOf(url) ? url.href : withDatabase(url, "citrine_dev");
 };
@@ -23,7 +25,7 @@ const unreachable = (url, error) =>
   new SetupError(
     `PostgreSQL at ${new URL(url).host} did not let us in (${error.message || error.code}).\n` +
       "Start it, or set DATABASE_URL to its address, with a user who may create databases:\n" +
-      "  DATABASE_URL=postgres://user:password@localhost:5432/citrine_dev",
+      EXAMPLE,
     { cause: error },
   );
 

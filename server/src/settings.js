@@ -1,9 +1,19 @@
 import { resolve } from "node:path";
 
+import express from "express";
 import * as z from "zod";
 
 const wholeNumber = z.coerce.number().int().min(0);
 const webAddress = z.url({ protocol: /^https?$/ });
+
+const isProxyList = (list) => {
+  try {
+    express().set("trust proxy", list);
+    return true;
+  } catch {
+    return false;
+  }
+};
 
 const SETTINGS = z.object({
   DATABASE_URL: z
@@ -25,7 +35,7 @@ const SETTINGS = z.object({
   SMS_URL: webAddress.optional().describe("the address of the SMS gateway"),
   SMS_DAILY_CAP: wholeNumber.default(1000).describe("the most text messages to send in a day"),
   TRUST_PROXY: z
-    .union([wholeNumber, z.string()])
+    .union([wholeNumber, z.string().refine(isProxyList)])
     .default("loopback")
     .describe("the proxies' addresses, or how many stand in front"),
   RATE_LIMIT_PER_MINUTE: wholeNumber.min(1).default(600).describe("how many requests a user may make in a minute"),
