@@ -1,26 +1,14 @@
 import assert from "node:assert/strict";
-import { readdirSync } from "node:fs";
 import { describe, test } from "node:test";
 
 import { routes } from "../../src/features.js";
 import { serverForTests } from "../support/server.js";
+import { call, rows } from "./requests.js";
 import { EVERYONE } from "./row.js";
 import { setScene } from "./scene.js";
 
-const folder = new URL("rows/", import.meta.url);
-const files = await Promise.all(readdirSync(folder).map((name) => import(new URL(name, folder))));
-const rows = files.flatMap((file) => file.rows);
-
 const server = await serverForTests({ settings: { RATE_LIMIT_PER_MINUTE: 100_000 } });
 const sharedScene = await setScene(server);
-
-const call = (scene, who, route, { query, body, ...given } = {}) => {
-  const [method, pattern] = route.split(" ");
-  const valueOf = (_match, name) =>
-    given[name] ?? scene.ids[name] ?? assert.fail(`${route} needs a value for :${name}`);
-  const path = `${pattern.replace(/:(\w+)/g, valueOf)}?${new URLSearchParams(query)}`;
-  return scene[who].attempt[method.toLowerCase()](path, body);
-};
 
 const checkRow = async ({ route, allowed, prepare, alone }) => {
   const scene = alone ? await setScene(server) : sharedScene;

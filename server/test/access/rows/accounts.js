@@ -1,10 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { lastCodeSentTo } from "@citrine/dev/kit/people.js";
 
+import { newAddress } from "../../support/signInSteps.js";
 import { EVERYONE, row, SIGNED_IN } from "../row.js";
-
-const newAddress = () => `${randomUUID()}@example.com`;
 
 export const rows = [
   row("GET /auth/methods", EVERYONE),
