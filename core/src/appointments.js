@@ -1,5 +1,5 @@
 import { sumAmounts } from "./money.js";
-import { HOUR, MINUTE, toMs } from "./time.js";
+import { HOUR, MINUTE, minutesBetween, toMs } from "./time.js";
 
 const NEXT_STATUSES = {
   pending: ["confirmed", "cancelled"],
@@ -23,7 +23,16 @@ export const canTransition = (from, to) => NEXT_STATUSES[from].includes(to);
 /** A live appointment is still to happen: it can be moved or cancelled. */
 export const isLive = ({ status }) => NEXT_STATUSES[status].length > 0;
 
-/** `party` is "owner", "staff" or "client". */
+/** What the user is to an appointment, strongest first: any of "owner", "staff" (their own) and "client". */
+export const partiesOf = (user, { businessId, staffId, clientId }) => {
+  const workplace = user.workplaces.find((place) => place.businessId === businessId);
+  return [
+    workplace?.isOwner && "owner",
+    workplace?.staffId === staffId && "staff",
+    clientId === user.id && "client",
+  ].filter(Boolean);
+};
+
 export const partyMaySet = (party, status) => STATUSES_BY_PARTY[party].includes(status);
 
 export const clientMayChange = (appointment, now) =>
@@ -42,6 +51,12 @@ export const visitOf = (services) => ({
   durationMin: services.reduce((total, { durationMin }) => total + durationMin, 0),
   bufferMin: Math.max(...services.map(({ bufferMin = 0 }) => bufferMin)),
   price: sumAmounts(services.map(({ price }) => price)),
+});
+
+/** A booked visit keeps its own length, whatever has become of its services. */
+export const lengthOf = ({ start, end, blockedUntil }) => ({
+  durationMin: minutesBetween(start, end),
+  bufferMin: minutesBetween(end, blockedUntil),
 });
 
 export const offersAll = (member, serviceIds) => serviceIds.every((id) => member.serviceIds.includes(id));

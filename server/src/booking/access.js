@@ -1,18 +1,8 @@
-import { clientMayChange } from "@citrine/core/appointments";
+import { clientMayChange, partiesOf } from "@citrine/core/appointments";
 
 import { workplaceOf } from "../businesses/access.js";
 import { found, Problem } from "../http/problem.js";
 import { findAppointment, lockAppointment } from "./queries.js";
-
-/** What the user is to an appointment, strongest first: any of "owner", "staff" (their own) and "client". */
-export const partiesOf = (user, { businessId, staffId, clientId }) => {
-  const workplace = workplaceOf(user, businessId);
-  return [
-    workplace?.isOwner && "owner",
-    workplace?.staffId === staffId && "staff",
-    clientId === user.id && "client",
-  ].filter(Boolean);
-};
 
 /** An appointment exists only for its parties. */
 export const loadAppointment = async ({ db, user }, appointmentId, { lock = false } = {}) => {

@@ -1,10 +1,10 @@
-import { isLive } from "@citrine/core/appointments";
+import { isLive, lengthOf } from "@citrine/core/appointments";
 import { toMs } from "@citrine/core/time";
 
 import { Problem } from "../http/problem.js";
 import { actingParty, loadAppointment, refuseLateClient } from "./access.js";
 import { claimAsOwner } from "./claimAsOwner.js";
-import { claimStart, lengthOf } from "./offer.js";
+import { claimStart } from "./offer.js";
 import { presentAppointment } from "./presentAppointment.js";
 import { changeAppointment, timesOf } from "./saveAppointment.js";
 

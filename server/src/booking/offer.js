@@ -1,6 +1,6 @@
-import { visitOf } from "@citrine/core/appointments";
+import { lengthOf, visitOf } from "@citrine/core/appointments";
 import { freeStarts } from "@citrine/core/slots";
-import { dateIn, HOUR, later, MINUTES_PER_DAY, minutesBetween, toMs } from "@citrine/core/time";
+import { dateIn, HOUR, later, MINUTES_PER_DAY, toMs } from "@citrine/core/time";
 
 import { found, invalid, Problem } from "../http/problem.js";
 import { findOffer, lockMembersForVisit } from "./calendarQueries.js";
@@ -18,12 +18,6 @@ export const visitFrom = (services, serviceIds) => {
   if (visit.durationMin > MINUTES_PER_DAY) throw invalid({ extraServiceIds: `too_big:${MINUTES_PER_DAY}` });
   return visit;
 };
-
-/** A booked visit keeps its own length, whatever has become of its services. */
-export const lengthOf = ({ start, end, blockedUntil }) => ({
-  durationMin: minutesBetween(start, end),
-  bufferMin: minutesBetween(end, blockedUntil),
-});
 
 /**
  * A visit, and the calendars between `earliest` and `latest` of those who could take it, in team order.

@@ -1,6 +1,8 @@
+import { partiesOf } from "@citrine/core/appointments";
+
 import { whereabouts } from "../businesses/presentBusiness.js";
 import { mediaUrl } from "../media/urls.js";
-import { partiesOf, ratingRefusal } from "./access.js";
+import { ratingRefusal } from "./access.js";
 
 /** Where an appointment is. A home's street shows only while it is confirmed. */
 export const placeOf = (row) => whereabouts(row, row.status === "confirmed");

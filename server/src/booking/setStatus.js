@@ -1,9 +1,8 @@
-import { canTransition, earlyEnd, partyMaySet } from "@citrine/core/appointments";
+import { canTransition, earlyEnd, lengthOf, partyMaySet } from "@citrine/core/appointments";
 import { minutesBetween } from "@citrine/core/time";
 
 import { Problem } from "../http/problem.js";
 import { actingParty, loadAppointment, refuseLateClient } from "./access.js";
-import { lengthOf } from "./offer.js";
 import { presentAppointment } from "./presentAppointment.js";
 import { changeAppointment, timesOf } from "./saveAppointment.js";
 

@@ -15,6 +15,10 @@ export default {
     cleanUp: "Clean-up",
     timeOff: "Time off",
     leftTeam: "Has left",
+    requests: "Requests",
+    noRequests: "No request is waiting for you",
+    backToAgenda: "Back to the agenda",
+    quotedNote: "“%{note}”",
     emptyDay: "Nothing is booked on this day",
   },
   es: {
@@ -33,6 +37,10 @@ export default {
     cleanUp: "Limpieza",
     timeOff: "Ausencia",
     leftTeam: "Ya no está",
+    requests: "Solicitudes",
+    noRequests: "No tienes solicitudes pendientes",
+    backToAgenda: "Volver a la agenda",
+    quotedNote: "«%{note}»",
     emptyDay: "No hay citas este día",
   },
   fr: {
@@ -51,6 +59,10 @@ export default {
     cleanUp: "Nettoyage",
     timeOff: "Indisponible",
     leftTeam: "Ex-membre",
+    requests: "Demandes",
+    noRequests: "Aucune demande en attente",
+    backToAgenda: "Retour à l’agenda",
+    quotedNote: "« %{note} »",
     emptyDay: "Aucun rendez-vous ce jour-là",
   },
 };

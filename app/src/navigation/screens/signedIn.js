@@ -11,3 +11,6 @@ export { default as CashDay } from "../../screens/business/CashDay";
 export { default as CashEntry } from "../../screens/business/CashEntry";
 export { default as CloseCashDay } from "../../screens/business/CloseCashDay";
 export { default as PastCashDays } from "../../screens/business/PastCashDays";
+export { default as Appointment } from "../../screens/business/Appointment";
+export { default as MoveAppointment } from "../../screens/business/MoveAppointment";
+export { default as Requests } from "../../screens/business/Requests";

@@ -1,3 +1,5 @@
+import { fold } from "../../../utils/fold";
+
 const MOST_SHOWN = 20;
 
 // On show until something is typed: where each language has most of its speakers.
@@ -7,12 +9,7 @@ const SUGGESTED = {
   fr: ["FR", "BE", "CH", "CA", "MA"],
 };
 
-const wordsOf = (text) =>
-  text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .match(/[a-z\d]+/g) ?? [];
+const wordsOf = (text) => fold(text).match(/[a-z\d]+/g) ?? [];
 
 export const suggestCountries = (countries, locale, ...first) =>
   [...new Set([...first, ...SUGGESTED[locale]])].flatMap((wanted) => countries.filter(({ code }) => code === wanted));

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { gradients } from "../../../theme";
@@ -6,10 +7,15 @@ import Gradient from "../../atoms/Gradient/Gradient";
 import IconDisc from "../../atoms/IconDisc/IconDisc";
 import Row from "../../atoms/Row/Row";
 import Text from "../../atoms/Text/Text";
+import ToggleRow from "../ToggleRow/ToggleRow";
 import { styles } from "./styles";
 
-/** A question with two equal buttons that name the outcome. Without `no`, it only informs. */
-const Dialog = ({ tone = "info", icon, title, message, yes, no, onAnswer }) => {
+/**
+ * A question with two equal buttons that name the outcome. Without `no`, it only informs.
+ * `option` is the `{title, detail}` of a switch, on at first; a yes then answers `{withOption}`.
+ */
+const Dialog = ({ tone = "info", icon, title, message, option, yes, no, onAnswer }) => {
+  const [withOption, setWithOption] = useState(true);
   const isDanger = tone === "danger";
   return (
     <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
@@ -24,10 +30,20 @@ const Dialog = ({ tone = "info", icon, title, message, yes, no, onAnswer }) => {
             {message}
           </Text>
         ) : null}
+        {option ? (
+          <View style={styles.option}>
+            <ToggleRow {...option} value={withOption} onChange={setWithOption} />
+          </View>
+        ) : null}
       </ScrollView>
       <Row style={styles.buttons}>
         {no ? <Button fill variant="outline" title={no} onPress={() => onAnswer(false)} /> : null}
-        <Button fill variant={isDanger ? "danger" : "primary"} title={yes} onPress={() => onAnswer(true)} />
+        <Button
+          fill
+          variant={isDanger ? "danger" : "primary"}
+          title={yes}
+          onPress={() => onAnswer(option ? { withOption } : true)}
+        />
       </Row>
     </View>
   );

@@ -12,5 +12,6 @@ export const styles = StyleSheet.create({
   },
   strip: { height: 6 },
   content: { alignItems: "center", gap: space.gap, padding: space.wide },
+  option: { alignSelf: "stretch", borderRadius: radii.tile, backgroundColor: colors.page },
   buttons: { paddingHorizontal: space.card, paddingBottom: space.wide },
 });

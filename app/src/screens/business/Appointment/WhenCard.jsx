@@ -1,0 +1,38 @@
+import { lengthOf } from "@citrine/core/appointments";
+import { capitalise } from "@citrine/core/format";
+
+import { Card, Icon, Row, StatusPill, Text } from "../../../components";
+import { useI18n } from "../../../hooks";
+import { colors } from "../../../theme";
+import { joinDetails } from "../../../utils/joinDetails";
+
+const Fact = ({ icon, children }) => (
+  <Row>
+    <Icon name={icon} size={18} color={colors.muted} />
+    <Text>{children}</Text>
+  </Row>
+);
+
+const WhenCard = ({ appointment }) => {
+  const { t, format } = useI18n();
+  const { start, timezone, status, staffName, cancelledBy } = appointment;
+  const { durationMin, bufferMin } = lengthOf(appointment);
+  const cleanUp = bufferMin > 0 && t("appointment.thenCleanUp", { duration: format.duration(bufferMin) });
+
+  return (
+    <Card>
+      <Row spread wrap>
+        <Text variant="title">{format.timeRange(appointment, timezone)}</Text>
+        <StatusPill status={status} />
+      </Row>
+      <Fact icon="calendar-outline">
+        {capitalise(`${format.weekday(start, timezone)} ${format.fullDate(start, timezone)}`)}
+      </Fact>
+      <Fact icon="time-outline">{joinDetails(format.duration(durationMin), cleanUp)}</Fact>
+      <Fact icon="people-outline">{t("appointment.with", { name: staffName || t("common.deletedUser") })}</Fact>
+      {cancelledBy ? <Fact icon="ban">{t(`appointment.cancelledBy.${cancelledBy}`)}</Fact> : null}
+    </Card>
+  );
+};
+
+export default WhenCard;

@@ -1,0 +1,50 @@
+import { canTransition, isLive, partiesOf, partyMaySet } from "@citrine/core/appointments";
+
+import { useAppointmentQuery } from "../../../api/appointments";
+import { Banner, Loaded, Screen } from "../../../components";
+import { useI18n, useUser } from "../../../hooks";
+import ChangesSection from "./ChangesSection";
+import ClientSection from "./ClientSection";
+import OutcomeButtons from "./OutcomeButtons";
+import RequestButtons from "./RequestButtons";
+import ServicesSection from "./ServicesSection";
+import WhenCard from "./WhenCard";
+
+const nextStepFor = (parties, appointment) => {
+  const maySet = (status) =>
+    parties.some((party) => partyMaySet(party, status) && canTransition(appointment.status, status));
+  if (maySet("confirmed")) return <RequestButtons appointment={appointment} />;
+  return maySet("completed") ? <OutcomeButtons appointment={appointment} /> : null;
+};
+
+/** A notice can open this from any side of the app, so rights come from the appointment, not the workplace on show. */
+const Appointment = ({ route }) => {
+  const { t } = useI18n();
+  const user = useUser();
+  const query = useAppointmentQuery(route.params.appointmentId);
+  // Once it is given to a colleague, what was cached is no longer this member's to act on.
+  const appointment = query.error?.code === "not_found" ? undefined : query.currentData;
+  const parties = appointment ? partiesOf(user, appointment) : [];
+  const isOwner = parties.includes("owner");
+  const workplace = user.workplaces.find(({ businessId }) => businessId === appointment?.businessId);
+
+  return (
+    <Screen narrow title={t("appointment.title")} subtitle={workplace?.name} footer={nextStepFor(parties, appointment)}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            {appointment.status === "pending" ? (
+              <Banner tone="warning" message={t(isOwner ? "appointment.lapses" : "appointment.waitsForOwner")} />
+            ) : null}
+            <WhenCard appointment={appointment} />
+            <ClientSection appointment={appointment} isOwner={isOwner} />
+            <ServicesSection appointment={appointment} />
+            {isOwner && isLive(appointment) ? <ChangesSection appointment={appointment} /> : null}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default Appointment;
