@@ -54,4 +54,8 @@ export const ERRORS = {
   already_voided: [409, "That entry is already voided."],
   already_paid: [409, "That appointment has a payment."],
   payment_changed: [409, "What is paid for that appointment is no longer paidBefore."],
+
+  // Clients
+  two_accounts: [409, "Each of these records belongs to an account of its own, so they can't be merged."],
+  client_has_bookings: [409, "Cancel the client's upcoming bookings before erasing them."],
 };

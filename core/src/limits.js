@@ -7,6 +7,8 @@ export const LIMITS = {
   imageEdge: 2048,
   importBytes: 5 * MEGABYTE,
   importRows: 20_000,
+  importColumns: 200,
+  unpackedWorkbookBytes: 50 * MEGABYTE,
   pageSize: 20,
   largestPage: 100,
   businessesPerOwner: 10,
@@ -17,6 +19,7 @@ export const LIMITS = {
   futureBookingsPerBusiness: 10,
   nameLength: 60,
   noteLength: 300,
+  clientNotesLength: 5000,
 };
 
 export const RADIUS_KM = { least: 1, usual: 10, most: 50 };

@@ -6,6 +6,7 @@ import { lapseRequests } from "./booking/lapseRequests.js";
 import { bookingRoutes } from "./booking/routes.js";
 import { businessRoutes } from "./businesses/routes.js";
 import { cashRoutes } from "./cash/routes.js";
+import { clientRoutes } from "./clients/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
@@ -24,6 +25,7 @@ export const routes = [
   ...bookingRoutes,
   ...businessRoutes,
   ...cashRoutes,
+  ...clientRoutes,
   ...discoverRoutes,
   ...mediaRoutes,
   ...noticeRoutes,

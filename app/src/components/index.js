@@ -54,3 +54,5 @@ export { default as TimeField } from "./molecules/TimeField/TimeField";
 export { default as ToggleRow } from "./molecules/ToggleRow/ToggleRow";
 export { default as WeeklyHoursField } from "./molecules/WeeklyHoursField/WeeklyHoursField";
 export { default as SetupChecklist } from "./molecules/SetupChecklist/SetupChecklist";
+export { default as ClientFields } from "./molecules/ClientFields/ClientFields";
+export { default as ClientPicker } from "./molecules/ClientPicker/ClientPicker";

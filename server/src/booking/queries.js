@@ -18,7 +18,7 @@ export const findAppointment = one(`${selectAppointments()} WHERE a.id = $appoin
 
 export const lockAppointment = many(`SELECT FROM appointments WHERE id = $appointmentId FOR NO KEY UPDATE`);
 
-const UPCOMING = `a.status IN ('pending', 'confirmed') AND a.ends_at > $now`;
+export const UPCOMING = `a.status IN ('pending', 'confirmed') AND a.ends_at > $now`;
 
 export const findUpcoming = many(`
   ${selectAppointments()}

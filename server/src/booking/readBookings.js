@@ -8,13 +8,13 @@ import { findPast, findUpcoming } from "./queries.js";
 
 const position = z.object({ start: instant, id });
 
-/** A page from a query that takes the last `start` and `id` seen. */
-export const pageOfAppointments = async (context, find, { cursor, limit, ...filter }) => {
+/** A page from a query that takes the last `start` and `id` seen. `extras` adds fields from each row. */
+export const pageOfAppointments = async (context, find, { cursor, limit, ...filter }, extras) => {
   const rows = await find(context.db, { ...filter, ...readCursor(cursor, position), limit });
   return pageOf(rows, {
     limit,
     keyOf: (row) => ({ start: row.start, id: row.id }),
-    present: (row) => presentAppointment(context, row),
+    present: (row) => ({ ...presentAppointment(context, row), ...extras?.(row) }),
   });
 };
 

@@ -44,6 +44,8 @@ export default {
     too_much_time_off: "There are already 200 periods of time off planned, which is the limit.",
     nobody_free: "That time is no longer free. Choose someone else, or move the booking.",
     too_many_invite_tries: "Too many wrong codes. Try again in an hour.",
+    two_accounts: "Each of these clients has their own Citrine account, so they can’t be merged.",
+    client_has_bookings: "This client has upcoming bookings. Cancel them first.",
   },
   es: {
     unreachable: "No hemos podido conectar con Citrine. Revisa tu conexión y vuelve a intentarlo.",
@@ -90,6 +92,8 @@ export default {
     too_much_time_off: "Ya hay 200 ausencias previstas, que es el máximo.",
     nobody_free: "Esa hora ya no está libre. Elige a otra persona o mueve la cita.",
     too_many_invite_tries: "Demasiados códigos incorrectos. Inténtalo dentro de una hora.",
+    two_accounts: "Cada uno de estos clientes tiene su propia cuenta de Citrine, así que no se pueden unir.",
+    client_has_bookings: "Este cliente tiene citas próximas. Cancélalas primero.",
   },
   fr: {
     unreachable: "Impossible de joindre Citrine. Vérifiez votre connexion et réessayez.",
@@ -137,5 +141,7 @@ export default {
     too_much_time_off: "200 absences sont déjà prévues, ce qui est le maximum.",
     nobody_free: "Ce créneau n’est plus libre. Choisissez quelqu’un d’autre ou déplacez le rendez-vous.",
     too_many_invite_tries: "Trop de codes incorrects. Réessayez dans une heure.",
+    two_accounts: "Ces clients ont chacun leur compte Citrine. Leurs fiches ne peuvent donc pas être fusionnées.",
+    client_has_bookings: "Ce client a des rendez-vous à venir. Annulez-les d’abord.",
   },
 };

@@ -19,3 +19,4 @@ export { default as setup } from "./setup";
 export { default as signIn } from "./signIn";
 export { default as tabs } from "./tabs";
 export { default as usualServices } from "./usualServices";
+export { default as clients } from "./clients";

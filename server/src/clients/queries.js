@@ -1,0 +1,94 @@
+import { selectAppointments, UPCOMING } from "../booking/queries.js";
+import { many, one } from "../db/statement.js";
+import { JOIN_TOTALS, SPENT_ON_VISIT } from "./totals.js";
+
+/** The records that the owner sees. */
+export const LISTED = "NOT walk_in AND NOT deleted";
+
+const selectClients = (source = "client_records") => `SELECT c.*, totals.* FROM ${source} c ${JOIN_TOTALS}`;
+
+export const findClient = one(`${selectClients()} WHERE c.id = $clientRecordId AND ${LISTED}`);
+
+export const findClients = many(`
+  WITH page AS (
+    SELECT * FROM client_records
+    WHERE business_id = $businessId AND ${LISTED} AND (folded_name, id) > ($foldedName, $id)
+    ORDER BY folded_name, id LIMIT $limit + 1
+  ) ${selectClients("page")} ORDER BY c.folded_name, c.id`);
+
+// The matches are found in the index alone; only one page of them is read from the table.
+export const searchClients = many(`
+  WITH matches AS (
+    SELECT id, folded_name, NOT (folded_name ~ ALL($wordStarts)) AS loose
+    FROM client_records
+    WHERE business_id = $businessId AND ${LISTED} AND (
+      folded_name LIKE ALL($words) OR phone LIKE $digits AND folded_name LIKE ALL($otherWords) OR email LIKE $email
+    )
+  ), page AS (
+    SELECT client_records.*, loose
+    FROM (
+      SELECT id, loose FROM matches WHERE (loose, folded_name, id) > ($loose, $foldedName, $id)
+      ORDER BY loose, folded_name, id LIMIT $limit + 1
+    ) best JOIN client_records USING (id)
+  ) ${selectClients("page")} ORDER BY c.loose, c.folded_name, c.id`);
+
+export const findCountry = one(`SELECT country FROM businesses WHERE id = $businessId`);
+
+export const insertClient = one(`
+  WITH saved AS (
+    INSERT INTO client_records (business_id, name, folded_name, phone, email, notes, created_at)
+    VALUES ($businessId, $name, $foldedName, $phone, $email, coalesce($notes, ''), $now) RETURNING *
+  ) ${selectClients("saved")}`);
+
+export const updateClient = one(`
+  WITH saved AS (
+    UPDATE client_records
+    SET user_id = $userId, name = $name, folded_name = $foldedName, phone = $phone, email = $email, notes = $notes
+    WHERE id = $id RETURNING *
+  ) ${selectClients("saved")}`);
+
+export const lockClients = many(`
+  SELECT * FROM client_records WHERE id = ANY($ids) AND business_id = ANY($businessIds) AND ${LISTED}
+  ORDER BY id FOR UPDATE`);
+
+// History
+
+const VISITS = `
+  SELECT shown.*, CASE WHEN a.status = 'completed' THEN round(${SPENT_ON_VISIT}, 2) END AS spent
+  FROM (${selectAppointments()}) shown JOIN appointments a USING (id)
+  WHERE a.client_record_id = $clientRecordId`;
+
+export const findUpcomingVisits = many(`
+  ${VISITS} AND ${UPCOMING} AND ($id::uuid IS NULL OR (a.starts_at, a.id) > ($start, $id))
+  ORDER BY a.starts_at, a.id LIMIT $limit + 1`);
+
+export const findPastVisits = many(`
+  ${VISITS} AND NOT (${UPCOMING}) AND ($id::uuid IS NULL OR (a.starts_at, a.id) < ($start, $id))
+  ORDER BY a.starts_at DESC, a.id DESC LIMIT $limit + 1`);
+
+// Merging and erasing
+
+export const lockAccountsOf = many(`
+  SELECT FROM users WHERE id IN (SELECT user_id FROM client_records WHERE id = ANY($ids)) ORDER BY id FOR SHARE`);
+
+export const moveVisits = many(`UPDATE appointments SET client_record_id = $toId WHERE client_record_id = $fromId`);
+
+export const shareUpcomingVisits = many(`
+  WITH shared AS (
+    UPDATE appointments a SET client_id = $userId
+    WHERE a.client_record_id = $id AND a.client_id IS NULL AND ${UPCOMING} RETURNING a.*
+  ) ${selectAppointments("shared")}`);
+
+export const deleteClient = many(`DELETE FROM client_records WHERE id = $id`);
+
+export const hasUpcomingVisits = one(`
+  SELECT EXISTS (SELECT FROM appointments a WHERE a.client_record_id = $id AND ${UPCOMING})`);
+
+export const scrubClient = many(`
+  WITH visits AS (UPDATE appointments SET note = '' WHERE client_record_id = $id AND note <> '')
+  UPDATE client_records
+  SET deleted = true, user_id = NULL, name = '', folded_name = '', phone = NULL, email = NULL, notes = ''
+  WHERE id = $id`);
+
+export const forgetRepliesAbout = many(`
+  DELETE FROM saved_replies WHERE user_id = $userId AND strpos(reply::text, $id) > 0`);
