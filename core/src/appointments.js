@@ -35,8 +35,11 @@ export const partiesOf = (user, { businessId, staffId, clientId }) => {
 
 export const partyMaySet = (party, status) => STATUSES_BY_PARTY[party].includes(status);
 
-export const clientMayChange = (appointment, now) =>
-  isLive(appointment) && toMs(appointment.start) - toMs(now) >= CHANGE_CUTOFF_HOURS * HOUR;
+export const isUpcoming = (appointment, now) => isLive(appointment) && toMs(appointment.end) > toMs(now);
+
+export const isBeforeCutoff = (start, now) => toMs(start) - toMs(now) >= CHANGE_CUTOFF_HOURS * HOUR;
+
+export const clientMayChange = (appointment, now) => isLive(appointment) && isBeforeCutoff(appointment.start, now);
 
 /** The end that would free the rest of a visit which is over now, or null if no time is left to free. */
 export const earlyEnd = ({ start, end }, now) => {

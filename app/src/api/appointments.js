@@ -12,6 +12,7 @@ export const {
   useBookMutation,
   useSetStatusMutation,
   useRescheduleMutation,
+  useRateVisitMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     bookings: build.infiniteQuery({ ...paged((when) => get("/appointments", { when })), providesTags }),
@@ -24,6 +25,17 @@ export const {
     reschedule: build.mutation({
       query: ({ appointmentId, ...move }) => post(`/appointments/${appointmentId}/reschedule`, move),
       invalidatesTags,
+    }),
+    rateVisit: build.mutation({
+      query: ({ appointmentId, stars }) => post(`/appointments/${appointmentId}/rating`, { stars }),
+      // The stars light up under the finger.
+      onQueryStarted: ({ appointmentId, stars }, { dispatch, queryFulfilled }) => {
+        const shown = dispatch(
+          api.util.updateQueryData("appointment", appointmentId, (visit) => ({ ...visit, stars })),
+        );
+        queryFulfilled.catch(shown.undo);
+      },
+      invalidatesTags: ["Appointments", "Business"],
     }),
   }),
 });

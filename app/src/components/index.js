@@ -56,3 +56,4 @@ export { default as WeeklyHoursField } from "./molecules/WeeklyHoursField/Weekly
 export { default as SetupChecklist } from "./molecules/SetupChecklist/SetupChecklist";
 export { default as ClientFields } from "./molecules/ClientFields/ClientFields";
 export { default as ClientPicker } from "./molecules/ClientPicker/ClientPicker";
+export { default as ZoneNote } from "./molecules/ZoneNote/ZoneNote";

@@ -1,9 +1,11 @@
 export { default as agenda } from "./agenda";
 export { default as appointment } from "./appointment";
+export { default as book } from "./book";
 export { default as bookings } from "./bookings";
 export { default as cash } from "./cash";
 export { default as cashEntry } from "./cashEntry";
 export { default as categories } from "./categories";
+export { default as clients } from "./clients";
 export { default as common } from "./common";
 export { default as details } from "./details";
 export { default as errors } from "./errors";
@@ -19,4 +21,3 @@ export { default as setup } from "./setup";
 export { default as signIn } from "./signIn";
 export { default as tabs } from "./tabs";
 export { default as usualServices } from "./usualServices";
-export { default as clients } from "./clients";

@@ -14,3 +14,6 @@ export { default as PastCashDays } from "../../screens/business/PastCashDays";
 export { default as Appointment } from "../../screens/business/Appointment";
 export { default as MoveAppointment } from "../../screens/business/MoveAppointment";
 export { default as Requests } from "../../screens/business/Requests";
+export { default as Book } from "../../screens/client/Book";
+export { default as BookingDetail } from "../../screens/client/BookingDetail";
+export { default as Reschedule } from "../../screens/client/Reschedule";

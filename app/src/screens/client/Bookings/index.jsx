@@ -26,6 +26,7 @@ const Bookings = ({ navigation }) => {
         renderItem={(booking) => (
           <BookingCard
             booking={booking}
+            isPast={when === "past"}
             onPress={() => navigation.navigate("BookingDetail", { appointmentId: booking.id })}
           />
         )}

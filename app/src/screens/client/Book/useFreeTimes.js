@@ -1,0 +1,35 @@
+import { BOOKING_HORIZON_DAYS } from "@citrine/core/slots";
+import { addDays } from "@citrine/core/time";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useDispatch } from "react-redux";
+
+import { useAvailabilityQuery, useSlotsQuery } from "../../../api/slots";
+import { useToday } from "../../../hooks";
+import { watchSlots } from "../../../store/followEvents";
+
+export const hasSlots = ({ slotCount }) => slotCount > 0;
+
+/** The queries for the bookable `days` and for the `slots` on `date`, both kept up to date as others book. */
+export const useFreeTimes = (search, timezone, preferredDate) => {
+  const dispatch = useDispatch();
+  const { businessId } = search;
+  const from = useToday(timezone);
+  const to = addDays(from, BOOKING_HORIZON_DAYS);
+  const [date, setDate] = useState(preferredDate);
+  const isBookable = date >= from && date <= to;
+
+  const days = useAvailabilityQuery({ ...search, from, to });
+  const slots = useSlotsQuery({ ...search, date }, { skip: !isBookable });
+  // Kept as state, so that the day does not change under the thumb when its last time is taken.
+  if (!isBookable && days.currentData) setDate(days.currentData.items.find(hasSlots)?.date ?? from);
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(watchSlots(businessId));
+      return () => dispatch(watchSlots(null));
+    }, [businessId, dispatch]),
+  );
+
+  return { days, slots, date: isBookable ? date : from, setDate };
+};

@@ -1,0 +1,50 @@
+import { isUpcoming } from "@citrine/core/appointments";
+
+import { useAppointmentQuery } from "../../../api/appointments";
+import { Card, Loaded, Screen, Text } from "../../../components";
+import { useI18n, useNow } from "../../../hooks";
+import BookAgainButton from "./BookAgainButton";
+import BookingActions from "./BookingActions";
+import BookingLinks from "./BookingLinks";
+import RatingCard from "./RatingCard";
+import StatusBanner from "./StatusBanner";
+import VisitLines from "./VisitLines";
+import VisitSummary from "./VisitSummary";
+
+const BookingDetail = ({ route }) => {
+  const { t } = useI18n();
+  const query = useAppointmentQuery(route.params.appointmentId);
+  const booking = query.currentData;
+  const now = useNow();
+
+  const footer =
+    booking && isUpcoming(booking, now) ? (
+      <BookingActions booking={booking} />
+    ) : (
+      booking?.business.bookable && <BookAgainButton booking={booking} />
+    );
+
+  return (
+    <Screen title={t("bookings.title")} narrow footer={footer}>
+      <Loaded query={query}>
+        {() => (
+          <>
+            <VisitSummary {...booking} />
+            <StatusBanner booking={booking} />
+            {booking.mayRate ? <RatingCard booking={booking} /> : null}
+            <VisitLines {...booking} />
+            {booking.note ? (
+              <Card>
+                <Text variant="overline">{t("bookings.note")}</Text>
+                <Text>{booking.note}</Text>
+              </Card>
+            ) : null}
+            <BookingLinks booking={booking} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default BookingDetail;
