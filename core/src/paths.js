@@ -1,6 +1,7 @@
 // Where notices and links lead in the app. Given ":name" in place of an id, each gives the app's route pattern.
 export const paths = {
   business: (businessId) => `/b/${businessId}`,
+  book: (businessId) => `/book/${businessId}`,
   booking: (appointmentId) => `/bookings/${appointmentId}`,
   appointment: (appointmentId) => `/appointments/${appointmentId}`,
   openBusiness: () => "/open-business",

@@ -3,6 +3,7 @@ import { getStateFromPath } from "@react-navigation/native";
 
 const LINKED_SCREENS = {
   BusinessProfile: paths.business(":businessId"),
+  Book: paths.book(":businessId"),
   BookingDetail: paths.booking(":appointmentId"),
   Appointment: paths.appointment(":appointmentId"),
   OpenBusiness: paths.openBusiness(),
