@@ -31,6 +31,7 @@ export const transact = async (context, work) => {
       return await attempt(context, work);
     } catch (error) {
       if (error.code !== DEADLOCK || tries === TRIES) throw error;
+      context.log.warn({ tries }, "deadlock, trying again");
     }
   }
 };
