@@ -22,3 +22,6 @@ export const { useUploadImageMutation } = api.injectEndpoints({
     }),
   }),
 });
+
+/** The upload of a form's picture. All callers share its state, so the form's button can wait for it. */
+export const usePictureUpload = () => useUploadImageMutation({ fixedCacheKey: "form picture" });

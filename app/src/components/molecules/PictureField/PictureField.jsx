@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 
-import { useUploadImageMutation } from "../../../api/media";
+import { usePictureUpload } from "../../../api/media";
 import { useAction, useGateways, useI18n, useOverlays } from "../../../hooks";
 import { space } from "../../../theme";
 import Avatar from "../../atoms/Avatar/Avatar";
@@ -13,7 +13,7 @@ const PictureField = ({ form, name, owner, square }) => {
   const { t } = useI18n();
   const { images } = useGateways();
   const { choose } = useOverlays();
-  const [upload, { isLoading }] = useUploadImageMutation();
+  const [upload, { isLoading }] = usePictureUpload();
   const { field, fieldState } = useController({ control: form.control, name });
   const title = t(field.value ? "common.picture.change" : "common.picture.add");
 

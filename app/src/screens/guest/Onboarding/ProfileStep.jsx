@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { usePictureUpload } from "../../../api/media";
 import { Button, PictureField, Screen, TextField } from "../../../components";
 import { useI18n } from "../../../hooks";
 import TermsField from "./TermsField";
@@ -8,6 +9,7 @@ import TermsField from "./TermsField";
 const ProfileStep = ({ form, navigation, progress }) => {
   const { t } = useI18n();
   const displayName = useWatch({ control: form.control, name: "displayName" });
+  const [, picture] = usePictureUpload();
   const goOn = form.handleSubmit(() => {
     Keyboard.dismiss();
     navigation.navigate("PlaceStep");
@@ -18,7 +20,7 @@ const ProfileStep = ({ form, navigation, progress }) => {
       narrow
       title={t("onboarding.profile.title")}
       progress={progress}
-      footer={<Button title={t("common.continue")} onPress={goOn} />}
+      footer={<Button title={t("common.continue")} disabled={picture.isLoading} onPress={goOn} />}
     >
       <PictureField form={form} name="avatarUrl" owner={displayName} />
       <TextField
