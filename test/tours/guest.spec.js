@@ -43,7 +43,7 @@ tour("onboarding", async ({ server, openPhone, look, named, t }) => {
   await look(page, "Onboarding-place");
 
   await tap(page, t("onboarding.place.locate"));
-  await page.getByRole("searchbox").fill("Val");
-  await expect(button(page, /^Valladolid/)).toBeVisible();
+  await page.getByRole("searchbox").fill("Alcal");
+  await expect(button(page, /^Alcalá de Henares/)).toBeVisible();
   await look(page, "Onboarding-search");
 });

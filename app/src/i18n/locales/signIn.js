@@ -1,6 +1,6 @@
 export default {
   en: {
-    tagline: "Find your salon, see its work and book in seconds.",
+    tagline: "Find your salon. See its work.\nBook in seconds.",
     title: "Sign in or sign up",
     hint: "For clients and businesses. No password needed.",
     method: "Where to send the code",
@@ -21,7 +21,7 @@ export default {
     },
   },
   es: {
-    tagline: "Encuentra tu salón, mira sus trabajos y reserva en segundos.",
+    tagline: "Encuentra tu salón. Mira sus trabajos.\nReserva en segundos.",
     title: "Entra o crea tu cuenta",
     hint: "Para clientes y negocios. Sin contraseña.",
     method: "Dónde recibir el código",
@@ -42,9 +42,9 @@ export default {
     },
   },
   fr: {
-    tagline: "Trouvez votre salon, découvrez son travail et réservez en un instant.",
+    tagline: "Trouvez votre salon. Inspirez-vous.\nRéservez en un instant.",
     title: "Connexion ou inscription",
-    hint: "Pour les clients et les pros. Sans mot de passe.",
+    hint: "Clients et pros, sans mot de passe.",
     method: "Où recevoir le code",
     email: { choice: "E-mail", label: "Adresse e-mail", placeholder: "vous@example.com" },
     phone: { choice: "Téléphone", label: "Numéro de portable", placeholder: "Votre numéro" },
@@ -53,7 +53,7 @@ export default {
       title: "Saisissez votre code",
       checkMail: "Consultez vos e-mails",
       checkSms: "Consultez vos SMS",
-      sentTo: "Un code à %{digits} chiffres vous attend ici :",
+      sentTo: "Un code à %{digits} chiffres a été envoyé à :",
       label: "Code",
       lasts: "Il est valable %{minutes} minutes.",
       resend: "Renvoyer un code",

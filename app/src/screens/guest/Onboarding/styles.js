@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 
-import { space } from "../../../theme";
+import { centred, sizes, space } from "../../../theme";
 
 export const styles = StyleSheet.create({
   role: { flexDirection: "row", gap: 12, padding: space.card },
-  invitation: { flexGrow: 1, justifyContent: "center" },
+  invitation: { ...centred(sizes.dialog), flexGrow: 1, paddingHorizontal: space.card, justifyContent: "center" },
 });

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { centred, colors, shadows, sizes, space } from "../../../theme";
 
 const PANEL_RADIUS = 26;
-const middle = { alignItems: "center", justifyContent: "center" };
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
@@ -21,12 +20,13 @@ export const styles = StyleSheet.create({
     borderRadius: sizes.touch / 2,
     backgroundColor: colors.glass,
   },
-  hero: { ...middle, gap: space.tight, paddingHorizontal: space.wide, paddingBottom: space.wide },
-  tagline: { maxWidth: 300 },
-  orbit: middle,
-  ring: { position: "absolute", borderWidth: 1, borderColor: colors.frost },
-  halo: { position: "absolute", backgroundColor: colors.glass },
-  craft: { ...middle, position: "absolute", backgroundColor: colors.card, ...shadows.raised },
+  hero: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.tight,
+    paddingHorizontal: space.wide,
+    paddingBottom: space.wide,
+  },
   panel: {
     padding: space.wide,
     borderTopLeftRadius: PANEL_RADIUS,
