@@ -10,6 +10,7 @@ import { links } from "./src/gateways/links";
 import { location } from "./src/gateways/location";
 import { createMap } from "./src/gateways/map";
 import { createNetwork } from "./src/gateways/network";
+import { scanner } from "./src/gateways/scanner";
 import { sharing } from "./src/gateways/sharing";
 import { createSplash } from "./src/gateways/splash";
 import { storage } from "./src/gateways/storage";
@@ -25,6 +26,7 @@ const gateways = {
   location,
   map: createMap(),
   network: createNetwork(config.apiUrl),
+  scanner,
   sharing,
   splash: createSplash(),
   storage,

@@ -1,15 +1,13 @@
 import { offersAll } from "./appointments.js";
-import { spanOf, spansOverlap, subtractSpans, workingSpans, worksThroughout } from "./hours.js";
+import { spanOf, spansOverlap, subtractSpans, totalLength, workingSpans, worksThroughout } from "./hours.js";
 
 // Whether the team still covers a booking, and who else could. Members are as the slot engine takes them.
-
-const lengthOf = (spans) => spans.reduce((total, [start, end]) => total + end - start, 0);
 
 // For each reason, how much of a span the member misses.
 const MISSED_TIME = {
   outside_hours: ({ weeklyHours, timezone }, span) =>
-    lengthOf([span]) - lengthOf(workingSpans({ weeklyHours, timeOff: [] }, timezone, span)),
-  time_off: ({ timeOff }, span) => lengthOf([span]) - lengthOf(subtractSpans([span], timeOff)),
+    totalLength([span]) - totalLength(workingSpans({ weeklyHours, timeOff: [] }, timezone, span)),
+  time_off: ({ timeOff }, span) => totalLength([span]) - totalLength(subtractSpans([span], timeOff)),
 };
 
 /**

@@ -8,6 +8,8 @@ const byStart = (first, second) => first[0] - second[0];
 
 export const spansOverlap = (first, second) => first[0] < second[1] && second[0] < first[1];
 
+export const totalLength = (spans) => spans.reduce((total, [start, end]) => total + end - start, 0);
+
 /** What is left of the spans once the gaps are taken out. */
 export const subtractSpans = (spans, gaps) =>
   gaps.reduce(
@@ -38,6 +40,8 @@ const minutesOfInterval = (interval) => {
   const end = minuteOfTime(interval.end);
   return [start, end < start ? end + MINUTES_PER_DAY : end];
 };
+
+export const minutesPerWeek = (weeklyHours) => totalLength(weeklyHours.map(minutesOfInterval));
 
 /** The index of the first weekly interval that overlaps an earlier one, or -1. Saturday night reaches Sunday. */
 export const firstOverlappingInterval = (weeklyHours) => {

@@ -8,6 +8,7 @@ import BrowserMap from "./standIns/BrowserMap.jsx";
 import { links } from "./standIns/links.js";
 import { location } from "./standIns/location.js";
 import { network } from "./standIns/network.js";
+import { scanner } from "./standIns/scanner.js";
 import { sharing } from "./standIns/sharing.js";
 import { storage, tokenStore } from "./standIns/storage.js";
 
@@ -23,6 +24,7 @@ const gateways = {
   location,
   map: { isAvailable: true, View: BrowserMap },
   network,
+  scanner,
   sharing,
   splash: { hide: doNothing },
   storage,

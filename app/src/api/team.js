@@ -1,11 +1,41 @@
-import { api } from "./api";
-import { get, patch, post } from "./http";
+import { sideChosen, userLoaded } from "../store/session";
+import { api, paged } from "./api";
+import { del, get, patch, post } from "./http";
 
+const providesTags = ["Team"];
 const invalidatesTags = ["Team", "Services", "Slots"];
 
-export const { useTeamQuery, useAddMemberMutation, useChangeMemberMutation } = api.injectEndpoints({
+const affectedPath = (businessId) => `/businesses/${businessId}/affected-bookings`;
+
+/** Joins a team and moves to its side. */
+const joinAndEnter = async (answer, { dispatch }, _options, send) => {
+  const joined = await send(post("/invites/accept", answer));
+  if (joined.error) return joined;
+  // The code is spent, so if this fails the workplace just arrives with the next connection.
+  const me = await send(get("/me"));
+  if (me.data) dispatch(userLoaded(me.data));
+  dispatch(sideChosen(joined.data.businessId));
+  return joined;
+};
+
+export const {
+  useTeamQuery,
+  useMemberQuery,
+  useAddMemberMutation,
+  useChangeMemberMutation,
+  useRemoveMemberMutation,
+  useInviteMutation,
+  useAcceptInviteMutation,
+  useTimeOffQuery,
+  useAddTimeOffMutation,
+  useRemoveTimeOffMutation,
+  useAffectedBookingsInfiniteQuery,
+  useHandOverMutation,
+  useKeepAsBookedMutation,
+} = api.injectEndpoints({
   endpoints: (build) => ({
-    team: build.query({ query: (businessId) => get(`/businesses/${businessId}/staff`), providesTags: ["Team"] }),
+    team: build.query({ query: (businessId) => get(`/businesses/${businessId}/staff`), providesTags }),
+    member: build.query({ query: (staffId) => get(`/staff/${staffId}`), providesTags }),
     addMember: build.mutation({
       query: ({ businessId, ...member }) => post(`/businesses/${businessId}/staff`, member),
       invalidatesTags,
@@ -13,6 +43,33 @@ export const { useTeamQuery, useAddMemberMutation, useChangeMemberMutation } = a
     changeMember: build.mutation({
       query: ({ staffId, ...changes }) => patch(`/staff/${staffId}`, changes),
       invalidatesTags,
+    }),
+    removeMember: build.mutation({ query: (staffId) => del(`/staff/${staffId}`), invalidatesTags }),
+
+    invite: build.mutation({ query: (staffId) => post(`/staff/${staffId}/invite`), invalidatesTags: ["Team"] }),
+    acceptInvite: build.mutation({ queryFn: joinAndEnter }),
+
+    timeOff: build.query({
+      query: ({ businessId, staffId }) => get(`/businesses/${businessId}/time-off`, { staffId }),
+      providesTags,
+    }),
+    addTimeOff: build.mutation({
+      query: ({ businessId, ...period }) => post(`/businesses/${businessId}/time-off`, period),
+      invalidatesTags,
+    }),
+    removeTimeOff: build.mutation({ query: (timeOffId) => del(`/time-off/${timeOffId}`), invalidatesTags }),
+
+    affectedBookings: build.infiniteQuery({
+      ...paged((businessId) => get(affectedPath(businessId))),
+      providesTags: ["Appointments", "Team"],
+    }),
+    handOver: build.mutation({
+      query: ({ businessId, ...bookings }) => post(`${affectedPath(businessId)}/hand-over`, bookings),
+      invalidatesTags: ["Appointments", "Slots"],
+    }),
+    keepAsBooked: build.mutation({
+      query: ({ businessId, appointmentId }) => post(`${affectedPath(businessId)}/${appointmentId}/keep`),
+      invalidatesTags: ["Appointments"],
     }),
   }),
 });

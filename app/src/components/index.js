@@ -57,3 +57,5 @@ export { default as SetupChecklist } from "./molecules/SetupChecklist/SetupCheck
 export { default as ClientFields } from "./molecules/ClientFields/ClientFields";
 export { default as ClientPicker } from "./molecules/ClientPicker/ClientPicker";
 export { default as ZoneNote } from "./molecules/ZoneNote/ZoneNote";
+export { default as QrCode } from "./atoms/QrCode/QrCode";
+export { default as AffectedBanner } from "./molecules/AffectedBanner/AffectedBanner";

@@ -15,3 +15,4 @@ export { useReportError } from "./useReportError";
 export { useSchemaForm } from "./useSchemaForm";
 export { useIsOnline, useUser, useWorkplace } from "./useSession";
 export { useShareDownload } from "./useShareDownload";
+export { useAffectedCount, useFinishChange } from "./useAffected";

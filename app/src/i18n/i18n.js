@@ -24,6 +24,9 @@ const createI18n = (locale) => {
     distance: (km) => t("common.kilometres", { km: basic.number(km) }),
     /** "Thu 17 Jun, 16:30". */
     moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,
+    /** "Thu 17 Jun", or "6 January 2028" in another year than today's. */
+    dateFrom: (today, date) =>
+      date.startsWith(today.slice(0, 4)) ? capitalise(basic.shortDay(date)) : basic.fullDate(date),
     /** "16:30 to 17:15". */
     timeRange: ({ start, end }, timezone) =>
       t("common.timeRange", { start: basic.time(start, timezone), end: basic.time(end, timezone) }),

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWorkplace } from "../hooks";
 import * as screens from "./screens/tabs";
 import TabBar from "./TabBar/TabBar";
+import { useLeftTeamNotice } from "./useLeftTeamNotice";
 import { usePendingPath } from "./usePendingPath";
 
 const Tabs = createBottomTabNavigator();
@@ -18,6 +19,7 @@ const Home = () => {
   const workTabs = workplace?.isOwner ? TAB_SETS.owner : TAB_SETS.staff;
   const tabs = workplace ? workTabs : TAB_SETS.client;
   usePendingPath();
+  useLeftTeamNotice();
 
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

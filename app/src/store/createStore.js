@@ -8,14 +8,15 @@ import connection from "./connection";
 import { followEvents } from "./followEvents";
 import { followLinks } from "./followLinks";
 import { keepSession } from "./keepSession";
+import leftTeam, { forgetLeftTeam } from "./leftTeam";
 import { resumeOpening } from "./resumeOpening";
 import session from "./session";
 import { watchConnection } from "./watchConnection";
 
-const SLICES = [api, connection, session];
+const SLICES = [api, connection, leftTeam, session];
 
 // Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket}` and may return its clean-up.
-const BACKGROUND_WORK = [followEvents, followLinks, resumeOpening, watchConnection, keepSession];
+const BACKGROUND_WORK = [followEvents, followLinks, forgetLeftTeam, resumeOpening, watchConnection, keepSession];
 
 /** The store, and `start`, which begins its background work and returns the function that ends it. */
 export const createStore = (gateways) => {

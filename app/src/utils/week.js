@@ -1,4 +1,7 @@
+import { minutesPerWeek } from "@citrine/core/hours";
 import { minuteOfTime, timeOfMinute } from "@citrine/core/time";
+
+import { joinDetails } from "./joinDetails";
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
@@ -25,3 +28,12 @@ export const intervalAfter = ({ end }) => {
 
 /** "10:00–14:00, 16:30–20:00". */
 export const wordIntervals = (intervals) => intervals.map(({ start, end }) => `${start}–${end}`).join(", ");
+
+/** "5 days · 37 h 30 min a week". */
+export const wordWeek = ({ t, format }, week) =>
+  week.length === 0
+    ? t("hours.none")
+    : joinDetails(
+        t("hours.dayCount", { count: new Set(week.map(({ weekday }) => weekday)).size }),
+        t("hours.perWeek", { duration: format.duration(minutesPerWeek(week)) }),
+      );

@@ -31,6 +31,7 @@ export const fakeGateways = (user) => ({
   location: { locate: jest.fn(async () => ({ point: { lat: 40.4168, lng: -3.7038 } })) },
   map: { isAvailable: true, View },
   network: { onChange: jest.fn(() => () => {}) },
+  scanner: { askForCamera: jest.fn(async () => true), View },
   sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
   splash: { hide: jest.fn() },
   storage: fakeStorage(user ? { session: { user } } : {}),

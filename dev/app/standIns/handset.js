@@ -8,6 +8,7 @@ const USUAL = {
   /** A point, "denied" or "unavailable". */
   position: { lat: 40.4168, lng: -3.7038 },
   mapFails: false,
+  cameraAllowed: true,
 };
 
 /** The state of the pretend hardware, which the dev panel and the journeys set. */

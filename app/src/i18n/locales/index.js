@@ -21,3 +21,7 @@ export { default as setup } from "./setup";
 export { default as signIn } from "./signIn";
 export { default as tabs } from "./tabs";
 export { default as usualServices } from "./usualServices";
+export { default as team } from "./team";
+export { default as invites } from "./invites";
+export { default as timeOff } from "./timeOff";
+export { default as affected } from "./affected";

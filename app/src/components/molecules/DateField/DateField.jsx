@@ -1,17 +1,12 @@
-import { capitalise } from "@citrine/core/format";
-
 import { useI18n, useOverlays } from "../../../hooks";
 import Calendar from "../Calendar/Calendar";
 import PickerField from "../PickerField/PickerField";
-
-const yearOf = (date) => date.slice(0, 4);
 
 /** A date as "YYYY-MM-DD", between `first` and `last` where they are given. It takes a PickerField's other props. */
 const DateField = ({ label, value, onChange, today, first, last, ...picker }) => {
   const { format } = useI18n();
   const { sheet } = useOverlays();
-  const shown =
-    value && (yearOf(value) === yearOf(today) ? capitalise(format.shortDay(value)) : format.fullDate(value));
+  const shown = value && format.dateFrom(today, value);
 
   const pick = async () => {
     const date = await sheet(label, (answer) => (

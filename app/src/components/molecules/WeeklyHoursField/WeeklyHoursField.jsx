@@ -15,7 +15,7 @@ const withErrors = (week) => {
 };
 
 /** Edits `[{weekday, start, end}]`: the whole week at a glance, with one day unfolded. */
-const WeeklyHoursField = ({ form, name }) => {
+const WeeklyHoursField = ({ form, name, title }) => {
   const { t, format } = useI18n();
   const { sheet } = useOverlays();
   const { field } = useController({ control: form.control, name });
@@ -40,7 +40,7 @@ const WeeklyHoursField = ({ form, name }) => {
   };
 
   return (
-    <Section>
+    <Section title={title}>
       {MONDAY_FIRST.map((day) => (
         <DayHours
           key={day}

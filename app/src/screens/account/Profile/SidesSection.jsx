@@ -37,6 +37,12 @@ const SidesSection = () => {
         detail={t("details.openHint")}
         onPress={() => navigation.navigate("OpenBusiness")}
       />
+      <ListRow
+        icon="qr-code-outline"
+        title={t("invites.joinTitle")}
+        detail={t("invites.joinRowHint")}
+        onPress={() => navigation.navigate("JoinTeam")}
+      />
     </Section>
   );
 };

@@ -9,7 +9,7 @@ import DayGrid from "./DayGrid";
 import DayList from "./DayList";
 import { proposedPlace } from "./dayPlan";
 import DayStepper from "./DayStepper";
-import RequestsBanner from "./RequestsBanner";
+import WaitingBanners from "./WaitingBanners";
 
 const summaryOf = (t, { items }) => {
   const cancelled = items.filter(({ status }) => status === "cancelled").length;
@@ -59,7 +59,7 @@ const Agenda = ({ navigation }) => {
       scroll={false}
     >
       <SetupChecklist inset />
-      <RequestsBanner count={query.data?.requestCount} />
+      <WaitingBanners requestCount={query.data?.requestCount} />
       {isList ? (
         <DayList query={query} onOpen={open} onAdd={isOwner ? add : undefined} />
       ) : (

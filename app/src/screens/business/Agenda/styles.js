@@ -11,5 +11,5 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.tight,
   },
-  requests: { padding: space.tight, backgroundColor: colors.card },
+  waiting: { padding: space.tight, backgroundColor: colors.card },
 });
