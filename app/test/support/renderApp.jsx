@@ -5,11 +5,11 @@ import { fakeGateways } from "./fakeGateways";
 import { fakeServer } from "./fakeServer";
 
 /**
- * Renders the whole app on fake timers, signed in as `user` or else as a guest.
+ * Renders the whole app on fake timers that start at `now`, signed in as `user` or else as a guest.
  * `answers` go to fakeServer, and `gateways` replace some of fakeGateways.
  */
-export const renderApp = async ({ user, answers, gateways: replaced } = {}) => {
-  jest.useFakeTimers();
+export const renderApp = async ({ user, now, answers, gateways: replaced } = {}) => {
+  jest.useFakeTimers({ now });
   const requests = fakeServer({ "GET /me": user, ...answers });
   const gateways = { ...fakeGateways(user), ...replaced };
   await renderAsync(<App gateways={gateways} />);

@@ -24,3 +24,4 @@ export { default as TimeOff } from "../../screens/business/TimeOff";
 export { default as AddTimeOff } from "../../screens/business/AddTimeOff";
 export { default as AffectedBookings } from "../../screens/business/AffectedBookings";
 export { default as JoinTeam } from "../../screens/account/JoinTeam";
+export { default as ManualBooking } from "../../screens/business/ManualBooking";

@@ -86,7 +86,7 @@ const TimeGrid = (props) => {
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout);
 
   return (
-    <View style={styles.grid} onLayout={measure}>
+    <View testID="time-grid" style={styles.grid} onLayout={measure}>
       {size ? <SizedGrid size={size} {...props} /> : null}
       {props.loading ? (
         <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.primary} style={styles.veil} />
