@@ -47,6 +47,10 @@ export const ERRORS = {
   too_late: [409, "A booking can be changed until 2 hours before it starts."],
   bad_transition: [409, "The appointment's status does not allow this."],
 
+  // Following
+  blocked: [403, "This business does not take your follows or bookings."],
+  blocks_team_member: [409, "A member of the team cannot be blocked."],
+
   // Cash
   day_closed: [409, "That cash day is closed."],
   day_open: [409, "That cash day is already open."],

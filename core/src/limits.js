@@ -19,6 +19,7 @@ export const LIMITS = {
   futureBookingsPerBusiness: 10,
   nameLength: 60,
   noteLength: 300,
+  captionLength: 2200,
   clientNotesLength: 5000,
 };
 

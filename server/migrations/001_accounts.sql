@@ -62,9 +62,22 @@ CREATE TABLE media (
   owner_id uuid NOT NULL REFERENCES users,
   width integer NOT NULL,
   height integer NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- When to look whether anything still refers to it.
+  check_at timestamptz
 );
+CREATE INDEX ON media (check_at) WHERE check_at IS NOT NULL;
 CREATE INDEX ON media (owner_id);
 
 ALTER TABLE users ADD FOREIGN KEY (avatar_id) REFERENCES media;
 CREATE INDEX ON users (avatar_id) WHERE avatar_id IS NOT NULL;
+
+-- For a row that lets go of a picture. Its argument names the column.
+CREATE FUNCTION release_media() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  released uuid = nullif(to_jsonb(OLD) ->> TG_ARGV[0], to_jsonb(NEW) ->> TG_ARGV[0]);
+BEGIN
+  UPDATE media SET check_at = '-infinity' WHERE id = released;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER release_avatar AFTER UPDATE OF avatar_id ON users FOR EACH ROW EXECUTE FUNCTION release_media('avatar_id');

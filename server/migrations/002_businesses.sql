@@ -32,6 +32,8 @@ CREATE TABLE businesses (
 );
 CREATE INDEX ON businesses (owner_id);
 CREATE INDEX ON businesses (picture_id) WHERE picture_id IS NOT NULL;
+CREATE TRIGGER release_picture AFTER UPDATE OF picture_id ON businesses
+  FOR EACH ROW EXECUTE FUNCTION release_media('picture_id');
 CREATE INDEX businesses_nearby ON businesses (geohash) INCLUDE (id, lat, lng, category) WHERE listed;
 
 CREATE TABLE services (

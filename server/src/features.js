@@ -8,12 +8,17 @@ import { businessRoutes } from "./businesses/routes.js";
 import { cashRoutes } from "./cash/routes.js";
 import { clientRoutes } from "./clients/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
+import { followingRoutes } from "./following/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
+import { removeUnusedMedia } from "./media/removeUnusedMedia.js";
 import { mediaRoutes } from "./media/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
 import { serviceRoutes } from "./services/routes.js";
+import { announcePost } from "./showcase/announcePost.js";
+import { removeExpiredStories } from "./showcase/removePosts.js";
+import { showcaseRoutes } from "./showcase/routes.js";
 import { forgetPastClashes } from "./team/affectedBookings.js";
 import { forgetOldInviteTries } from "./team/invites.js";
 import { teamRoutes } from "./team/routes.js";
@@ -27,15 +32,17 @@ export const routes = [
   ...cashRoutes,
   ...clientRoutes,
   ...discoverRoutes,
+  ...followingRoutes,
   ...mediaRoutes,
   ...noticeRoutes,
   ...placeRoutes,
   ...serviceRoutes,
+  ...showcaseRoutes,
   ...teamRoutes,
 ];
 
 /** Queued work by name, each `(context, payload)`. A task that throws is tried again. */
-export const tasks = {};
+export const tasks = { announcePost };
 
 /** Work that falls due with time, each `(context)`. They run every minute, and are safe to run twice at once. */
 export const sweeps = [
@@ -45,4 +52,6 @@ export const sweeps = [
   forgetOldReplies,
   forgetOldInviteTries,
   forgetPastClashes,
+  removeExpiredStories,
+  removeUnusedMedia,
 ];

@@ -9,6 +9,7 @@ const STALE_AFTER = {
   appointment_changed: ["Appointments", "Slots"],
   team_changed: ["Me", "Team", "Appointments", "Slots"],
   cash_changed: ["Cash", "Appointments"],
+  follow_changed: ["Business", "Follows", "Posts", "Notices"],
   slot_taken: ["Slots"],
   notification: ["Notices"],
 };

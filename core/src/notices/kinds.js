@@ -19,6 +19,8 @@ const toTeam = {
   target: ({ appointmentId }) => paths.appointment(appointmentId),
 };
 
+const toFollower = { side: "client", sound: "default", toggle: "follows" };
+
 export const NOTICE_KINDS = {
   business_booked: toClient,
   business_confirmed: toClient,
@@ -31,4 +33,13 @@ export const NOTICE_KINDS = {
   team_moved: toTeam,
   team_cancelled: toTeam,
   team_request_lapsed: toTeam,
+
+  new_post: { ...toFollower, type: "new_post", target: ({ postId }) => paths.post(postId) },
+  follow_accepted: { ...toFollower, type: "follow_accepted", target: ({ businessId }) => paths.business(businessId) },
+  follow_request: {
+    ...toTeam,
+    type: "follow_request",
+    sound: "default",
+    target: ({ businessId }) => paths.followRequests(businessId),
+  },
 };

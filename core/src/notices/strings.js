@@ -16,6 +16,9 @@ export const noticeStrings = {
     team_moved: { title: "Booking moved", body: "%{person}: %{service} is now on %{when}, with %{staff}." },
     team_cancelled: { title: "Booking cancelled", body: "%{person}: %{service} with %{staff}, %{when}." },
     team_request_lapsed: { title: "Request lapsed", body: "Nobody answered %{person} about %{service} on %{when}." },
+    new_post: { title: "New from %{business}", body: "Have a look at their latest work." },
+    follow_accepted: { title: "%{business} accepted your request", body: "You can now see their posts and stories." },
+    follow_request: { title: "Follow request", body: "%{person} wants to follow %{business}." },
   },
   es: {
     when: { one: "%{day} a la %{time}", other: "%{day} a las %{time}" },
@@ -34,6 +37,12 @@ export const noticeStrings = {
     team_moved: { title: "Cita cambiada", body: "%{person}: %{service} pasa al %{when}, con %{staff}." },
     team_cancelled: { title: "Cita cancelada", body: "%{person}: %{service} con %{staff}, el %{when}." },
     team_request_lapsed: { title: "Solicitud caducada", body: "Nadie respondió a %{person}: %{service}, el %{when}." },
+    new_post: { title: "Novedad de %{business}", body: "Echa un vistazo a su último trabajo." },
+    follow_accepted: {
+      title: "%{business} ha aceptado tu solicitud",
+      body: "Ya puedes ver sus publicaciones e historias.",
+    },
+    follow_request: { title: "Solicitud de seguimiento", body: "%{person} quiere seguir a %{business}." },
   },
   fr: {
     when: "%{day} à %{time}",
@@ -61,5 +70,11 @@ export const noticeStrings = {
       title: "Demande expirée",
       body: "Personne n’a répondu à %{person} : %{service}, le %{when}.",
     },
+    new_post: { title: "Du nouveau chez %{business}", body: "Découvrez sa dernière réalisation." },
+    follow_accepted: {
+      title: "%{business} a accepté votre demande",
+      body: "Vous pouvez désormais voir ses publications et ses stories.",
+    },
+    follow_request: { title: "Demande d’abonnement", body: "%{person} souhaite suivre %{business}." },
   },
 };

@@ -1,6 +1,7 @@
 import { LIMITS } from "@citrine/core/limits";
 
 import { fold } from "../db/fold.js";
+import { refuseBlocked } from "../following/follow.js";
 import { found, Problem } from "../http/problem.js";
 import { claimStart } from "./offer.js";
 import { presentAppointment } from "./presentAppointment.js";
@@ -15,6 +16,7 @@ export const bookAsClient = async (context, { serviceId, extraServiceIds, staffI
     staffId,
     start,
   });
+  await refuseBlocked(context, businessId);
 
   const foldedName = fold(contact.name);
   const record = await ensureAccountRecord(db, { ...contact, foldedName, businessId, userId: user.id, now });

@@ -1,5 +1,6 @@
 import { businessChange } from "@citrine/core/schemas/businesses";
 
+import { approveEveryone } from "../following/approve.js";
 import { found, parseInput, Problem } from "../http/problem.js";
 import { pictureIdAfter } from "../media/urls.js";
 import { changeSchedule } from "../team/changeSchedule.js";
@@ -17,6 +18,7 @@ const save = async (context, business, before) => {
   const write = async () => {
     await updateBusiness(db, business);
     if (business.name !== before.name) await refreshSearchText(db, businessId);
+    if (before.isPrivate && !business.isPrivate) await approveEveryone(context, businessId);
     return readBusiness(context, businessId);
   };
   if (business.timezone === before.timezone) return write();

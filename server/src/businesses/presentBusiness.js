@@ -25,6 +25,10 @@ export const presentBusiness = (context, row) => ({
   hideAddress: row.hideAddress,
   suspended: !row.listed,
   followerCount: row.followerCount,
+  followRequestCount: row.followRequestCount ?? undefined,
+  followStatus: row.followStatus,
+  muted: row.muted,
+  blocked: row.blocked,
   ratingCount: row.ratingCount,
   ratingAverage: row.ratingCount ? Math.round((row.ratingStars / row.ratingCount) * 100) / 100 : null,
 });

@@ -1,4 +1,5 @@
 import { many, one } from "../db/statement.js";
+import { TIES_WITH_VIEWER } from "../following/queries.js";
 
 /** What `presentBusiness` needs, from `businesses b`. */
 export const BUSINESS_COLUMNS = `
@@ -17,7 +18,7 @@ export const businessExists = one(`SELECT id FROM businesses WHERE id = $busines
 export const findListing = one(`SELECT id, listed FROM businesses WHERE id = $businessId`);
 
 export const findBusiness = one(`
-  SELECT ${BUSINESS_COLUMNS},
+  SELECT ${BUSINESS_COLUMNS}, ${TIES_WITH_VIEWER},
     b.hide_address AND EXISTS (
       SELECT FROM appointments WHERE client_id = $viewerId AND business_id = b.id AND status = 'confirmed'
     ) AS viewer_is_expected,

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
+import { access, mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 /** Media store: `save(name, bytes)`, `read(name)` and `remove(name)`, on a folder that all servers share. */
@@ -7,6 +7,7 @@ export const createDiskStore = async (folder) => {
   return {
     save: (name, bytes) => writeFile(join(folder, name), bytes, { flush: true }),
     read: (name) => readFile(join(folder, name)),
-    remove: (name) => rm(join(folder, name), { force: true }),
+    // A file counts as gone only while the folder itself is there.
+    remove: (name) => access(folder).then(() => rm(join(folder, name), { force: true })),
   };
 };

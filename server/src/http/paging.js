@@ -1,3 +1,5 @@
+import * as z from "zod";
+
 import { invalid } from "./problem.js";
 
 /** The sort key that a cursor holds, checked against `schema`; undefined on the first page. */
@@ -15,3 +17,11 @@ export const pageOf = (rows, { limit, keyOf, present }) => ({
   items: rows.slice(0, limit).map((row) => present(row)),
   nextCursor: rows.length > limit ? Buffer.from(JSON.stringify(keyOf(rows[limit - 1]))).toString("base64url") : null,
 });
+
+const seq = z.int();
+
+/** A page, latest first, from a query that takes `$before` and `$limit + 1` and orders by `seq`. */
+export const pageBySeq = async (db, find, { cursor, ...values }, present) => {
+  const rows = await find(db, { ...values, before: readCursor(cursor, seq) ?? Number.MAX_SAFE_INTEGER });
+  return pageOf(rows, { limit: values.limit, keyOf: (row) => row.seq, present });
+};

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { LIMITS } from "@citrine/core/limits";
+import { DAY, later } from "@citrine/core/time";
 import sharp from "sharp";
 
 import { Problem } from "../http/problem.js";
@@ -9,6 +10,7 @@ import { insertMedia } from "./queries.js";
 import { mediaUrl } from "./urls.js";
 
 const THUMBNAIL_EDGE = 480;
+const KEPT_UNUSED_MS = DAY;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 const unreadable = (cause) => {
@@ -39,7 +41,7 @@ export const uploadImage = async (context, bytes) => {
   const id = randomUUID();
   try {
     for (const size of SIZES) await mediaStore.save(fileName(id, size), images[size].data);
-    await insertMedia(db, { id, ownerId: user.id, width, height, now });
+    await insertMedia(db, { id, ownerId: user.id, width, height, now, checkAt: later(now, KEPT_UNUSED_MS) });
   } catch (cause) {
     await Promise.allSettled([removeFiles(context, id)]);
     throw new Problem("unavailable", { cause });

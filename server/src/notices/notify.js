@@ -5,7 +5,7 @@ import { insertNotices } from "./queries.js";
 
 /**
  * Stores a notice for each of `userIds` whose toggle allows it, in the caller's transaction, and pushes it.
- * `about` holds any of businessId, appointmentId, staffId and personId.
+ * `about` holds any of businessId, appointmentId, staffId, personId and postId.
  */
 export const notify = async ({ db, now, publish }, kind, { userIds, facts = {}, ...about }) => {
   if (userIds.length === 0) return;

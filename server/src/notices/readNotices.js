@@ -1,8 +1,7 @@
 import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
 import { wordNotice } from "@citrine/core/notices/wording";
-import * as z from "zod";
 
-import { pageOf, readCursor } from "../http/paging.js";
+import { pageBySeq } from "../http/paging.js";
 import { findNotice, findNotices } from "./queries.js";
 
 const presentNotice = (row) => {
@@ -18,8 +17,5 @@ export const readNotice = async ({ db }, noticeId) => {
   return row && presentNotice(row);
 };
 
-export const listNotices = async ({ db, user }, { cursor, limit }) => {
-  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
-  const rows = await findNotices(db, { userId: user.id, before, limit });
-  return pageOf(rows, { limit, keyOf: ({ seq }) => seq, present: presentNotice });
-};
+export const listNotices = ({ db, user }, page) =>
+  pageBySeq(db, findNotices, { ...page, userId: user.id }, presentNotice);

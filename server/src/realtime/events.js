@@ -35,4 +35,10 @@ export const cashChanged = (ownerId, businessId) => ({
   data: { businessId },
 });
 
+export const followChanged = (userIds, businessId) => ({
+  to: userIds.map(rooms.user),
+  event: "follow_changed",
+  data: { businessId },
+});
+
 export const sessionEnded = (sessionId) => ({ to: [rooms.session(sessionId)], event: "session_ended" });

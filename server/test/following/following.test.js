@@ -1,0 +1,109 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { signUp } from "@citrine/dev/kit/people.js";
+import { publish } from "@citrine/dev/kit/posts.js";
+import { openSalon } from "@citrine/dev/kit/salon.js";
+
+import { serverForTests } from "../support/server.js";
+
+const server = await serverForTests();
+
+const setScene = async (business) => {
+  const [salon, client] = await Promise.all([openSalon(server, { business }), signUp(server)]);
+  const followerCount = async () => (await salon.owner.get(salon.path)).followerCount;
+  return { ...salon, salon, client, followerCount, follow: `${salon.path}/follow` };
+};
+const noticeTypesOf = async (person) => (await person.get("/notifications")).items.map(({ type }) => type);
+
+test("following and unfollowing count once, however often they are sent", async () => {
+  const { client, follow, followerCount, path } = await setScene();
+
+  const follows = await Promise.all([1, 2, 3].map(() => client.put(follow)));
+  assert.deepEqual(
+    follows.map(({ status }) => status),
+    ["active", "active", "active"],
+  );
+  assert.equal(await followerCount(), 1);
+  assert.equal((await client.get("/me/follows")).items[0].name, "Estudio Alba");
+
+  await Promise.all([1, 2, 3].map(() => client.delete(follow)));
+  assert.equal(await followerCount(), 0);
+  assert.equal((await client.get(path)).followStatus, null);
+});
+
+test("a private business gets a request, and its approval tells the follower once", async () => {
+  const { owner, client, follow, followerCount, path } = await setScene({ isPrivate: true });
+
+  assert.equal((await client.put(follow)).status, "pending");
+  assert.deepEqual(await noticeTypesOf(owner), ["follow_request"]);
+  assert.deepEqual([await followerCount(), (await owner.get(path)).followRequestCount], [0, 1]);
+  assert.equal((await owner.get(`${path}/followers?status=pending`)).items[0].name, "Elena Ruiz");
+
+  await Promise.all([1, 2].map(() => owner.put(`${path}/followers/${client.id}`)));
+  assert.deepEqual(await noticeTypesOf(client), ["follow_accepted"]);
+  assert.equal(await followerCount(), 1);
+  assert.deepEqual((await owner.get(`${path}/followers?status=pending`)).items, []);
+});
+
+test("a request that is withdrawn leaves no notice, and cannot be approved", async () => {
+  const { owner, client, follow, path } = await setScene({ isPrivate: true });
+  await client.put(follow);
+  await client.delete(follow);
+
+  assert.deepEqual(await noticeTypesOf(owner), []);
+  assert.equal((await owner.attempt.put(`${path}/followers/${client.id}`)).status, 404);
+});
+
+test("going public accepts every request, also those sent at that moment", async () => {
+  const { owner, client, follow, followerCount, path } = await setScene({ isPrivate: true });
+  const others = await Promise.all([1, 2, 3, 4].map(() => signUp(server)));
+  await client.put(follow);
+
+  await Promise.all([...others.map((other) => other.put(follow)), owner.patch(path, { isPrivate: false })]);
+
+  assert.equal(await followerCount(), 5);
+  assert.deepEqual(await noticeTypesOf(client), ["follow_accepted"]);
+});
+
+test("a blocked user loses their follow, and can neither follow nor book until unblocked", async () => {
+  const { salon, owner, client, follow, followerCount, path, request } = await setScene();
+  await client.put(follow);
+  await owner.put(`${path}/blocks/${client.id}`);
+
+  assert.equal(await followerCount(), 0);
+  assert.equal((await client.attempt.put(follow)).code, "blocked");
+  assert.equal((await client.attempt.post("/appointments", request("10:00"))).code, "blocked");
+  assert.equal((await owner.get(`${path}/blocks`)).items[0].userId, client.id);
+
+  await owner.delete(`${path}/blocks/${client.id}`);
+  assert.equal((await salon.book(client, "10:00")).status, "confirmed");
+});
+
+test("a business cannot learn a stranger's name by blocking them, nor block its own team", async () => {
+  const { owner, client, follow, path } = await setScene();
+  await owner.put(follow);
+
+  assert.equal((await owner.attempt.put(`${path}/blocks/${client.id}`)).status, 404);
+  assert.equal((await owner.attempt.put(`${path}/blocks/${owner.id}`)).code, "blocks_team_member");
+});
+
+test("of a muted business's post, story and cancellation, only the cancellation arrives", async () => {
+  const { salon, owner, client, follow, path } = await setScene();
+  const booking = await salon.book(client, "10:00");
+  await client.put(follow);
+  await client.put(`${path}/mute`);
+
+  await publish(salon);
+  await publish(salon, { kind: "story" });
+  await owner.post(`/appointments/${booking.id}/status`, { status: "cancelled" });
+  await server.settle();
+
+  assert.deepEqual(await noticeTypesOf(client), ["booking_change"]);
+  assert.deepEqual([(await client.get("/feed")).items, (await client.get("/stories")).items], [[], []]);
+  const { followStatus, muted } = await client.get(path);
+  assert.deepEqual([followStatus, muted, (await client.get("/me/mutes")).items.length], ["active", true, 1]);
+
+  await client.delete(`${path}/mute`);
+  assert.equal((await client.get("/feed")).items.length, 1);
+});
