@@ -23,6 +23,11 @@ export const { useBusinessQuery, useOpenBusinessMutation, useChangeBusinessMutat
     openBusiness: build.mutation({ queryFn: openAndEnter }),
     changeBusiness: build.mutation({
       query: ({ businessId, ...changes }) => patch(`/businesses/${businessId}`, changes),
+      // A switch moves at once, and moves back if the change is refused.
+      onQueryStarted: ({ businessId, ...changes }, { dispatch, queryFulfilled }) => {
+        const shown = dispatch(api.util.updateQueryData("business", businessId, (saved) => ({ ...saved, ...changes })));
+        queryFulfilled.catch(shown.undo);
+      },
       invalidatesTags: ["Business", "Me", "Services", "Appointments", "Slots"],
     }),
   }),

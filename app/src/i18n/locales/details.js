@@ -28,6 +28,7 @@ export default {
     timeThere: "Time there now: %{time}",
     currency: "Currency",
     samplePrice: "For example, %{price}",
+    saved: "Details saved",
     create: "Create my business",
     newZone: {
       title: "Change the time zone?",
@@ -65,6 +66,7 @@ export default {
     timeThere: "Hora actual: %{time}",
     currency: "Moneda",
     samplePrice: "Por ejemplo, %{price}",
+    saved: "Datos guardados",
     create: "Crear mi negocio",
     newZone: {
       title: "¿Cambiar la zona horaria?",
@@ -102,6 +104,7 @@ export default {
     timeThere: "Heure actuelle : %{time}",
     currency: "Devise",
     samplePrice: "Par exemple, %{price}",
+    saved: "Informations enregistrées",
     create: "Créer mon établissement",
     newZone: {
       title: "Changer de fuseau horaire ?",

@@ -1,6 +1,8 @@
 export default {
   en: {
     title: "Services",
+    search: "Search services",
+    noMatch: "No service has that name",
     add: "Add a service",
     new: "New service",
     edit: "Edit service",
@@ -42,6 +44,8 @@ export default {
   },
   es: {
     title: "Servicios",
+    search: "Buscar servicios",
+    noMatch: "Ningún servicio se llama así",
     add: "Añadir un servicio",
     new: "Nuevo servicio",
     edit: "Editar servicio",
@@ -84,6 +88,8 @@ export default {
   },
   fr: {
     title: "Prestations",
+    search: "Rechercher une prestation",
+    noMatch: "Aucune prestation ne porte ce nom",
     add: "Ajouter une prestation",
     new: "Nouvelle prestation",
     edit: "Modifier la prestation",

@@ -33,7 +33,7 @@ const Avatar = ({ name, url, size = 44, square }) => {
               {initials}
             </Text>
           ) : (
-            <Icon name="person" size={size * 0.45} color={colors.inverse} />
+            <Icon name={square ? "storefront" : "person"} size={size * 0.45} color={colors.inverse} />
           )}
         </Gradient>
       )}

@@ -1,9 +1,8 @@
 import { displayPhone } from "@citrine/core/contact";
-import { useNavigation } from "@react-navigation/native";
 
 import { useChangeBusinessMutation } from "../../../api/businesses";
 import { FormScreen } from "../../../components";
-import { useI18n, useOverlays } from "../../../hooks";
+import { useFinishChange, useI18n, useOverlays } from "../../../hooks";
 import DetailsFields from "./DetailsFields";
 import PinField from "./PinField";
 import RegionFields from "./RegionFields";
@@ -11,7 +10,7 @@ import { useBusinessForm } from "./useBusinessForm";
 
 const DetailsForm = ({ business }) => {
   const { t } = useI18n();
-  const navigation = useNavigation();
+  const finish = useFinishChange();
   const { confirm } = useOverlays();
   const [changeBusiness] = useChangeBusinessMutation();
   // The switches live on Manage, and saving here must not set them back.
@@ -31,8 +30,8 @@ const DetailsForm = ({ business }) => {
     defaultValues: { ...details, phone: displayPhone(business.phone) },
     save: async (changes) => {
       if (changes.timezone !== business.timezone && !(await askAboutTimeZone())) return;
-      await changeBusiness({ businessId: business.id, ...changes }).unwrap();
-      navigation.goBack();
+      const { affected = [] } = await changeBusiness({ businessId: business.id, ...changes }).unwrap();
+      finish({ affected }, t("details.saved"));
     },
   });
 

@@ -1,3 +1,4 @@
+import { addressLine } from "@citrine/core/address";
 import { displayPhone } from "@citrine/core/contact";
 import { useNavigation } from "@react-navigation/native";
 
@@ -17,7 +18,7 @@ const BusinessCard = ({ business }) => {
       onPress={() => navigation.navigate("BusinessDetails")}
     >
       <Text variant="small" lines={2}>
-        {joinDetails(business.address, business.locality)}
+        {addressLine(business)}
       </Text>
       <Text variant="label" color={colors.money}>
         {t("manage.editDetails")}

@@ -4,6 +4,7 @@ import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
 import { ListRow, Section } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
+import HoursRow from "./HoursRow";
 
 const WorkSection = () => {
   const { t } = useI18n();
@@ -26,6 +27,7 @@ const WorkSection = () => {
         detail={team && t("manage.teamCount", { count: team.length })}
         onPress={() => navigation.navigate("Team")}
       />
+      <HoursRow team={team} />
       <ListRow
         icon="airplane-outline"
         title={t("manage.timeOff")}

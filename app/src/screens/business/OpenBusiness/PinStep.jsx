@@ -1,3 +1,4 @@
+import { addressLine } from "@citrine/core/address";
 import { usePreventRemove } from "@react-navigation/native";
 import { useController } from "react-hook-form";
 
@@ -16,6 +17,7 @@ const PinStep = ({ form, onBack }) => {
   return (
     <Screen
       title={t("details.confirmPin")}
+      subtitle={addressLine(form.getValues())}
       progress={progressAt("pin")}
       footer={<FormSubmit form={form} title={t("details.create")} />}
       narrow

@@ -19,9 +19,16 @@ const OpenBusiness = () => {
   const openBusiness = useCreate(useOpenBusinessMutation());
   const [isPinning, setIsPinning] = useState(false);
 
+  const open = (business) =>
+    openBusiness(business).catch((error) => {
+      // Any field that the server can refuse is among the details.
+      if (error.fields) setIsPinning(false);
+      throw error;
+    });
+
   const form = useBusinessForm({
     defaultValues: { ...BLANK, country, phone: phone ? displayPhone(phone) : "" },
-    save: (business) => (isPinning ? openBusiness(business) : setIsPinning(true)),
+    save: (business) => (isPinning ? open(business) : setIsPinning(true)),
   });
 
   if (isPinning) return <PinStep form={form} onBack={() => setIsPinning(false)} />;

@@ -2,11 +2,13 @@ import { useState } from "react";
 
 import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
-import { EmptyState, IconButton, PagedList, Screen, Segments } from "../../../components";
+import { EmptyState, IconButton, PagedList, Screen, SearchBox, Segments } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
+import { fold } from "../../../utils/fold";
 import ServiceCard from "./ServiceCard";
 
 const LISTS = ["offered", "archived"];
+const SEARCHABLE_FROM = 8;
 
 const Services = ({ navigation }) => {
   const { t } = useI18n();
@@ -14,7 +16,10 @@ const Services = ({ navigation }) => {
   const services = useServicesQuery(businessId);
   const team = useTeamQuery(businessId).data?.items ?? [];
   const [list, setList] = useState("offered");
+  const [typed, setTyped] = useState("");
   const showsOffered = list === "offered";
+  const all = services.data?.items ?? [];
+  const sought = fold(typed).trim();
   const lists = LISTS.map((value) => ({ value, title: t(`services.lists.${value}.name`) }));
   const add = () => navigation.navigate("ServiceForm");
 
@@ -27,7 +32,10 @@ const Services = ({ navigation }) => {
     >
       <PagedList
         query={services}
-        data={services.data?.items.filter(({ active }) => active === showsOffered)}
+        data={all.filter(({ active, name }) => active === showsOffered && fold(name).includes(sought))}
+        header={
+          all.length >= SEARCHABLE_FROM && <SearchBox label={t("services.search")} value={typed} onChange={setTyped} />
+        }
         renderItem={(service) => (
           <ServiceCard
             service={service}
@@ -36,12 +44,16 @@ const Services = ({ navigation }) => {
           />
         )}
         empty={
-          <EmptyState
-            icon={showsOffered ? "pricetags-outline" : "archive-outline"}
-            title={t(`services.lists.${list}.empty`)}
-            message={t(`services.lists.${list}.emptyHint`)}
-            action={showsOffered && { title: t("services.add"), icon: "add", onPress: add }}
-          />
+          sought ? (
+            <EmptyState icon="search-outline" title={t("services.noMatch")} />
+          ) : (
+            <EmptyState
+              icon={showsOffered ? "pricetags-outline" : "archive-outline"}
+              title={t(`services.lists.${list}.empty`)}
+              message={t(`services.lists.${list}.emptyHint`)}
+              action={showsOffered && { title: t("services.add"), icon: "add", onPress: add }}
+            />
+          )
         }
       />
     </Screen>

@@ -27,7 +27,7 @@ const FirstHours = ({ member, onSaved }) => {
   return (
     <FormScreen
       form={form}
-      title={t("manage.hours")}
+      title={t("hours.title")}
       subtitle={member.name}
       progress={progressAt("hours")}
       saveTitle={t("setup.openForBookings")}
