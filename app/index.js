@@ -4,6 +4,7 @@ import App from "./src/App";
 import { config } from "./src/gateways/config";
 import { createCrashReports } from "./src/gateways/crashReports";
 import { device } from "./src/gateways/device";
+import { files } from "./src/gateways/files";
 import { haptics } from "./src/gateways/haptics";
 import { images } from "./src/gateways/images";
 import { links } from "./src/gateways/links";
@@ -20,6 +21,7 @@ const gateways = {
   config,
   crashReports: createCrashReports(),
   device,
+  files,
   haptics,
   images,
   links,

@@ -62,4 +62,12 @@ export const ERRORS = {
   // Clients
   two_accounts: [409, "Each of these records belongs to an account of its own, so they can't be merged."],
   client_has_bookings: [409, "Cancel the client's upcoming bookings before erasing them."],
+  empty_list: [400, "The file has no rows of clients."],
+  no_name_column: [400, "No column is known to hold names. Head one with Name, or send `columns`."],
+  garbled_text: [400, "The accents can't be read. Save the file as CSV UTF-8 or .xlsx, or send its `encoding`."],
+  broken_quotes: [400, "A quotation mark is out of place, so rows run together. Remove it, or save the file as .xlsx."],
+  damaged_workbook: [400, "The workbook is damaged or is not .xlsx. Save it again as .xlsx or CSV."],
+  list_too_long: [413, "An import is limited to 20,000 rows and 200 columns. Split the file."],
+  list_too_heavy: [413, "A file may unpack to 50 MB. Copy the client list alone into a new file."],
+  not_a_list: [415, "The file is not CSV or .xlsx, or has a password. Save it as .xlsx or CSV UTF-8, without one."],
 };

@@ -1,5 +1,6 @@
 import App from "@citrine/app/src/App";
 import { device } from "@citrine/app/src/gateways/device";
+import { files } from "@citrine/app/src/gateways/files";
 import { images } from "@citrine/app/src/gateways/images";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
@@ -13,13 +14,15 @@ import { sharing } from "./standIns/sharing.js";
 import { storage, tokenStore } from "./standIns/storage.js";
 
 const doNothing = () => {};
+const formPart = async ({ uri }) => (await fetch(uri)).blob();
 
 const gateways = {
   config: { apiUrl: window.location.origin, version: Constants.expoConfig.version },
   crashReports: { record: (error) => console.error(error) },
   device,
+  files: { ...files, formPart },
   haptics: { success: doNothing, warning: doNothing, tap: doNothing },
-  images: { ...images, formPart: async ({ uri }) => (await fetch(uri)).blob() },
+  images: { ...images, formPart },
   links,
   location,
   map: { isAvailable: true, View: BrowserMap },

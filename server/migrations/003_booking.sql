@@ -17,7 +17,9 @@ CREATE TABLE client_records (
 );
 CREATE UNIQUE INDEX client_records_one_per_account ON client_records (user_id, business_id) WHERE user_id IS NOT NULL;
 CREATE UNIQUE INDEX client_records_one_walk_in ON client_records (business_id) WHERE walk_in;
-CREATE INDEX client_records_by_name ON client_records (business_id, folded_name, id);
+-- Holds all that a search or an import compares, so neither reads the table.
+CREATE INDEX client_records_by_name ON client_records (business_id, folded_name, id) INCLUDE (phone, email)
+  WHERE NOT walk_in AND NOT deleted;
 
 CREATE TABLE appointments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

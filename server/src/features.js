@@ -8,6 +8,7 @@ import { businessRoutes } from "./businesses/routes.js";
 import { cashRoutes } from "./cash/routes.js";
 import { clientRoutes } from "./clients/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
+import { exportRoutes } from "./exports/routes.js";
 import { followingRoutes } from "./following/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
@@ -32,6 +33,7 @@ export const routes = [
   ...cashRoutes,
   ...clientRoutes,
   ...discoverRoutes,
+  ...exportRoutes,
   ...followingRoutes,
   ...mediaRoutes,
   ...noticeRoutes,

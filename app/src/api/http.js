@@ -35,3 +35,13 @@ export const post = withBody("POST");
 export const put = withBody("PUT");
 export const patch = withBody("PATCH");
 export const del = (url) => ({ method: "DELETE", url });
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** `file` is a gateway's `formPart`. */
+export const upload = (url, file, fields = {}) => {
+  const data = new FormData();
+  Object.entries(fields).forEach(([name, value]) => data.append(name, String(value)));
+  data.append("file", file);
+  return { method: "POST", url, data, headers: { "Content-Type": "multipart/form-data" }, timeout: UPLOAD_TIMEOUT_MS };
+};

@@ -1,19 +1,8 @@
 import { api } from "./api";
-
-const UPLOAD_TIMEOUT_MS = 120_000;
+import { upload } from "./http";
 
 /** The request that uploads an image from the images gateway. */
-export const uploadRequest = async (images, image) => {
-  const data = new FormData();
-  data.append("file", await images.formPart(image));
-  return {
-    method: "POST",
-    url: "/media",
-    data,
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: UPLOAD_TIMEOUT_MS,
-  };
-};
+export const uploadRequest = async (images, image) => upload("/media", await images.formPart(image));
 
 export const { useUploadImageMutation } = api.injectEndpoints({
   endpoints: (build) => ({

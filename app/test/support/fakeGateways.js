@@ -20,6 +20,7 @@ export const fakeGateways = (user) => ({
   config: { apiUrl: "https://api.citrine.test", version: "1.0.0" },
   crashReports: { record: jest.fn() },
   device: { languages: () => ["en"], country: () => "ES", timezone: () => "Europe/Madrid" },
+  files: { pick: jest.fn(async () => null), formPart: ({ uri }) => uri },
   haptics: { success: jest.fn(), warning: jest.fn(), tap: jest.fn() },
   images: { pick: jest.fn(async () => []), formPart: ({ uri }) => uri },
   links: {

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { normalisePhone } from "../contact.js";
 import { LIMITS } from "../limits.js";
-import { id, line, name, optionalEmail, page, paragraph, refuse } from "./fields.js";
+import { commaList, id, line, name, optionalEmail, page, paragraph, refuse } from "./fields.js";
 
 const typedPhone = line(40).nullable();
 
@@ -28,3 +28,19 @@ export const withPhoneOf = (country, schema) =>
 export const clientSearch = z.object({ q: line(100).default(""), ...page });
 
 export const clientMerge = z.object({ duplicateId: id });
+
+/** What a column of an imported list can hold. A "name" is a first name or a whole one. */
+export const IMPORT_FIELDS = ["name", "lastName", "mobile", "phone", "email", "notes", "ignore"];
+
+/** How Excel saves a plain CSV on Windows and on a Mac. */
+export const IMPORT_ENCODINGS = ["windows-1252", "macintosh"];
+
+export const holdsNames = (columns) => columns.some(({ field }) => field === "name" || field === "lastName");
+
+export const importChoices = z
+  .object({
+    preview: z.stringbool({ truthy: ["true", "1", "yes", "on", ""] }),
+    columns: commaList(z.array(z.enum(IMPORT_FIELDS)).max(LIMITS.importColumns)),
+    encoding: z.enum(IMPORT_ENCODINGS),
+  })
+  .partial();

@@ -54,7 +54,7 @@ export const lockClients = many(`
 // History
 
 const VISITS = `
-  SELECT shown.*, CASE WHEN a.status = 'completed' THEN round(${SPENT_ON_VISIT}, 2) END AS spent
+  SELECT shown.*, CASE WHEN a.status = 'completed' THEN ${SPENT_ON_VISIT} END AS spent
   FROM (${selectAppointments()}) shown JOIN appointments a USING (id)
   WHERE a.client_record_id = $clientRecordId`;
 

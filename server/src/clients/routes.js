@@ -1,8 +1,10 @@
+import { LIMITS } from "@citrine/core/limits";
 import { bookingList } from "@citrine/core/schemas/booking";
 import * as schemas from "@citrine/core/schemas/clients";
 
 import { del, get, patch, post } from "../http/route.js";
 import { eraseClient } from "./eraseClient.js";
+import { importClients } from "./import/importClients.js";
 import { mergeClients } from "./mergeClients.js";
 import { listClients, listVisits, readClient } from "./readClients.js";
 import { addClient, changeClient } from "./saveClient.js";
@@ -17,6 +19,18 @@ export const clientRoutes = [
     "/businesses/:businessId/clients",
     { access: "owner", body: schemas.newClient, creates: true },
     (context, { params, body }) => addClient(context, params.businessId, body),
+  ),
+  post(
+    "/businesses/:businessId/clients/import",
+    {
+      access: "owner",
+      upload: LIMITS.importBytes,
+      query: schemas.importChoices,
+      body: schemas.importChoices,
+      transaction: false,
+    },
+    (context, { params, file, query, body }) =>
+      importClients(context, params.businessId, file.buffer, { ...query, ...body }),
   ),
 
   get("/clients/:clientRecordId", {}, (context, { params }) => readClient(context, params.clientRecordId)),

@@ -1,9 +1,5 @@
 /** What the completed appointment `a` brought in: its linked income, or else its price, unless it was given free. */
-export const SPENT_ON_VISIT = `
-  coalesce(
-    (SELECT sum(amount) FROM cash_entries WHERE appointment_id = a.id AND type = 'income' AND voided_at IS NULL),
-    CASE WHEN a.no_charge THEN 0 ELSE a.price END
-  )`;
+export const SPENT_ON_VISIT = "CASE WHEN a.awaits_payment THEN a.price ELSE a.paid END";
 
 /** Adds `totals` to the client records `c`. They are summed when read, so no void or merge can leave them stale. */
 export const JOIN_TOTALS = `

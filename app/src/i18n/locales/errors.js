@@ -48,6 +48,14 @@ export default {
     too_many_invite_tries: "Too many wrong codes. Try again in an hour.",
     two_accounts: "Each of these clients has their own Citrine account, so they can’t be merged.",
     client_has_bookings: "This client has upcoming bookings. Cancel them first.",
+    empty_list: "There are no clients in this file. Check that you exported the right list.",
+    no_name_column: "We can’t tell which column holds the names. Tap it below and choose “Name”.",
+    garbled_text: "Its accents come out wrong. Say below where it was saved, or save it again as “CSV UTF-8” or .xlsx.",
+    broken_quotes: "A quotation mark is out of place, so rows run together. Remove it, or save the file as .xlsx.",
+    damaged_workbook: "It’s damaged, or isn’t an Excel workbook. Open it and save it again as .xlsx or CSV.",
+    list_too_long: "It has over 20,000 rows or 200 columns. Split it and import each part.",
+    list_too_heavy: "Once opened, it takes over 50 MB. Copy the client list alone into a new file.",
+    not_a_list: "It isn’t CSV or .xlsx, or it has a password. Save it as .xlsx or “CSV UTF-8”, without a password.",
   },
   es: {
     unreachable: "No hemos podido conectar con Citrine. Revisa tu conexión y vuelve a intentarlo.",
@@ -98,6 +106,14 @@ export default {
     too_many_invite_tries: "Demasiados códigos incorrectos. Inténtalo dentro de una hora.",
     two_accounts: "Cada uno de estos clientes tiene su propia cuenta de Citrine, así que no se pueden unir.",
     client_has_bookings: "Este cliente tiene citas próximas. Cancélalas primero.",
+    empty_list: "No hay clientes en este archivo. Comprueba que has exportado la lista correcta.",
+    no_name_column: "No sabemos qué columna tiene los nombres. Tócala abajo y elige «Nombre».",
+    garbled_text: "Las tildes salen mal. Indica abajo dónde se guardó, o guárdalo de nuevo como «CSV UTF-8» o .xlsx.",
+    broken_quotes: "Hay unas comillas mal puestas que mezclan las filas. Quítalas o guarda el archivo como .xlsx.",
+    damaged_workbook: "Está dañado o no es un libro de Excel. Ábrelo y guárdalo de nuevo como .xlsx o CSV.",
+    list_too_long: "Tiene más de 20.000 filas o 200 columnas. Divídelo e importa cada parte.",
+    list_too_heavy: "Al abrirlo ocupa más de 50 MB. Copia solo la lista de clientes en un archivo nuevo.",
+    not_a_list: "No es CSV ni .xlsx, o tiene contraseña. Guárdalo como .xlsx o «CSV UTF-8», sin contraseña.",
   },
   fr: {
     unreachable: "Impossible de joindre Citrine. Vérifiez votre connexion et réessayez.",
@@ -149,5 +165,16 @@ export default {
     too_many_invite_tries: "Trop de codes incorrects. Réessayez dans une heure.",
     two_accounts: "Ces clients ont chacun leur compte Citrine. Leurs fiches ne peuvent donc pas être fusionnées.",
     client_has_bookings: "Ce client a des rendez-vous à venir. Annulez-les d’abord.",
+    empty_list: "Ce fichier ne contient aucun client. Vérifiez que vous avez exporté la bonne liste.",
+    no_name_column: "La colonne des noms est introuvable. Touchez-la ci-dessous et choisissez « Prénom/nom ».",
+    garbled_text:
+      "Ses accents sont illisibles. Indiquez ci-dessous d’où il vient, ou réenregistrez-le en « CSV UTF-8 » ou .xlsx.",
+    broken_quotes: "Un guillemet mal placé mélange les lignes. Retirez-le, ou enregistrez le fichier en .xlsx.",
+    damaged_workbook: "Il est abîmé, ou ce n’est pas un classeur Excel. Ouvrez-le et réenregistrez-le en .xlsx ou CSV.",
+    list_too_long: "Il dépasse 20\u00a0000 lignes ou 200 colonnes. Découpez-le et importez chaque partie.",
+    list_too_heavy:
+      "Une fois ouvert, il dépasse 50 Mo. Copiez uniquement la liste des clients dans un nouveau fichier.",
+    not_a_list:
+      "Il n’est ni en CSV ni en .xlsx, ou il a un mot de passe. Enregistrez-le en .xlsx ou « CSV UTF-8 », sans mot de passe.",
   },
 };

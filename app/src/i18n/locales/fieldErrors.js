@@ -21,6 +21,7 @@ export default {
     range_too_long: "Choose at most %{limit} days.",
     not_your_upload: "That photo is no longer available. Add it again.",
     already_over: "That time has already passed.",
+    see_row: "See row %{limit}.",
   },
   es: {
     required: "Este dato es obligatorio.",
@@ -44,6 +45,7 @@ export default {
     range_too_long: "Elige %{limit} días como máximo.",
     not_your_upload: "Esa foto ya no está disponible. Añádela de nuevo.",
     already_over: "Esa hora ya ha pasado.",
+    see_row: "Mira la fila %{limit}.",
   },
   fr: {
     required: "Ce champ est obligatoire.",
@@ -67,5 +69,6 @@ export default {
     range_too_long: "Choisissez %{limit} jours au maximum.",
     not_your_upload: "Cette photo n’est plus disponible. Ajoutez-la de nouveau.",
     already_over: "Cette heure est déjà passée.",
+    see_row: "Voir la ligne %{limit}.",
   },
 };

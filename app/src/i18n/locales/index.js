@@ -26,3 +26,4 @@ export { default as tabs } from "./tabs";
 export { default as team } from "./team";
 export { default as timeOff } from "./timeOff";
 export { default as usualServices } from "./usualServices";
+export { default as clientImport } from "./clientImport";

@@ -25,3 +25,6 @@ export { default as AddTimeOff } from "../../screens/business/AddTimeOff";
 export { default as AffectedBookings } from "../../screens/business/AffectedBookings";
 export { default as JoinTeam } from "../../screens/account/JoinTeam";
 export { default as ManualBooking } from "../../screens/business/ManualBooking";
+export { default as ClientDetail } from "../../screens/business/ClientDetail";
+export { default as ClientForm } from "../../screens/business/ClientForm";
+export { default as ImportClients } from "../../screens/business/ImportClients";

@@ -1,3 +1,5 @@
+import { fileForm } from "@citrine/dev/kit/caller.js";
+
 import { OWNER, row } from "../row.js";
 
 const booked =
@@ -8,6 +10,7 @@ const addClient = async ({ owner, salon }) => (await owner.post(`${salon.path}/c
 export const rows = [
   row("GET /businesses/:businessId/clients", OWNER),
   row("POST /businesses/:businessId/clients", OWNER, { body: { name: "Noa García" } }),
+  row("POST /businesses/:businessId/clients/import", OWNER, { body: fileForm("Name\nNoa García", "clients.csv") }),
   row("GET /clients/:clientRecordId", OWNER, booked()),
   row("PATCH /clients/:clientRecordId", OWNER, booked({ body: { notes: "Prefers mornings" } })),
   row("DELETE /clients/:clientRecordId", OWNER, async (scene) => ({ clientRecordId: await addClient(scene) })),

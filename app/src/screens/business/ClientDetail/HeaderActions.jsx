@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useEraseClientMutation, useMergeClientsMutation } from "../../../api/clients";
+import { ClientPicker, IconButton } from "../../../components";
+import { useAction, useI18n, useOverlays } from "../../../hooks";
+
+const HeaderActions = ({ client }) => {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const { choose, confirm, sheet, toast } = useOverlays();
+  const [mergeClients] = useMergeClientsMutation();
+  const [eraseClient] = useEraseClientMutation();
+  const clientRecordId = client.id;
+
+  const merge = async () => {
+    const duplicate = await sheet(t("clients.merge.pick"), (answer) => (
+      <ClientPicker exceptId={clientRecordId} onPick={answer} />
+    ));
+    if (!duplicate) return;
+
+    const outcome = t("clients.merge.message", { kept: client.name, duplicate: duplicate.name });
+    const oneHasAccount = Boolean(client.userId) !== Boolean(duplicate.userId);
+    const agreed = await confirm({
+      icon: "git-merge-outline",
+      title: t("clients.merge.title"),
+      message: oneHasAccount ? `${outcome} ${t("clients.merge.shared")}` : outcome,
+      yes: t("clients.merge.yes"),
+      no: t("clients.merge.no"),
+    });
+    if (!agreed) return;
+    await mergeClients({ clientRecordId, duplicateId: duplicate.id }).unwrap();
+    toast(t("clients.merge.done"));
+  };
+
+  const erase = async () => {
+    const agreed = await confirm({
+      tone: "danger",
+      icon: "trash-outline",
+      title: t("clients.erase.title", { name: client.name }),
+      message: t("clients.erase.message"),
+      yes: t("clients.erase.yes"),
+      no: t("clients.erase.no"),
+    });
+    if (!agreed) return;
+    await eraseClient(clientRecordId).unwrap();
+    navigation.goBack();
+    toast(t("clients.erase.done"));
+  };
+
+  const [openMenu] = useAction(async () => {
+    const options = [
+      { value: "merge", icon: "git-merge-outline", title: t("clients.merge.action") },
+      { value: "erase", icon: "trash-outline", tone: "danger", title: t("clients.erase.action") },
+    ];
+    await { merge, erase }[await choose({ title: client.name, options })]?.();
+  });
+
+  const edit = () => navigation.navigate("ClientForm", { clientRecordId });
+  return (
+    <>
+      <IconButton onDark icon="create-outline" label={t("clients.edit")} onPress={edit} />
+      <IconButton onDark icon="ellipsis-horizontal" label={t("clients.options")} onPress={openMenu} />
+    </>
+  );
+};
+
+export default HeaderActions;

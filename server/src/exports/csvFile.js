@@ -1,0 +1,41 @@
+import { pipeline } from "node:stream/promises";
+
+import { dateIn } from "@citrine/core/time";
+import Papa from "papaparse";
+
+import { markLiteral } from "./literalText.js";
+
+// Without it, Excel reads UTF-8 as Windows-1252.
+const BYTE_ORDER_MARK = "\ufeff";
+
+/**
+ * A route's reply: a CSV file as Excel expects it under an owner's `conventions` (see `findConventions`).
+ * Each of `columns` is `{heading, kind, valueOf(row)}`, and `batches` is an iterable, async or not, of lists of rows.
+ */
+export const csvFile = ({ locale, country, timezone }, { name, columns, batches }) => {
+  const decimalMark = (0.5).toLocaleString(`${locale}-${country}`)[1];
+  const delimiter = decimalMark === "," ? ";" : ",";
+  const kinds = {
+    text: markLiteral,
+    number: (value) => String(value).replace(".", decimalMark),
+    date: (instant) => dateIn(timezone, instant),
+  };
+
+  const cellsOf = (row) =>
+    columns.map(({ kind, valueOf }) => {
+      const value = valueOf(row) ?? "";
+      return value === "" ? "" : kinds[kind](value);
+    });
+  const lineOf = (cells) => `${Papa.unparse([cells], { delimiter, quotes: (cell) => /[,;\t]/.test(cell) })}\r\n`;
+
+  async function* content() {
+    yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));
+    for await (const rows of batches) yield rows.map((row) => lineOf(cellsOf(row))).join("");
+  }
+
+  return (response) =>
+    pipeline(content, response.attachment(`${name}.csv`)).catch((error) => {
+      // A download that its reader gives up is no fault of ours.
+      if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+    });
+};
