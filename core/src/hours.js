@@ -1,4 +1,4 @@
-import { dayNumberIn, instantAt, minuteOfTime, MINUTES_PER_DAY, toMs, weekdayOfDay } from "./time.js";
+import { dayNumberIn, instantAt, minuteOfTime, MINUTES_PER_DAY, timeOfMinute, toMs, weekdayOfDay } from "./time.js";
 
 // A span is [start, end).
 
@@ -83,5 +83,14 @@ export const worksThroughout = (member, timezone, span) =>
 /** When at least one of the team works within a span. */
 export const openSpans = (team, timezone, span) =>
   mergeSpans(team.flatMap((member) => workingSpans(member, timezone, span)));
+
+/** The weekly hours in which at least one of the team works. */
+export const openingHours = (team) => {
+  const intervals = team.flatMap(({ weeklyHours }) => weeklyHours);
+  return [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) => {
+    const spans = intervals.filter((interval) => interval.weekday === weekday).map(minutesOfInterval);
+    return mergeSpans(spans).map(([start, end]) => ({ weekday, start: timeOfMinute(start), end: timeOfMinute(end) }));
+  });
+};
 
 export const spanOf = ({ start, end }) => [toMs(start), toMs(end)];

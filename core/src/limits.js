@@ -11,6 +11,7 @@ export const LIMITS = {
   unpackedWorkbookBytes: 50 * MEGABYTE,
   pageSize: 20,
   largestPage: 100,
+  calendarsPerSearch: 300,
   businessesPerOwner: 10,
   staffPerBusiness: 100,
   timeOffPeriods: 200,

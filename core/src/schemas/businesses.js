@@ -57,6 +57,7 @@ export const nearbySearch = z.object({
   radiusKm: field.numeric(z.number().min(RADIUS_KM.least).max(RADIUS_KM.most).default(RADIUS_KM.usual)),
   category: category.optional(),
   q: field.line(100).optional(),
+  freeOn: field.date.optional(),
   ...field.page,
 });
 

@@ -1,16 +1,19 @@
 import { spans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
+/** When `staff m` is away or their business is closed, between $earliest and $latest. */
+export const MEMBER_TIME_OFF = `(
+  SELECT ${spans("starts_at", "ends_at")} FROM time_off
+  WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
+    AND ends_at > $earliest AND starts_at < $latest
+)`;
+
 /** The `staff m` row as the slot engine takes it, between $earliest and $latest, leaving out appointment $movingId. */
 export const MEMBER_CALENDAR = `
   json_build_object(
     'id', m.id,
     'weeklyHours', m.weekly_hours,
-    'timeOff', (
-      SELECT ${spans("starts_at", "ends_at")} FROM time_off
-      WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
-        AND ends_at > $earliest AND starts_at < $latest
-    ),
+    'timeOff', ${MEMBER_TIME_OFF},
     'booked', (
       SELECT ${spans("starts_at", "blocked_until")} FROM appointments
       WHERE staff_id = m.id AND status <> 'cancelled' AND id IS DISTINCT FROM $movingId

@@ -1,8 +1,8 @@
+import { kmBetween } from "@citrine/core/distance";
 import ngeohash from "ngeohash";
 
 import { townAt } from "../places/describePoint.js";
 import { geocode, placeInAddress } from "../places/geocode.js";
-import { kmBetween } from "../places/geometry.js";
 
 const EXACT_GEOHASH = 9;
 // A cell of about 1.2 km by 0.6 km.

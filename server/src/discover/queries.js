@@ -1,6 +1,8 @@
+import { EARTH_RADIUS_KM } from "@citrine/core/distance";
+
+import { MEMBER_CALENDAR, MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
 import { BUSINESS_COLUMNS } from "../businesses/queries.js";
 import { many } from "../db/statement.js";
-import { EARTH_RADIUS_KM } from "../places/geometry.js";
 
 // The haversine formula, with cosines: PostgreSQL refuses the square of a tiny sine as an underflow.
 const DISTANCE_KM = `
@@ -42,3 +44,43 @@ const nearestWhere = (condition) =>
 export const findNearest = nearestWhere("true");
 
 export const findNearestMatching = nearestWhere("search_text LIKE ALL ($patterns)");
+
+const HAS_HOURS = "m.removed_at IS NULL AND m.weekly_hours::text <> '[]'";
+const OFFERS_SERVICE = "v.business_id = m.business_id AND v.active AND v.id = ANY(m.service_ids)";
+
+/** A row for each of `businessIds`, in order. */
+export const findMenus = many(`
+  SELECT (
+    SELECT json_agg(json_build_object(
+      'id', v.id, 'name', v.name, 'durationMin', v.duration_min, 'price', v.price::text,
+      'isOffered', EXISTS (SELECT FROM staff m WHERE ${HAS_HOURS} AND ${OFFERS_SERVICE})
+    ) ORDER BY v.seq)
+    FROM services v WHERE v.business_id = wanted.id AND v.active
+  ) AS services
+  FROM unnest($businessIds::uuid[]) WITH ORDINALITY AS wanted (id, position)
+  ORDER BY position`);
+
+/**
+ * A row for each of `businessIds`, in order. `lengths` are a member's [duration, clean-up] minutes for the business's
+ * entry in `serviceIds`. Where that is null they are those of the shortest services, which fit wherever any does.
+ */
+export const findTeamCalendars = many(`
+  SELECT (
+    SELECT json_agg(json_build_object('calendar', ${MEMBER_CALENDAR}, 'lengths', (
+      SELECT array_agg(ARRAY[duration_min, buffer_min]) FROM (
+        SELECT min(v.duration_min) AS duration_min, v.buffer_min FROM services v
+        WHERE ${OFFERS_SERVICE} AND v.id = coalesce(wanted.service_id, v.id)
+        GROUP BY v.buffer_min
+      ) AS shortest
+    )))
+    FROM staff m WHERE m.business_id = wanted.business AND ${HAS_HOURS}
+  ) AS team
+  FROM unnest($businessIds::uuid[], $serviceIds::uuid[]) WITH ORDINALITY AS wanted (business, service_id, position)
+  ORDER BY position`);
+
+export const findWorkingTeam = many(`
+  SELECT b.timezone, m.weekly_hours, ${MEMBER_TIME_OFF} AS time_off,
+    ARRAY(SELECT v.id::text FROM services v WHERE ${OFFERS_SERVICE} ORDER BY v.seq) AS service_ids
+  FROM staff m JOIN businesses b ON b.id = m.business_id
+  WHERE m.business_id = $businessId AND ${HAS_HOURS}
+  ORDER BY m.seq`);

@@ -1,48 +1,51 @@
+import { LIMITS } from "@citrine/core/limits";
 import { id } from "@citrine/core/schemas/fields";
+import { toIso } from "@citrine/core/time";
 import * as z from "zod";
 
 import { presentBusiness, whereabouts } from "../businesses/presentBusiness.js";
 import { fold } from "../db/fold.js";
-import { pageOf, readCursor } from "../http/paging.js";
-import { cellsCovering } from "./cover.js";
-import { findNearest, findNearestMatching } from "./queries.js";
+import { cursorAt, pageOf, readCursor } from "../http/paging.js";
+import { thoseFreeOn, withFreeTimes } from "./freeTimes.js";
+import { withMatchedServices } from "./matchServices.js";
+import { nearest, rankOf } from "./nearest.js";
 
-const RING_WIDTHS_KM = [0.4, 1.6, 6.4];
 const CURSOR = z.tuple([z.number().min(0), id]);
 
-/** In a city the first ring fills the page, and the thousands of businesses beyond it are never read. */
-const ringRadii = (fromKm, radiusKm) => [
-  ...RING_WIDTHS_KM.map((width) => fromKm + width).filter((km) => km < radiusKm),
-  radiusKm,
-];
-
-const patternsFor = (text) =>
-  (fold(text).match(/[^\s,-]+/g) ?? []).map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+const presentService = ({ isOffered, ...service }) => service;
 
 /** A home has its coarse point here for everyone, so that its pin and its distance agree. */
 const presentCard = (context, row) => ({
   ...presentBusiness(context, row),
   ...whereabouts(row, false),
   distanceKm: Math.round(row.distanceKm * 1000) / 1000,
+  matchedService: row.matchedService ? presentService(row.matchedService) : null,
+  nextFreeAt: row.nextFreeAt ? toIso(row.nextFreeAt) : null,
 });
 
-export const searchNearby = async (context, { lat, lng, radiusKm, category, q = "", cursor, limit }) => {
-  const [afterKm, afterId] = readCursor(cursor, CURSOR) ?? [];
-  const radii = ringRadii(afterKm ?? 0, radiusKm);
-  const covers = radii.map((km) => cellsCovering({ lat, lng }, km).join(" "));
-  const patterns = patternsFor(q);
+const pageOfRows = (rows, limit) => pageOf(rows, { limit, keyOf: rankOf, present: (row) => row });
 
-  const find = patterns.length ? findNearestMatching : findNearest;
-  const rows = await find(context.db, {
-    lat,
-    lng,
-    radii,
-    covers,
-    category,
-    patterns,
-    afterKm,
-    afterId,
-    count: limit + 1,
-  });
-  return pageOf(rows, { limit, keyOf: (row) => [row.distanceKm, row.id], present: (row) => presentCard(context, row) });
+const nearestPage = async (context, { after, limit, ...search }) => {
+  const { items, nextCursor } = pageOfRows(await nearest(context.db, search, { after, count: limit + 1 }), limit);
+  const matched = await withMatchedServices(context.db, items, search.words);
+  return { items: await withFreeTimes(context, matched), nextCursor };
+};
+
+/** Where few are free, the page comes back short, and its cursor goes on from the last business that was tried. */
+const freePage = async (context, { after: pageStart, limit, freeOn, ...search }) => {
+  const free = [];
+  let after = pageStart;
+  for (const count of [2 * limit, LIMITS.calendarsPerSearch - 2 * limit]) {
+    const tried = await nearest(context.db, search, { after, count });
+    free.push(...(await thoseFreeOn(context, await withMatchedServices(context.db, tried, search.words), freeOn)));
+    if (free.length > limit || tried.length < count) return pageOfRows(free, limit);
+    after = rankOf(tried.at(-1));
+  }
+  return { items: free, nextCursor: cursorAt(after) };
+};
+
+export const searchNearby = async (context, { q = "", cursor, ...filters }) => {
+  const search = { ...filters, words: fold(q).match(/[^\s,-]+/g) ?? [], after: readCursor(cursor, CURSOR) };
+  const { items, nextCursor } = await (search.freeOn ? freePage : nearestPage)(context, search);
+  return { items: items.map((row) => presentCard(context, row)), nextCursor };
 };

@@ -12,10 +12,12 @@ export const readCursor = (cursor, schema) => {
   }
 };
 
+export const cursorAt = (key) => Buffer.from(JSON.stringify(key)).toString("base64url");
+
 /** `{items, nextCursor}` from rows that were fetched with `limit + 1`. */
 export const pageOf = (rows, { limit, keyOf, present }) => ({
   items: rows.slice(0, limit).map((row) => present(row)),
-  nextCursor: rows.length > limit ? Buffer.from(JSON.stringify(keyOf(rows[limit - 1]))).toString("base64url") : null,
+  nextCursor: rows.length > limit ? cursorAt(keyOf(rows[limit - 1])) : null,
 });
 
 const seq = z.int();

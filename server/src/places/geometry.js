@@ -1,15 +1,4 @@
-export const EARTH_RADIUS_KM = 6371.0088;
-
-export const radians = (angle) => (angle * Math.PI) / 180;
-export const degrees = (angle) => (angle * 180) / Math.PI;
-
-const haversine = (angle) => Math.sin(radians(angle) / 2) ** 2;
-
-export const kmBetween = (from, to) => {
-  const narrowing = Math.cos(radians(from.lat)) * Math.cos(radians(to.lat));
-  const share = haversine(to.lat - from.lat) + narrowing * haversine(to.lng - from.lng);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(1, share)));
-};
+import { degrees, EARTH_RADIUS_KM, kmBetween, radians } from "@citrine/core/distance";
 
 /** The box that holds a circle. Across the date line, `west` or `east` lies beyond ±180. */
 export const boxAround = ({ lat, lng }, radiusKm) => {

@@ -1,4 +1,5 @@
-import { kmBetween } from "./geometry.js";
+import { kmBetween } from "@citrine/core/distance";
+
 import { townKey } from "./keys.js";
 import { findTowns } from "./queries.js";
 import { describes } from "./wording.js";
