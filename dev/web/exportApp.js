@@ -11,15 +11,15 @@ const ROOT = join(import.meta.dirname, "../..");
 const EXPORT = join(ROOT, "dev/dist");
 const SOURCES = ["app/src", "core/src", "dev/app"];
 
-export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 
 /** Without these, Expo's commands call its servers and announce themselves on the network. */
-export const EXPO_OPTIONS = {
+const EXPO_OPTIONS = {
   cwd: join(ROOT, "dev"),
   env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
 };
 
-const sourcesDigest = () => {
+export const sourcesDigest = () => {
   const files = SOURCES.flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
     .map((entry) => join(entry.parentPath, entry.name));

@@ -1,0 +1,54 @@
+import { addDays, dateIn, DAY, HOUR } from "@citrine/core/time";
+
+import { signUp } from "../kit/people.js";
+import { LOGINS } from "./logins.js";
+import { uploadDrawing } from "./pictures.js";
+import { planTrade } from "./trade.js";
+
+export const DAYS_OF_HISTORY = 45;
+const DAYS_AHEAD = 7;
+const REGULARS = 90;
+
+const addRegulars = ({ owner, path, town: { people } }) =>
+  Promise.all(
+    Array.from({ length: REGULARS }, (_unused, index) => {
+      const [firstName] = people[index % people.length].split(" ");
+      const [, surname] = people[(index + 1 + Math.floor(index / people.length) * 5) % people.length].split(" ");
+      return owner.post(`${path}/clients`, { name: `${firstName} ${surname}`, phone: `+34600000${100 + index}` });
+    }),
+  );
+
+const bookFirstFree = async (client, { path, services: [service] }, date) => {
+  const { items } = await client.get(`${path}/slots?date=${date}&serviceId=${service.id}`);
+  if (items.length === 0) return bookFirstFree(client, { path, services: [service] }, addDays(date, 1));
+  return client.post("/appointments", { serviceId: service.id, start: items[0].start });
+};
+
+/** The salon of the demo logins: a busy agenda, a client list, and a past and a coming visit for each demo client. */
+export const planFlagship = async (server, timeline, salon, { townsfolk, demoClients }) => {
+  const { owner, business, team } = salon;
+  const colleague = await signUp(server, { role: "staff", ...LOGINS.staff });
+  await colleague.post("/invites/accept", await owner.post(`/staff/${team[1].id}/invite`));
+  await owner.patch("/me", { avatarUrl: await uploadDrawing(owner, "hair", "Lucía") });
+  await colleague.patch("/me", { avatarUrl: await uploadDrawing(colleague, "barber", "Marco") });
+
+  const days = Array.from({ length: DAYS_OF_HISTORY + DAYS_AHEAD }, (_unused, index) => index - DAYS_OF_HISTORY + 1);
+  planTrade(timeline, salon, { days, perMember: 4, clients: townsfolk, records: await addRegulars(salon) });
+
+  const today = dateIn(business.timezone, timeline.now);
+  for (const client of demoClients) {
+    timeline.at(timeline.now - 30 * DAY, async () => {
+      const { id, end, price } = await bookFirstFree(client, salon, addDays(today, -24));
+      timeline.at(end, async () => {
+        await owner.post(`/appointments/${id}/status`, { status: "completed" });
+        await owner.post(`${salon.path}/cash-entries`, {
+          type: "income",
+          amount: price,
+          method: "card",
+          appointmentId: id,
+        });
+      });
+    });
+    timeline.at(timeline.now - 5 * HOUR, () => bookFirstFree(client, salon, addDays(today, 2)));
+  }
+};
