@@ -11,7 +11,7 @@ body {
   background: #242a47;
   color: #272727;
   font:
-    14px/1.35 system-ui,
+    14px/1.35 -apple-system,
     Roboto,
     sans-serif;
 }
