@@ -7,7 +7,7 @@ export default {
     entries: "Entries",
     showMore: "Show more",
     noEntries: "No entries",
-    noEntriesHint: "Complete an appointment, or tap + to add income or an expense.",
+    noEntriesHint: "Tap + to add income or an expense.",
     offline: "You need a connection to add entries or close the day.",
     notATill:
       "This is a cash book, not a certified till (NF525 in France, Verifactu in Spain). It issues no receipts or invoices.",
@@ -78,7 +78,7 @@ export default {
     entries: "Movimientos",
     showMore: "Ver más",
     noEntries: "Sin movimientos",
-    noEntriesHint: "Completa una cita o toca + para añadir un ingreso o un gasto.",
+    noEntriesHint: "Toca + para añadir un ingreso o un gasto.",
     offline: "Necesitas conexión para añadir movimientos o cerrar la caja.",
     notATill:
       "Esto es un libro de caja, no un TPV certificado (Verifactu en España, NF525 en Francia). No emite tiques ni facturas.",
@@ -149,7 +149,7 @@ export default {
     entries: "Opérations",
     showMore: "Voir plus",
     noEntries: "Aucune opération",
-    noEntriesHint: "Terminez un rendez-vous, ou touchez + pour ajouter une recette ou une dépense.",
+    noEntriesHint: "Touchez + pour ajouter une recette ou une dépense.",
     offline: "Une connexion est nécessaire pour ajouter une opération ou clôturer.",
     notATill:
       "Ceci est un livre de caisse, pas un logiciel de caisse certifié (NF525 en France, Verifactu en Espagne). Il n’émet ni tickets ni factures.",

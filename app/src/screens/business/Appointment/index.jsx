@@ -6,6 +6,7 @@ import { useI18n, useUser } from "../../../hooks";
 import ChangesSection from "./ChangesSection";
 import ClientSection from "./ClientSection";
 import OutcomeButtons from "./OutcomeButtons";
+import PaymentBanner from "./PaymentBanner";
 import RequestButtons from "./RequestButtons";
 import ServicesSection from "./ServicesSection";
 import WhenCard from "./WhenCard";
@@ -37,6 +38,7 @@ const Appointment = ({ route }) => {
               <Banner tone="warning" message={t(isOwner ? "appointment.lapses" : "appointment.waitsForOwner")} />
             ) : null}
             <WhenCard appointment={appointment} />
+            {isOwner ? <PaymentBanner appointment={appointment} /> : null}
             <ClientSection appointment={appointment} isOwner={isOwner} />
             <ServicesSection appointment={appointment} />
             {isOwner && isLive(appointment) ? <ChangesSection appointment={appointment} /> : null}

@@ -1,5 +1,5 @@
 import { ListRow, Loaded, Screen, Section, Text } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { useI18n, useWorkplace } from "../../../hooks";
 import AddEntryButton from "./AddEntryButton";
 import AwaitingBanner from "./AwaitingBanner";
 import DayBook from "./DayBook";
@@ -7,7 +7,7 @@ import { useCashDay } from "./useCashDay";
 
 const Cash = ({ navigation }) => {
   const { t } = useI18n();
-  const today = useCashDay();
+  const today = useCashDay(useWorkplace());
 
   return (
     <Screen title={t("tabs.Cash")} actions={<AddEntryButton day={today.currentData} />}>

@@ -1,9 +1,8 @@
 import { useCashDayQuery } from "../../../api/cash";
-import { useToday, useWorkplace } from "../../../hooks";
+import { useToday } from "../../../hooks";
 
 /** The query for a cash day. Without `dayKey` it is today's, and turns over at the business's midnight. */
-export const useCashDay = (dayKey) => {
-  const { businessId, timezone } = useWorkplace();
+export const useCashDay = ({ businessId, timezone }, dayKey) => {
   const today = useToday(timezone);
   return useCashDayQuery({ businessId, dayKey: dayKey ?? today });
 };

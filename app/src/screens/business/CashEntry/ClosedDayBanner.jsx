@@ -1,10 +1,12 @@
 import { Banner } from "../../../components";
 import { useI18n } from "../../../hooks";
+import { useCashDay } from "../Cash/useCashDay";
 import { useReopen } from "../Cash/useReopen";
 
 /** Lets a closed day be reopened without leaving the form. */
-const ClosedDayBanner = ({ day, form }) => {
+const ClosedDayBanner = ({ business, dayKey, form }) => {
   const { t } = useI18n();
+  const day = useCashDay(business, dayKey).currentData;
   const [askToReopen] = useReopen(day, () => form.clearErrors("root"));
   if (!day?.closed) return null;
   return (

@@ -7,14 +7,14 @@ import AmountField from "../Cash/AmountField";
 import { METHOD_ICONS } from "../Cash/methodIcons";
 
 /** What every entry has. `children` go under the amount. */
-const EntryFields = ({ form, quick, example, children }) => {
+const EntryFields = ({ form, currency, quick, example, children }) => {
   const { t } = useI18n();
   const isTablet = useIsTablet();
   const { field: chosen } = useController({ control: form.control, name: "method" });
 
   return (
     <>
-      <AmountField form={form} name="amount" label={t("cashEntry.amount")} quick={quick} />
+      <AmountField form={form} name="amount" currency={currency} label={t("cashEntry.amount")} quick={quick} />
       {children}
       <Field label={t("cashEntry.method")}>
         <Grid columns={isTablet ? 4 : 2} role="radiogroup" aria-label={t("cashEntry.method")}>

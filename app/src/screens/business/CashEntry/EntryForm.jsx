@@ -2,8 +2,9 @@ import { ENTRY_TYPES } from "@citrine/core/cash";
 import { capitalise } from "@citrine/core/format";
 import { useWatch } from "react-hook-form";
 
+import { useServicesQuery } from "../../../api/services";
 import { FormScreen, Segments } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { useI18n, useWorkplace } from "../../../hooks";
 import { roundAmounts } from "../Cash/amounts";
 import ClosedDayBanner from "./ClosedDayBanner";
 import EntryFields from "./EntryFields";
@@ -12,9 +13,11 @@ import VisitField from "./VisitField";
 
 const USUAL_AMOUNTS = [5, 10, 20, 50];
 
-const EntryForm = ({ forDay, day, services, onDone }) => {
+const EntryForm = ({ forDay, onDone }) => {
   const { t, format } = useI18n();
-  const form = useEntryForm({ forDay }, () => onDone());
+  const business = useWorkplace();
+  const services = useServicesQuery(business.businessId).data?.items;
+  const form = useEntryForm(business, { forDay }, () => onDone());
   const type = useWatch({ control: form.control, name: "type" });
   const types = ENTRY_TYPES.map((value) => ({ value, title: t(`cash.types.${value}`) }));
 
@@ -25,9 +28,10 @@ const EntryForm = ({ forDay, day, services, onDone }) => {
       belowTitle={<Segments options={types} value={type} onChange={(value) => form.setValue("type", value)} />}
       form={form}
     >
-      <ClosedDayBanner day={day} form={form} />
+      <ClosedDayBanner business={business} dayKey={forDay} form={form} />
       <EntryFields
         form={form}
+        currency={business.currency}
         quick={roundAmounts(USUAL_AMOUNTS, services)}
         example={t(`cashEntry.examples.${type}`)}
       />

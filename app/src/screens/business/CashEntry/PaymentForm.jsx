@@ -3,6 +3,7 @@ import { parseAmount, sumAmounts } from "@citrine/core/money";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { useServicesQuery } from "../../../api/services";
 import { Button, FormScreen, FormSubmit, Section, ToggleRow } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { usualPrices } from "../Cash/amounts";
@@ -13,11 +14,13 @@ import { paymentOf, useEntryForm } from "./useEntryForm";
 
 const afterPaying = (visit, { paidBefore, amount }) => ({ ...visit, paid: sumAmounts([paidBefore, amount]) });
 
-const PaymentForm = ({ visit, day, services, onDone }) => {
+/** A notice can lead here from any side of the app, so the business comes from the visit, not the workplace on show. */
+const PaymentForm = ({ visit, onDone }) => {
   const { t, format } = useI18n();
+  const services = useServicesQuery(visit.businessId).data?.items;
   const [isSplit, setIsSplit] = useState(false);
 
-  const form = useEntryForm(paymentOf(format, visit), (saved, reset) => {
+  const form = useEntryForm(visit, paymentOf(format, visit), (saved, reset) => {
     const partlyPaid = afterPaying(visit, saved);
     if (!isSplit || !amountDue(partlyPaid)) return onDone();
     setIsSplit(false);
@@ -38,11 +41,16 @@ const PaymentForm = ({ visit, day, services, onDone }) => {
 
   return (
     <FormScreen title={t("cash.takePayment")} form={form} footer={footer}>
-      <ClosedDayBanner day={day} form={form} />
+      <ClosedDayBanner business={visit} form={form} />
       <Section>
         <VisitRow visit={visit} />
       </Section>
-      <EntryFields form={form} quick={usualPrices(services)} example={t("cashEntry.examples.payment")}>
+      <EntryFields
+        form={form}
+        currency={visit.currency}
+        quick={usualPrices(services)}
+        example={t("cashEntry.examples.payment")}
+      >
         {rest ? (
           <Section>
             <ToggleRow

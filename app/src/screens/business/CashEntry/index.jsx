@@ -1,8 +1,6 @@
 import { useAppointmentQuery } from "../../../api/appointments";
-import { useServicesQuery } from "../../../api/services";
-import { Loaded, Screen } from "../../../components";
-import { useI18n, useWorkplace } from "../../../hooks";
-import { useCashDay } from "../Cash/useCashDay";
+import { LoadedScreen } from "../../../components";
+import { useI18n } from "../../../hooks";
 import EntryForm from "./EntryForm";
 import PaymentForm from "./PaymentForm";
 
@@ -10,18 +8,13 @@ import PaymentForm from "./PaymentForm";
 const CashEntry = ({ route, navigation }) => {
   const { t } = useI18n();
   const { appointmentId, forDay } = route.params ?? {};
-  const visit = useAppointmentQuery(appointmentId, { skip: !appointmentId });
-  // The forms don't wait for these two, which only add a warning and the quick amounts.
-  const day = useCashDay(forDay).currentData;
-  const services = useServicesQuery(useWorkplace().businessId).data?.items;
-  const shared = { day, services, onDone: navigation.goBack };
+  const query = useAppointmentQuery(appointmentId, { skip: !appointmentId });
 
-  if (!appointmentId) return <EntryForm forDay={forDay} {...shared} />;
-  if (visit.currentData) return <PaymentForm visit={visit.currentData} {...shared} />;
+  if (!appointmentId) return <EntryForm forDay={forDay} onDone={navigation.goBack} />;
   return (
-    <Screen narrow title={t("cash.takePayment")}>
-      <Loaded query={visit} />
-    </Screen>
+    <LoadedScreen title={t("cash.takePayment")} query={query}>
+      {(visit) => <PaymentForm key={visit.id} visit={visit} onDone={navigation.goBack} />}
+    </LoadedScreen>
   );
 };
 

@@ -3,7 +3,7 @@ import { newCashEntry } from "@citrine/core/schemas/cash";
 
 import { useLazyAppointmentQuery } from "../../../api/appointments";
 import { useAddCashEntryMutation } from "../../../api/cash";
-import { useCreate, useGateways, useI18n, useOverlays, useSchemaForm, useWorkplace } from "../../../hooks";
+import { useCreate, useGateways, useI18n, useOverlays, useSchemaForm } from "../../../hooks";
 import { asTyped } from "../Cash/amounts";
 
 export const NO_VISIT = { appointmentId: null, paidBefore: null };
@@ -17,11 +17,10 @@ export const paymentOf = (format, visit) => ({
 });
 
 /** `onSaved(fields, reset)` leaves the screen, or resets the form for another entry. */
-export const useEntryForm = (prefilled, onSaved) => {
+export const useEntryForm = ({ businessId, currency }, prefilled, onSaved) => {
   const { t, format } = useI18n();
   const { toast } = useOverlays();
   const { haptics } = useGateways();
-  const { businessId, currency } = useWorkplace();
   const addEntry = useCreate(useAddCashEntryMutation());
   const [fetchVisit] = useLazyAppointmentQuery();
 

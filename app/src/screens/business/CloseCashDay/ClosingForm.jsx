@@ -31,6 +31,7 @@ const ClosingForm = ({ day, services, onClosed }) => {
       <AmountField
         form={form}
         name="openingFloat"
+        currency={day.currency}
         label={t("cash.close.float")}
         hint={t("cash.close.floatHint")}
         quick={roundAmounts(USUAL_FLOATS, services)}
@@ -38,6 +39,7 @@ const ClosingForm = ({ day, services, onClosed }) => {
       <AmountField
         form={form}
         name="countedCash"
+        currency={day.currency}
         label={t("cash.close.counted")}
         hint={t("cash.close.countedHint")}
         icon="calculator-outline"
