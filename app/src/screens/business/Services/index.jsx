@@ -19,7 +19,7 @@ const Services = ({ navigation }) => {
   const [typed, setTyped] = useState("");
   const showsOffered = list === "offered";
   const all = services.data?.items ?? [];
-  const sought = fold(typed).trim();
+  const sought = fold(typed);
   const lists = LISTS.map((value) => ({ value, title: t(`services.lists.${value}.name`) }));
   const add = () => navigation.navigate("ServiceForm");
 
