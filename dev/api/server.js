@@ -58,7 +58,7 @@ export const startDevServer = async (settings, { now = null, pages = express.Rou
 
   const server = await startServer(
     { settings, log, db, clock, mail: outbox, sms: outbox, mediaStore, ...world },
-    { mount: (api) => express().use(devRoutes({ clock, outbox, setClock }), pages, api) },
+    { mount: (api) => express().use(devRoutes({ db, clock, outbox, setClock }), pages, api) },
   );
 
   return {

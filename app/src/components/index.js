@@ -59,3 +59,4 @@ export { default as ClientPicker } from "./molecules/ClientPicker/ClientPicker";
 export { default as ZoneNote } from "./molecules/ZoneNote/ZoneNote";
 export { default as QrCode } from "./atoms/QrCode/QrCode";
 export { default as AffectedBanner } from "./molecules/AffectedBanner/AffectedBanner";
+export { default as RatingSummary } from "./molecules/RatingSummary/RatingSummary";

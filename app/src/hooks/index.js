@@ -16,3 +16,4 @@ export { useSchemaForm } from "./useSchemaForm";
 export { useIsOnline, useUser, useWorkplace } from "./useSession";
 export { useShareDownload } from "./useShareDownload";
 export { useAffectedCount, useFinishChange } from "./useAffected";
+export { useRefetchAfter } from "./useRefetchAfter";

@@ -21,7 +21,7 @@ const createI18n = (locale) => {
       const parts = [hours && t("common.hours", { hours }), (minutes || !hours) && t("common.minutes", { minutes })];
       return parts.filter(Boolean).join(" ");
     },
-    distance: (km) => t("common.kilometres", { km: basic.number(km) }),
+    distance: (km) => t("common.kilometres", { km: basic.number(Math.max(km, 0.1)) }),
     /** "Thu 17 Jun, 16:30". */
     moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,
     /** "Thu 17 Jun", or "6 January 2028" in another year than today's. */

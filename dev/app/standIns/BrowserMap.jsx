@@ -8,9 +8,24 @@ import { createPortal } from "react-dom";
 import { View } from "react-native";
 
 import { handset } from "./handset.js";
+import { drawGround } from "./mapGround.js";
 
 const GROUND = { position: "absolute", inset: 0, background: "#eef0e8" };
-const STREET_ZOOM = 16;
+// With no streets to show, it stays far enough out to name the districts around.
+const DISTRICT_ZOOM = 14;
+const OPTIONS = {
+  zoomControl: false,
+  attributionControl: false,
+  zoomSnap: 0,
+  // The wheel scrolls the page, as a thumb beside the map would. A pinch or a double click zooms.
+  scrollWheelZoom: false,
+  // Leaflet throws if an animation outlives its map, and measures a hidden screen as empty.
+  zoomAnimation: false,
+  fadeAnimation: false,
+  trackResize: false,
+};
+
+const toPoint = (latLng) => ({ ...latLng.wrap() });
 
 const useLayer = (map, createLayer, identity) => {
   const create = useEffectEvent(createLayer);
@@ -23,38 +38,47 @@ const useLayer = (map, createLayer, identity) => {
 const Marker = ({ map, pin, selected, onPress, onDrop }) => {
   const [html] = useState(() => document.createElement("div"));
   const [marker] = useState(() => {
-    const icon = leaflet.divIcon({ html, className: "", iconSize: [34, 34] });
+    const icon = leaflet.divIcon({ html, className: "", iconSize: [32, 32] });
     return leaflet.marker(pin.point, { icon, title: pin.label, draggable: Boolean(onDrop) });
   });
+  const { lat, lng } = pin.point;
   useLayer(map, () => marker);
+  useEffect(() => void marker.setLatLng({ lat, lng }), [marker, lat, lng]);
   useEffect(() => {
-    const handlers = { click: () => onPress?.(pin.id), dragend: () => onDrop({ ...marker.getLatLng() }) };
-    marker
-      .setLatLng(pin.point)
-      .setZIndexOffset(selected ? 1000 : 0)
-      .on(handlers);
+    const handlers = { click: () => onPress?.(pin.id), dragend: () => onDrop(toPoint(marker.getLatLng())) };
+    marker.setZIndexOffset(selected ? 1000 : 0).on(handlers);
     return () => void marker.off(handlers);
   });
   return createPortal(<MapPin icon={pin.icon} selected={selected} />, html);
 };
 
-const Layers = ({ map, center: { lat, lng }, radiusKm, pins, selectedId, onPressPin, onPickPoint }) => {
+const Layers = ({
+  map,
+  size,
+  center: { lat, lng },
+  radiusKm,
+  viewKm = radiusKm,
+  pins,
+  selectedId,
+  onPressPin,
+  onPickPoint,
+}) => {
   const frame = () => {
     const center = leaflet.latLng(lat, lng);
     if (!radiusKm) {
-      map.setView(center, map.getZoom() ?? STREET_ZOOM, { animate: false });
+      map.setView(center, map.getZoom() ?? DISTRICT_ZOOM, { animate: false });
       return leaflet.layerGroup();
     }
-    map.fitBounds(center.toBounds(radiusKm * 2000), { animate: false });
+    map.fitBounds(center.toBounds(viewKm * 2000), { animate: false });
     return leaflet.layerGroup([
       leaflet.circle(center, { radius: radiusKm * 1000, weight: 1, color: colors.primary, fillOpacity: 0.12 }),
       leaflet.circleMarker(center, { radius: 7, color: colors.card, fillColor: colors.money, fillOpacity: 1 }),
     ]);
   };
-  useLayer(map, frame, `${lat} ${lng} ${radiusKm}`);
+  useLayer(map, frame, `${lat} ${lng} ${radiusKm} ${viewKm} ${size}`);
 
   useEffect(() => {
-    const pick = ({ latlng }) => onPickPoint?.({ ...latlng });
+    const pick = ({ latlng }) => onPickPoint?.(toPoint(latlng));
     map.on("click", pick);
     return () => void map.off("click", pick);
   }, [map, onPickPoint]);
@@ -73,13 +97,16 @@ const Layers = ({ map, center: { lat, lng }, radiusKm, pins, selectedId, onPress
 
 /** The map gateway's view, on a plain ground: it loads no tiles. */
 const BrowserMap = ({ style, onError, ...layers }) => {
-  const [map, setMap] = useState(null);
+  const [measured, setMeasured] = useState(null);
   const mount = useCallback((element) => {
-    const created = leaflet.map(element, { zoomControl: false, attributionControl: false, zoomSnap: 0 });
-    const resizing = new ResizeObserver(() => element.offsetWidth > 0 && created.invalidateSize());
+    const created = leaflet.map(element, OPTIONS);
+    const stopDrawing = drawGround(created);
+    const resizing = new ResizeObserver(() => {
+      if (element.offsetWidth > 0) setMeasured({ map: created, size: String(created.invalidateSize().getSize()) });
+    });
     resizing.observe(element);
-    setMap(created);
     return () => {
+      stopDrawing();
       resizing.disconnect();
       created.remove();
     };
@@ -93,7 +120,7 @@ const BrowserMap = ({ style, onError, ...layers }) => {
   return (
     <View style={style}>
       <div ref={mount} style={GROUND} />
-      {map ? <Layers map={map} {...layers} /> : null}
+      {measured ? <Layers {...measured} {...layers} /> : null}
     </View>
   );
 };

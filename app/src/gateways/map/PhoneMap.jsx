@@ -9,7 +9,17 @@ import { circleLook, styles } from "./styles";
 const PATIENCE_MS = 20_000;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
-const PhoneMap = ({ center, radiusKm, pins, selectedId, onPressPin, onPickPoint, onError, style }) => {
+const PhoneMap = ({
+  center,
+  radiusKm,
+  viewKm = radiusKm,
+  pins,
+  selectedId,
+  onPressPin,
+  onPickPoint,
+  onError,
+  style,
+}) => {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [hasTiles, setHasTiles] = useState(false);
@@ -27,9 +37,9 @@ const PhoneMap = ({ center, radiusKm, pins, selectedId, onPressPin, onPickPoint,
   useEffect(() => {
     if (!isReady) return;
     // Without a radius the user's zoom is kept, since they may be placing a pin.
-    if (radiusKm) map.current.animateToRegion(regionAround({ lat, lng }, radiusKm));
+    if (viewKm) map.current.animateToRegion(regionAround({ lat, lng }, viewKm));
     else map.current.animateCamera({ center: toCoordinate({ lat, lng }) });
-  }, [isReady, lat, lng, radiusKm]);
+  }, [isReady, lat, lng, viewKm]);
 
   const pickPoint = onPickPoint && (({ nativeEvent }) => onPickPoint(toPoint(nativeEvent.coordinate)));
 
@@ -37,7 +47,7 @@ const PhoneMap = ({ center, radiusKm, pins, selectedId, onPressPin, onPickPoint,
     <MapView
       ref={map}
       style={style}
-      initialRegion={regionAround(center, radiusKm)}
+      initialRegion={regionAround(center, viewKm)}
       onMapReady={() => setIsReady(true)}
       onMapLoaded={() => setHasTiles(true)}
       onPress={pickPoint}

@@ -27,3 +27,6 @@ export { default as team } from "./team";
 export { default as timeOff } from "./timeOff";
 export { default as usualServices } from "./usualServices";
 export { default as clientImport } from "./clientImport";
+export { default as about } from "./about";
+export { default as businessProfile } from "./businessProfile";
+export { default as discover } from "./discover";

@@ -28,3 +28,5 @@ export { default as ManualBooking } from "../../screens/business/ManualBooking";
 export { default as ClientDetail } from "../../screens/business/ClientDetail";
 export { default as ClientForm } from "../../screens/business/ClientForm";
 export { default as ImportClients } from "../../screens/business/ImportClients";
+export { default as BusinessProfile } from "../../screens/client/BusinessProfile";
+export { default as About } from "../../screens/account/About";

@@ -5,3 +5,4 @@ export { default as Agenda } from "../../screens/business/Agenda";
 export { default as Manage } from "../../screens/business/Manage";
 export { default as Cash } from "../../screens/business/Cash";
 export { default as Clients } from "../../screens/business/Clients";
+export { default as Discover } from "../../screens/client/Discover";

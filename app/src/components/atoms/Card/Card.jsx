@@ -5,11 +5,14 @@ import Gradient from "../Gradient/Gradient";
 import Touchable from "../Touchable/Touchable";
 import { styles } from "./styles";
 
-/** `edge` adds the gradient edge of list cards; `flush` lets the content reach the sides. */
-const Card = ({ edge, flush, style, children, ...props }) => {
+/** `edge` adds the gradient edge of list cards; `flush` lets the content reach the sides; `selected` rings it. */
+const Card = ({ edge, flush, selected, style, children, ...props }) => {
   const Frame = props.onPress ? Touchable : View;
   return (
-    <Frame style={[styles.card, !flush && styles.padded, edge && styles.besideEdge, style]} {...props}>
+    <Frame
+      style={[styles.card, !flush && styles.padded, edge && styles.besideEdge, selected && styles.selected, style]}
+      {...props}
+    >
       {edge ? <Gradient vertical colors={gradients.edge} style={styles.edge} /> : null}
       {children}
     </Frame>

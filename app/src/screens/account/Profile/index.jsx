@@ -1,6 +1,6 @@
 import { displayPhone } from "@citrine/core/contact";
 
-import { Avatar, ListCard, Screen, Text } from "../../../components";
+import { Avatar, ListCard, ListRow, Screen, Section } from "../../../components";
 import { useGateways, useI18n, useUser } from "../../../hooks";
 import AccountSection from "./AccountSection";
 import PreferencesSection from "./PreferencesSection";
@@ -23,9 +23,14 @@ const Profile = ({ navigation }) => {
       <SidesSection />
       <PreferencesSection />
       <AccountSection />
-      <Text variant="small" centered>
-        {t("profile.version", { version: config.version })}
-      </Text>
+      <Section>
+        <ListRow
+          icon="information-circle-outline"
+          title={t("about.title")}
+          detail={t("profile.version", { version: config.version })}
+          onPress={() => navigation.navigate("About")}
+        />
+      </Section>
     </Screen>
   );
 };

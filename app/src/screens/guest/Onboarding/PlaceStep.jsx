@@ -5,11 +5,9 @@ import { useLazyPlaceAtQuery } from "../../../api/places";
 import { Banner, Button, Column, Icon, PlaceSearch, Screen, Text } from "../../../components";
 import { useAction, useGateways, useI18n } from "../../../hooks";
 import { colors } from "../../../theme";
+import { roughly } from "../../../utils/roughly";
 import Orbit from "../Orbit/Orbit";
 import { styles } from "./styles";
-
-// About 100 m: enough to search from, without keeping anyone's doorstep.
-const roughly = ({ lat, lng }) => ({ lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) });
 
 const PlaceStep = ({ form, progress }) => {
   const { t } = useI18n();

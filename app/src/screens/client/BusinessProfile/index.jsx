@@ -1,0 +1,62 @@
+import { useBusinessQuery } from "../../../api/businesses";
+import { useOpeningQuery } from "../../../api/discover";
+import { useServicesQuery } from "../../../api/services";
+import { Banner, Button, Loaded, Screen } from "../../../components";
+import { useI18n, useRefetchAfter } from "../../../hooks";
+import AddressSection from "./AddressSection";
+import HeaderCard from "./HeaderCard";
+import HoursSection from "./HoursSection";
+import ServicesSection from "./ServicesSection";
+import SideBySide from "./SideBySide";
+
+const BusinessProfile = ({ navigation, route }) => {
+  const { businessId } = route.params;
+  const { t } = useI18n();
+  const businessQuery = useBusinessQuery(businessId);
+  const servicesQuery = useServicesQuery(businessId);
+  const openingQuery = useOpeningQuery(businessId);
+  useRefetchAfter(openingQuery, openingQuery.currentData?.closesAt);
+
+  const { name, suspended } = businessQuery.currentData ?? {};
+  const isGone = businessQuery.error?.code === "not_found";
+  const canBook = !isGone && !suspended && openingQuery.currentData?.bookableServiceIds.length > 0;
+  const book = (serviceId) => navigation.navigate("Book", { businessId, serviceId });
+
+  return (
+    <Screen
+      title={name ?? t("businessProfile.title")}
+      footer={canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={book} /> : null}
+    >
+      <Loaded query={[businessQuery, servicesQuery, openingQuery]}>
+        {(business, services, opening) => (
+          <>
+            <HeaderCard business={business} opening={opening} />
+            {canBook ? null : (
+              <Banner
+                icon="calendar-outline"
+                title={t("businessProfile.notBookable")}
+                message={t("businessProfile.notBookableHint")}
+              />
+            )}
+            <SideBySide
+              aside={
+                <>
+                  <HoursSection weeklyHours={opening.weeklyHours} timezone={business.timezone} />
+                  <AddressSection business={business} />
+                </>
+              }
+            >
+              <ServicesSection
+                services={services.items}
+                bookableIds={canBook ? opening.bookableServiceIds : []}
+                onBook={book}
+              />
+            </SideBySide>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default BusinessProfile;

@@ -1,0 +1,45 @@
+import { useState } from "react";
+
+import { Card, CrashBoundary } from "../../../components";
+import { useGateways, useIsTablet } from "../../../hooks";
+import { CATEGORY_ICONS } from "../../../theme/looks";
+import { styles } from "./styles";
+
+const CLOSEST_VIEW_KM = 0.5;
+const ROOM_FOR_PINS = 1.2;
+
+/** Nothing at all once the map has failed, which leaves the list. */
+const ResultsMap = ({ area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
+  const { map } = useGateways();
+  const isTablet = useIsTablet();
+  const [works, setWorks] = useState(map.isAvailable);
+  if (!works) return null;
+
+  // In a city the nearest are a few streets away, and would be one heap in a view of the whole radius.
+  const farthestKm = businesses.at(-1)?.distanceKm ?? radiusKm;
+  const pins = businesses.map(({ id, name, category, point }) => ({
+    id,
+    point,
+    icon: CATEGORY_ICONS[category],
+    label: name,
+  }));
+
+  return (
+    <CrashBoundary fallback={null}>
+      <Card flush>
+        <map.View
+          center={point}
+          radiusKm={radiusKm}
+          viewKm={Math.max(farthestKm * ROOM_FOR_PINS, CLOSEST_VIEW_KM)}
+          pins={pins}
+          selectedId={selectedId}
+          onPressPin={onSelect}
+          onError={() => setWorks(false)}
+          style={isTablet ? styles.tallMap : styles.map}
+        />
+      </Card>
+    </CrashBoundary>
+  );
+};
+
+export default ResultsMap;

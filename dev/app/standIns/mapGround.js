@@ -1,0 +1,62 @@
+import { colors } from "@citrine/app/src/theme";
+import leaflet from "leaflet";
+
+const LETTER_WIDTH = 6;
+const LINE_HEIGHT = 14;
+const LABEL_SPACING = [16, 14];
+
+// Something has to move under the finger, or a drag looks like nothing.
+const Squares = leaflet.GridLayer.extend({
+  createTile: () => {
+    const tile = document.createElement("div");
+    tile.style.background = "linear-gradient(#f8f9f4 2px, #0000 0), linear-gradient(90deg, #f8f9f4 2px, #0000 0)";
+    tile.style.backgroundSize = "25% 25%";
+    return tile;
+  },
+});
+
+const labelFor = ({ name, lat, lng }) => {
+  const html = document.createElement("div");
+  // Drawn, as on a real map, and so neither read aloud nor found as text.
+  html.ariaHidden = true;
+  html.textContent = name;
+  html.style.cssText = `width: max-content; translate: -50% -50%; font: 11px system-ui; color: ${colors.muted}`;
+  const icon = leaflet.divIcon({ html, className: "", iconSize: [0, 0] });
+  return leaflet.marker({ lat, lng }, { icon, pane: "shadowPane", interactive: false, keyboard: false });
+};
+
+/** Of places that would be written over each other, the first. */
+const legible = (map, places) => {
+  const view = leaflet.bounds([0, 0], map.getSize());
+  const taken = [];
+  return places.filter((place) => {
+    const middle = map.latLngToContainerPoint(place);
+    const half = leaflet.point(place.name.length * LETTER_WIDTH, LINE_HEIGHT).divideBy(2);
+    const room = leaflet.bounds(middle.subtract(half), middle.add(half));
+    if (!view.contains(room) || taken.some((other) => other.overlaps(room))) return false;
+    taken.push(leaflet.bounds(room.min.subtract(LABEL_SPACING), room.max.add(LABEL_SPACING)));
+    return true;
+  });
+};
+
+/** Draws a plain ground with a scale and the names of towns and districts. Returns the function that stops. */
+export const drawGround = (map) => {
+  new Squares().addTo(map);
+  leaflet.control.scale({ imperial: false, maxWidth: 60 }).addTo(map).getContainer().ariaHidden = true;
+  const labels = leaflet.layerGroup().addTo(map);
+  let request;
+
+  map.on("moveend", async () => {
+    request?.abort();
+    request = new AbortController();
+    const bounds = map.getBounds();
+    const box = { south: bounds.getSouth(), north: bounds.getNorth(), west: bounds.getWest(), east: bounds.getEast() };
+    const answer = await fetch(`/dev/map-labels?${new URLSearchParams(box)}`, { signal: request.signal })
+      .then((response) => response.json())
+      .catch(() => null);
+    if (!answer?.items) return;
+    labels.clearLayers();
+    legible(map, answer.items).forEach((place) => labels.addLayer(labelFor(place)));
+  });
+  return () => request?.abort();
+};
