@@ -2,6 +2,7 @@ export default {
   en: {
     edit: "Edit profile",
     name: "Your name",
+    forProfessionals: "For professionals",
     switchTo: "Switch to",
     clientSide: "My client side",
     clientSideHint: "Discover, follow and book",
@@ -19,6 +20,7 @@ export default {
   es: {
     edit: "Editar perfil",
     name: "Tu nombre",
+    forProfessionals: "Para profesionales",
     switchTo: "Cambiar a",
     clientSide: "Mi perfil de cliente",
     clientSideHint: "Descubre, sigue y reserva",
@@ -36,6 +38,7 @@ export default {
   fr: {
     edit: "Modifier le profil",
     name: "Votre nom",
+    forProfessionals: "Pour les pros",
     switchTo: "Basculer vers",
     clientSide: "Mon espace client",
     clientSideHint: "Découvrir, suivre et réserver",

@@ -13,7 +13,7 @@ const SidesSection = () => {
   const others = useUser().workplaces.filter((workplace) => workplace !== current);
 
   return (
-    <Section title={t("profile.switchTo")}>
+    <Section title={t(current || others.length > 0 ? "profile.switchTo" : "profile.forProfessionals")}>
       {current ? (
         <ListRow
           icon="compass-outline"
