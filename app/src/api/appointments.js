@@ -17,7 +17,11 @@ export const {
   endpoints: (build) => ({
     bookings: build.infiniteQuery({ ...paged((when) => get("/appointments", { when })), providesTags }),
     appointment: build.query({ query: (appointmentId) => get(`/appointments/${appointmentId}`), providesTags }),
-    book: build.mutation({ query: (booking) => post("/appointments", booking), invalidatesTags }),
+    book: build.mutation({
+      query: (booking) => post("/appointments", booking),
+      // It may have been refused because the business changed what it offers.
+      invalidatesTags: (_booking, error) => (error ? [...invalidatesTags, "Services", "Team"] : invalidatesTags),
+    }),
     setStatus: build.mutation({
       query: ({ appointmentId, ...change }) => post(`/appointments/${appointmentId}/status`, change),
       invalidatesTags,

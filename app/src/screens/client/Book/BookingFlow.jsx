@@ -36,7 +36,9 @@ const BookingFlow = ({ params, business, services, team }) => {
   useDiscardGuard(trail.isFirst && isDirty && !isSubmitting);
 
   // The business may withdraw a service at any step.
-  const step = visit ? trail.step : "service";
+  const step = firstOpenStep(choices) === "service" ? "service" : trail.step;
+  if (step !== trail.step) trail.restart(step);
+
   const header = {
     title: t(`book.steps.${step}`),
     subtitle: business.name,
@@ -44,7 +46,10 @@ const BookingFlow = ({ params, business, services, team }) => {
   };
 
   if (step === "service") {
-    const next = () => trail.go(candidates.length > 1 ? "member" : "time");
+    const next = () => {
+      choices.forgetLostServices();
+      trail.go(candidates.length > 1 ? "member" : "time");
+    };
     return <ServiceStep header={header} business={business} services={services} choices={choices} onDone={next} />;
   }
   if (step === "member") return <MemberStep header={header} choices={choices} onDone={() => trail.go("time")} />;

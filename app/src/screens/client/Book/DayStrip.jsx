@@ -16,14 +16,16 @@ const DayStrip = ({ days, date, onPick }) => {
   const { t, format } = useI18n();
   const { sheet } = useOverlays();
   const list = useRef(null);
+  const [isMeasured, setIsMeasured] = useState(false);
   const [inView, setInView] = useState([]);
   const noteInView = useCallback(({ viewableItems }) => setInView(viewableItems.map(({ key }) => key)), []);
 
   const index = days.findIndex((day) => day.date === date);
   const offset = Math.max(0, index - DAYS_BEFORE_CHOSEN) * DAY_STRIDE;
   useEffect(() => {
-    list.current.scrollToOffset({ offset });
-  }, [offset]);
+    // A phone cannot scroll a list that it has not yet measured.
+    if (isMeasured) list.current.scrollToOffset({ offset });
+  }, [isMeasured, offset]);
 
   const pickFromCalendar = async () => {
     const [first, last] = [days[0].date, days.at(-1).date];
@@ -51,8 +53,7 @@ const DayStrip = ({ days, date, onPick }) => {
           <DayTile day={item} selected={item.date === date} onPress={() => onPick(item.date)} />
         )}
         getItemLayout={layoutOf}
-        // A phone cannot scroll a list that it has not yet measured.
-        onContentSizeChange={() => list.current.scrollToOffset({ offset, animated: false })}
+        onContentSizeChange={() => setIsMeasured(true)}
         viewabilityConfig={MOSTLY_IN_VIEW}
         onViewableItemsChanged={noteInView}
         initialNumToRender={15}

@@ -39,8 +39,8 @@ const ServiceStep = ({ header, business, services, choices, onDone }) => {
 
   const total = visit && (
     <ContinueBar
-      title={format.money(visit.price, business.currency)}
-      detail={joinDetails(t("book.serviceCount", { count: serviceIds.length }), format.duration(visit.durationMin))}
+      title={joinDetails(format.money(visit.price, business.currency), format.duration(visit.durationMin))}
+      detail={t("book.serviceCount", { count: serviceIds.length })}
       onPress={onDone}
     />
   );

@@ -17,6 +17,7 @@ export const useChoices = ({ params, services, team }) => {
     serviceIds,
     setServiceIds,
     lostService: chosen.length < askedIds.filter(Boolean).length,
+    forgetLostServices: () => setServiceIds(serviceIds),
     visit: chosen.length > 0 && candidates.length > 0 ? visitOf(chosen) : null,
     candidates,
     member,

@@ -1,3 +1,4 @@
+import { date as dateField } from "@citrine/core/schemas/fields";
 import { BOOKING_HORIZON_DAYS } from "@citrine/core/slots";
 import { addDays } from "@citrine/core/time";
 import { useFocusEffect } from "@react-navigation/native";
@@ -17,7 +18,8 @@ export const useFreeTimes = (search, timezone, preferredDate) => {
   const from = useToday(timezone);
   const to = addDays(from, BOOKING_HORIZON_DAYS);
   const [date, setDate] = useState(preferredDate);
-  const isBookable = date >= from && date <= to;
+  // A link can carry any text as its date.
+  const isBookable = dateField.safeParse(date).success && date >= from && date <= to;
 
   const days = useAvailabilityQuery({ ...search, from, to });
   const slots = useSlotsQuery({ ...search, date }, { skip: !isBookable });

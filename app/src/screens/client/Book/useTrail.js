@@ -13,5 +13,11 @@ export const useTrail = (firstStep) => {
     GOING_BACK.includes(action.type) ? back() : navigation.dispatch(action),
   );
 
-  return { step: trail.at(-1), isFirst: trail.length === 1, go: (step) => setTrail([...trail, step]), back };
+  return {
+    step: trail.at(-1),
+    isFirst: trail.length === 1,
+    go: (step) => setTrail([...trail, step]),
+    back,
+    restart: (step) => setTrail([step]),
+  };
 };

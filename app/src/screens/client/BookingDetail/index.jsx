@@ -11,9 +11,14 @@ import StatusBanner from "./StatusBanner";
 import VisitLines from "./VisitLines";
 import VisitSummary from "./VisitSummary";
 
+const NOT_FOUND = { error: { code: "not_found" } };
+
+// The team can read an appointment too, but only its client gets it with its `business`.
+const forClient = (query) => (query.currentData && !query.currentData.business ? NOT_FOUND : query);
+
 const BookingDetail = ({ route }) => {
   const { t } = useI18n();
-  const query = useAppointmentQuery(route.params.appointmentId);
+  const query = forClient(useAppointmentQuery(route.params.appointmentId));
   const booking = query.currentData;
   const now = useNow();
 
