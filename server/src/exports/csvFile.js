@@ -26,7 +26,9 @@ export const csvFile = ({ locale, country, timezone }, { name, columns, batches 
       const value = valueOf(row) ?? "";
       return value === "" ? "" : kinds[kind](value);
     });
-  const lineOf = (cells) => `${Papa.unparse([cells], { delimiter, quotes: (cell) => /[,;\t]/.test(cell) })}\r\n`;
+  // LibreOffice splits on all three separators unless told otherwise.
+  const quotes = (cell, index) => columns[index].kind === "text" && /[,;\t]/.test(cell);
+  const lineOf = (cells) => `${Papa.unparse([cells], { delimiter, quotes })}\r\n`;
 
   async function* content() {
     yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));

@@ -1,0 +1,53 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import fc from "fast-check";
+
+import { readList } from "../../src/clients/import/readList.js";
+
+const FIRST_NAMES = "Inès José María Chloé Noël Begoña François Anaïs Jérôme Ángel Óscar Élodie Raúl Ana Luis".split(
+  " ",
+);
+const SURNAMES = "Lefèvre Muñoz García Pérez Núñez Müller Gonçalves Peña Côté Sá Ruiz Martin".split(" ");
+
+const someName = fc
+  .tuple(fc.constantFrom(...FIRST_NAMES), fc.constantFrom(...SURNAMES))
+  .map((parts) => parts.join(" "));
+const forAnyList = (check) =>
+  fc.assert(fc.asyncProperty(fc.uniqueArray(someName, { minLength: 1 }), check), { seed: 1252, numRuns: 200 });
+
+const fileOf = (names, encoding) => Buffer.from(["Name", ...names].join("\r\n"), encoding);
+const namesIn = async (bytes, encoding) =>
+  JSON.parse((await readList({ bytes, country: "ES", encoding })).clientsJson).map(({ name }) => name);
+
+test("any list in UTF-8 is read as written", () =>
+  forAnyList(async (names) => assert.deepEqual(await namesIn(fileOf(names)), names)));
+
+test("any list in Windows-1252 is read as written, or refused until the owner says where it is from", () =>
+  forAnyList(async (names) => {
+    const bytes = fileOf(names, "latin1");
+    const read = await namesIn(bytes).catch(({ code }) => {
+      assert.equal(code, "garbled_text");
+      return namesIn(bytes, "windows-1252");
+    });
+    assert.deepEqual(read, names);
+  }));
+
+test("names in other alphabets are not taken for garbled ones", async () => {
+  const names = ["Олена Коваль", "Olga Иванова", "Γιώργος Παππάς", "王芳", "محمد علي", "Žofia Šťastná", "JOÃO Nguyễn"];
+  assert.deepEqual(await namesIn(fileOf(names)), names);
+});
+
+test("a list from Excel for Mac is refused by row, and read once the owner says so", async () => {
+  const bytes = fileOf(["Ana Ruiz", "Jos\x8e Mu\x96oz"], "latin1");
+  await assert.rejects(namesIn(bytes), { code: "garbled_text", fields: { file: "see_row:3" } });
+  assert.deepEqual(await namesIn(bytes, "macintosh"), ["Ana Ruiz", "José Muñoz"]);
+});
+
+test("a name that was damaged before the file was saved gets a warning", async () => {
+  const { warnings } = await readList({ bytes: fileOf(["InÃ¨s Roux", "Ana Mu?oz"]), country: "ES" });
+  assert.deepEqual(warnings, [
+    { row: 2, code: "odd_name", value: "InÃ¨s Roux" },
+    { row: 3, code: "odd_name", value: "Ana Mu?oz" },
+  ]);
+});
