@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
+import { businessChange } from "@citrine/core/schemas/businesses";
+import { fileForm } from "@citrine/dev/kit/caller.js";
 import * as z from "zod";
 
 import { routes } from "../../src/features.js";
@@ -30,8 +32,17 @@ const AWKWARD = [
   [NOBODYS_ID],
 ];
 
+// Routes whose schema depends on the record, and so is applied by their use case.
+const CHECKED_LATER = { "PATCH /businesses/:businessId": { body: businessChange("ES") } };
+
 const fieldsOf = (schema) =>
   schema ? Object.keys(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }).properties ?? {}) : [];
+
+const withField = (fields, name, value) => {
+  if (!(fields instanceof FormData)) return { ...fields, [name]: value };
+  const { file, ...others } = Object.fromEntries(fields);
+  return fileForm(file, file.name, { ...others, [name]: value });
+};
 
 /** Spoils one field at a time of the valid request in the route's access row. */
 const spoilEachField = async (route, fields) => {
@@ -40,7 +51,7 @@ const spoilEachField = async (route, fields) => {
   const who = allowed.at(-1);
   const valid = await prepare(scene, scene[who]);
   const send = ([part, name], value) =>
-    call(scene, who, route.name, { ...valid, [part]: { ...valid?.[part], [name]: value } });
+    call(scene, who, route.name, { ...valid, [part]: withField(valid?.[part], name, value) });
 
   for (const field of fields) {
     const [part, name] = field;
@@ -58,7 +69,8 @@ const spoilEachField = async (route, fields) => {
 
 describe("a malformed field gets a 400 that names it, and an awkward one never a 500", { concurrency: 4 }, () => {
   for (const route of routes) {
-    const fields = ["query", "body"].flatMap((part) => fieldsOf(route[part]).map((name) => [part, name]));
+    const schemas = CHECKED_LATER[route.name] ?? route;
+    const fields = ["query", "body"].flatMap((part) => fieldsOf(schemas[part]).map((name) => [part, name]));
     if (fields.length > 0) test(route.name, () => spoilEachField(route, fields));
   }
 });
