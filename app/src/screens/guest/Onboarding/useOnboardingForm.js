@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { useChangeProfileMutation } from "../../../api/account";
 import { useSchemaForm } from "../../../hooks";
+import { routeOfPath } from "../../../navigation/links";
 import { pathRequested, selectPendingPath } from "../../../store/session";
 
 const FIRST_TASKS = { business: paths.openBusiness(), staff: paths.joinTeam() };
@@ -13,6 +14,7 @@ export const useOnboardingForm = () => {
   const dispatch = useDispatch();
   const pendingPath = useSelector(selectPendingPath);
   const [changeProfile] = useChangeProfileMutation();
+  const cameByLink = Boolean(pendingPath && routeOfPath(pendingPath));
   const likelyRole = Object.keys(FIRST_TASKS).find((role) => pendingPath?.startsWith(FIRST_TASKS[role])) ?? "client";
 
   return useSchemaForm({
@@ -21,7 +23,7 @@ export const useOnboardingForm = () => {
     save: async (profile) => {
       await changeProfile(profile).unwrap();
       const task = FIRST_TASKS[profile.role];
-      if (task && !pendingPath) dispatch(pathRequested(task));
+      if (task && !cameByLink) dispatch(pathRequested(task));
     },
   });
 };
