@@ -82,8 +82,9 @@ test("an owner sets a split shift, copies it, and sees the booking that no longe
   await tap(page, "Add a shift");
   await pickTime(page, "From: 09:00", "10:00");
   await pickTime(page, "Until: 12:00", "14:00");
-  await tap(page, "Save");
   await expect(text(page, "This shift overlaps another")).toBeVisible();
+  await tap(page, "Save");
+  await expect(text(page, "Check the hours on Monday")).toBeVisible();
   await pickTime(page, "From: 13:00", "16:30");
   await pickTime(page, "Until: 16:00", "20:00");
   await tap(page, "Copy to other days");

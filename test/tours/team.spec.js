@@ -55,6 +55,10 @@ teamTour("team, invites and hours", async ({ server, salon, openTeam, look, t })
   await look(page, "Member-remove");
   await tap(page, t("team.remove.no"));
 
+  await tap(page, starting(t("timeOff.title")));
+  await look(page, "TimeOff-empty");
+  await tap(page, t("common.back"));
+
   await tap(page, starting(t("hours.title")));
   await look(page, "Hours");
   await tap(page, `${t("hours.until")}: 20:00`);

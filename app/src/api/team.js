@@ -42,6 +42,12 @@ export const {
     }),
     changeMember: build.mutation({
       query: ({ staffId, ...changes }) => patch(`/staff/${staffId}`, changes),
+      // A form that is reopened before the refresh must not start from the old values.
+      onQueryStarted: ({ staffId }, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(
+          ({ data }) => dispatch(api.util.updateQueryData("member", staffId, () => data)),
+          () => {},
+        ),
       invalidatesTags,
     }),
     removeMember: build.mutation({ query: (staffId) => del(`/staff/${staffId}`), invalidatesTags }),

@@ -18,6 +18,7 @@ export default {
     perWeek: "%{duration} a week",
     borrow: "Use a colleague’s hours",
     saved: "Hours saved",
+    check: "Check the hours on %{day}",
   },
   es: {
     hour: "Hora",
@@ -38,6 +39,7 @@ export default {
     perWeek: "%{duration} a la semana",
     borrow: "Usar el horario de otra persona",
     saved: "Horario guardado",
+    check: "Revisa el horario del %{day}",
   },
   fr: {
     hour: "Heure",
@@ -58,5 +60,6 @@ export default {
     perWeek: "%{duration} par semaine",
     borrow: "Reprendre d’autres horaires",
     saved: "Horaires enregistrés",
+    check: "Vérifiez les horaires du %{day}",
   },
 };

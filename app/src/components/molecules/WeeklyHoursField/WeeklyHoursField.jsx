@@ -1,5 +1,5 @@
 import { weeklyHours } from "@citrine/core/schemas/team";
-import { useState } from "react";
+import { useImperativeHandle, useState } from "react";
 import { useController } from "react-hook-form";
 
 import { useI18n, useOverlays } from "../../../hooks";
@@ -17,13 +17,20 @@ const withErrors = (week) => {
 /** Edits `[{weekday, start, end}]`: the whole week at a glance, with one day unfolded. */
 const WeeklyHoursField = ({ form, name, title }) => {
   const { t, format } = useI18n();
-  const { sheet } = useOverlays();
-  const { field } = useController({ control: form.control, name });
-  const week = field.value;
+  const { sheet, toast } = useOverlays();
+  const {
+    field: { ref, value: week, onChange },
+  } = useController({ control: form.control, name });
   const checkedWeek = withErrors(week);
   const workingDays = MONDAY_FIRST.filter((day) => intervalsOn(week, day).length > 0);
   const [unfoldedDay, unfold] = useState(workingDays[0]);
-  const setDays = (days, intervals) => field.onChange(withDays(week, days, intervals));
+  const setDays = (days, intervals) => onChange(withDays(week, days, intervals));
+
+  // A refused form focuses its faulty field. The faulty day may have scrolled out of sight, so it is named.
+  const faulty = checkedWeek.find(({ error }) => error);
+  useImperativeHandle(ref, () => ({
+    focus: () => faulty && toast(t("hours.check", { day: format.weekdayName(faulty.weekday) }), "danger"),
+  }));
 
   const toggle = (day) => {
     const opens = !workingDays.includes(day);

@@ -9,6 +9,9 @@ import { useRemedies } from "./useRemedies";
 
 const REASON_ICONS = { time_off: "sunny", outside_hours: "time", member_removed: "person-remove" };
 
+// In a large team, the others are reached through "Move or reassign".
+const MOST_SUGGESTED = 6;
+
 const AffectedCard = ({ booking }) => {
   const { t, format, wordClient } = useI18n();
   const isOnline = useIsOnline();
@@ -36,7 +39,7 @@ const AffectedCard = ({ booking }) => {
         <Text variant="label">{t(freeColleagues.length > 0 ? "affected.handTo" : "affected.nobodyFree")}</Text>
         {freeColleagues.length > 0 ? (
           <Row wrap gap={space.tight}>
-            {freeColleagues.map((colleague) => (
+            {freeColleagues.slice(0, MOST_SUGGESTED).map((colleague) => (
               <Chip
                 key={colleague.id}
                 icon="arrow-redo-outline"

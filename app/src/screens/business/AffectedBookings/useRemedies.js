@@ -34,7 +34,7 @@ export const useRemedies = (booking) => {
     const remedy = await choose({
       title: wordClient(booking),
       options: [
-        { value: "move", icon: "calendar-outline", title: t("affected.move") },
+        { value: "move", icon: "calendar-outline", title: t("appointment.move") },
         clientPhone && { value: "call", icon: "call-outline", title: t("affected.call") },
         { value: "open", icon: "reader-outline", title: t("affected.open") },
         reason !== "member_removed" && { value: "keep", icon: "checkmark-outline", title: t("affected.keep") },
