@@ -11,8 +11,10 @@ test("acceptance 3: a client is offered 09:00 to 11:00, books, and the owner's o
   const salon = await openSalon(server, { ...TUESDAYS_ONLY, team: ["Lucía", "Marco"] });
   await server.setClock(salon.at("06:00"));
   const [client, agenda] = await Promise.all([signUp(server), openPhone(salon.owner)]);
-  const page = await startBooking(openPhone, client, salon);
+  const page = await openPhone(client);
 
+  await tap(page, /Estudio Alba.*Hair/);
+  await tap(page, /^Cut and finish/);
   await radio(page, "Marco").click();
   await expect(times(page)).toHaveText([
     "09:00",

@@ -48,7 +48,8 @@ const BookingFlow = ({ params, business, services, team }) => {
   if (step === "service") {
     const next = () => {
       choices.forgetLostServices();
-      trail.go(candidates.length > 1 ? "member" : "time");
+      const paramsSayWho = trail.isFirst && (params.staffId ?? params.date) && (member || choices.wantsAnyone);
+      trail.go(paramsSayWho || candidates.length === 1 ? "time" : "member");
     };
     return <ServiceStep header={header} business={business} services={services} choices={choices} onDone={next} />;
   }

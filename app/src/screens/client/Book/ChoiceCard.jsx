@@ -4,7 +4,7 @@ import { styles } from "./styles";
 
 /** A service or team member to tick. */
 const ChoiceCard = ({ leading, title, detail, trailing, selected, ...card }) => (
-  <Card edge aria-checked={selected} style={styles.choice} {...card}>
+  <Card edge selected={selected} aria-checked={selected} style={styles.choice} {...card}>
     <Row>
       {leading}
       <Column fill gap={space.hair}>
