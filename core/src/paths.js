@@ -6,6 +6,7 @@ export const paths = {
   appointment: (appointmentId) => `/appointments/${appointmentId}`,
   post: (postId) => `/posts/${postId}`,
   followRequests: (businessId) => `/follow-requests/${businessId}`,
+  client: (clientRecordId) => `/clients/${clientRecordId}`,
   openBusiness: () => "/open-business",
   setUpBusiness: () => "/set-up-business",
   joinTeam: () => "/join",

@@ -60,3 +60,4 @@ export { default as ZoneNote } from "./molecules/ZoneNote/ZoneNote";
 export { default as QrCode } from "./atoms/QrCode/QrCode";
 export { default as AffectedBanner } from "./molecules/AffectedBanner/AffectedBanner";
 export { default as RatingSummary } from "./molecules/RatingSummary/RatingSummary";
+export { default as VisitLines } from "./molecules/VisitLines/VisitLines";

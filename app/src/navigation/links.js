@@ -6,6 +6,7 @@ const LINKED_SCREENS = {
   Book: paths.book(":businessId"),
   BookingDetail: paths.booking(":appointmentId"),
   Appointment: paths.appointment(":appointmentId"),
+  ClientDetail: paths.client(":clientRecordId"),
   OpenBusiness: paths.openBusiness(),
   SetUpBusiness: paths.setUpBusiness(),
   JoinTeam: paths.joinTeam(),

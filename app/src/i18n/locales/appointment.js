@@ -1,10 +1,8 @@
 export default {
   en: {
     title: "Appointment",
-    with: "With %{name}",
     thenCleanUp: "%{duration} of clean-up",
     cancelledBy: { client: "Cancelled by the client", business: "Cancelled by the business" },
-    services: "Services",
     note: "Note",
     clientRecord: "History and notes",
     call: "Call",
@@ -33,10 +31,8 @@ export default {
   },
   es: {
     title: "Cita",
-    with: "Con %{name}",
     thenCleanUp: "%{duration} de limpieza",
     cancelledBy: { client: "Cancelada por el cliente", business: "Cancelada por el negocio" },
-    services: "Servicios",
     note: "Nota",
     clientRecord: "Historial y notas",
     call: "Llamar",
@@ -65,10 +61,8 @@ export default {
   },
   fr: {
     title: "Rendez-vous",
-    with: "Avec %{name}",
     thenCleanUp: "%{duration} de nettoyage",
     cancelledBy: { client: "Annulé par le client", business: "Annulé par l’établissement" },
-    services: "Prestations",
     note: "Note",
     clientRecord: "Historique et notes",
     call: "Appeler",

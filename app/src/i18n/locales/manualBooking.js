@@ -1,6 +1,7 @@
 export default {
   en: {
     client: "Client",
+    services: "Services",
     searchServices: "Find a service",
     moreServices: "Show more services",
     noMatch: "No service has that name.",
@@ -12,6 +13,7 @@ export default {
   },
   es: {
     client: "Cliente",
+    services: "Servicios",
     searchServices: "Buscar un servicio",
     moreServices: "Ver más servicios",
     noMatch: "Ningún servicio se llama así.",
@@ -23,6 +25,7 @@ export default {
   },
   fr: {
     client: "Client",
+    services: "Prestations",
     searchServices: "Chercher une prestation",
     moreServices: "Voir plus de prestations",
     noMatch: "Aucune prestation ne porte ce nom.",

@@ -2,7 +2,7 @@ import { spanOfDates } from "@citrine/core/time";
 import { useCallback, useMemo, useState } from "react";
 
 import { useAgendaQuery } from "../../../api/agenda";
-import { IconButton, Loaded, Screen, SetupChecklist } from "../../../components";
+import { Column, IconButton, Loaded, Screen, SetupChecklist, ZoneNote } from "../../../components";
 import { useI18n, useNow, useToday, useWorkplace } from "../../../hooks";
 import { joinDetails } from "../../../utils/joinDetails";
 import DayGrid from "./DayGrid";
@@ -60,6 +60,9 @@ const Agenda = ({ navigation }) => {
     >
       <SetupChecklist inset />
       <WaitingBanners requestCount={query.data?.requestCount} />
+      <Column centered>
+        <ZoneNote timezone={timezone} />
+      </Column>
       {isList ? (
         <DayList query={query} onOpen={open} onAdd={isOwner ? add : undefined} />
       ) : (

@@ -1,7 +1,7 @@
 import { lengthOf } from "@citrine/core/appointments";
 import { capitalise } from "@citrine/core/format";
 
-import { Card, Icon, Row, StatusPill, Text } from "../../../components";
+import { Card, Icon, Row, StatusPill, Text, ZoneNote } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { colors } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
@@ -29,8 +29,9 @@ const WhenCard = ({ appointment }) => {
         {capitalise(`${format.weekday(start, timezone)} ${format.fullDate(start, timezone)}`)}
       </Fact>
       <Fact icon="time-outline">{joinDetails(format.duration(durationMin), cleanUp)}</Fact>
-      <Fact icon="people-outline">{t("appointment.with", { name: staffName || t("common.deletedUser") })}</Fact>
+      <Fact icon="people-outline">{t("bookings.with", { name: staffName || t("common.deletedUser") })}</Fact>
       {cancelledBy ? <Fact icon="ban">{t(`appointment.cancelledBy.${cancelledBy}`)}</Fact> : null}
+      <ZoneNote timezone={timezone} />
     </Card>
   );
 };

@@ -1,14 +1,14 @@
 import { canTransition, isLive, partiesOf, partyMaySet } from "@citrine/core/appointments";
 
 import { useAppointmentQuery } from "../../../api/appointments";
-import { Banner, Loaded, Screen } from "../../../components";
+import { Banner, Loaded, Screen, VisitLines } from "../../../components";
 import { useI18n, useUser } from "../../../hooks";
+import BookingDetail from "../../client/BookingDetail";
 import ChangesSection from "./ChangesSection";
 import ClientSection from "./ClientSection";
 import OutcomeButtons from "./OutcomeButtons";
 import PaymentBanner from "./PaymentBanner";
 import RequestButtons from "./RequestButtons";
-import ServicesSection from "./ServicesSection";
 import WhenCard from "./WhenCard";
 
 const nextStepFor = (parties, appointment) => {
@@ -29,6 +29,7 @@ const Appointment = ({ route }) => {
   const isOwner = parties.includes("owner");
   const workplace = user.workplaces.find(({ businessId }) => businessId === appointment?.businessId);
 
+  if (parties[0] === "client") return <BookingDetail route={route} />;
   return (
     <Screen narrow title={t("appointment.title")} subtitle={workplace?.name} footer={nextStepFor(parties, appointment)}>
       <Loaded query={query}>
@@ -40,7 +41,7 @@ const Appointment = ({ route }) => {
             <WhenCard appointment={appointment} />
             {isOwner ? <PaymentBanner appointment={appointment} /> : null}
             <ClientSection appointment={appointment} isOwner={isOwner} />
-            <ServicesSection appointment={appointment} />
+            <VisitLines {...appointment} />
             {isOwner && isLive(appointment) ? <ChangesSection appointment={appointment} /> : null}
           </>
         )}

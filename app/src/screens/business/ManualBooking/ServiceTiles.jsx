@@ -23,7 +23,7 @@ const ServiceTiles = ({ services, value, error, onChange }) => {
   const isFull = value.length === LIMITS.servicesPerVisit;
 
   return (
-    <Field label={t("appointment.services")} hint={matches.length === 0 && t("manualBooking.noMatch")} error={error}>
+    <Field label={t("manualBooking.services")} hint={matches.length === 0 && t("manualBooking.noMatch")} error={error}>
       {services.length > FIRST_SHOWN ? (
         <SearchBox label={t("manualBooking.searchServices")} value={search} onChange={setSearch} />
       ) : null}

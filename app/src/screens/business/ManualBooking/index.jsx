@@ -1,6 +1,6 @@
 import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
-import { EmptyState, Loaded, Screen } from "../../../components";
+import { EmptyState, LoadedScreen, Screen } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
 import BookingForm from "./BookingForm";
 
@@ -8,22 +8,25 @@ const ManualBooking = ({ navigation, route }) => {
   const { t } = useI18n();
   const { businessId } = useWorkplace();
   const queries = [useServicesQuery(businessId), useTeamQuery(businessId)];
-  const [services, team] = queries.map(({ currentData }) => currentData?.items);
-  const onOffer = services?.filter(({ active }) => active);
 
-  if (team && onOffer?.length > 0) return <BookingForm services={onOffer} team={team} {...route.params} />;
-  return (
+  const nothingToBook = (
     <Screen narrow title={t("agenda.add")}>
-      <Loaded query={queries}>
-        {() => (
-          <EmptyState
-            icon="pricetags-outline"
-            title={t("manualBooking.noServices")}
-            action={{ title: t("manualBooking.addService"), onPress: () => navigation.navigate("ServiceForm", {}) }}
-          />
-        )}
-      </Loaded>
+      <EmptyState
+        icon="pricetags-outline"
+        title={t("manualBooking.noServices")}
+        action={{ title: t("manualBooking.addService"), onPress: () => navigation.navigate("ServiceForm") }}
+      />
     </Screen>
+  );
+
+  return (
+    <LoadedScreen title={t("agenda.add")} query={queries}>
+      {(services, team) => {
+        const onOffer = services.items.filter(({ active }) => active);
+        if (onOffer.length === 0) return nothingToBook;
+        return <BookingForm services={onOffer} team={team.items} {...route.params} />;
+      }}
+    </LoadedScreen>
   );
 };
 

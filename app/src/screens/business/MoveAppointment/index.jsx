@@ -1,6 +1,6 @@
 import { useAppointmentQuery } from "../../../api/appointments";
 import { useTeamQuery } from "../../../api/team";
-import { Loaded, Screen } from "../../../components";
+import { LoadedScreen } from "../../../components";
 import { useI18n } from "../../../hooks";
 import MoveForm from "./MoveForm";
 
@@ -10,11 +10,10 @@ const MoveAppointment = ({ route }) => {
   const appointment = moving.currentData;
   const team = useTeamQuery(appointment?.businessId, { skip: !appointment });
 
-  if (team.currentData) return <MoveForm appointment={appointment} team={team.currentData.items} />;
   return (
-    <Screen narrow title={t("appointment.move")}>
-      <Loaded query={[moving, team]} />
-    </Screen>
+    <LoadedScreen title={t("appointment.move")} query={[moving, team]}>
+      {(_appointment, { items }) => <MoveForm appointment={appointment} team={items} />}
+    </LoadedScreen>
   );
 };
 

@@ -1,8 +1,7 @@
 import { CHANGE_CUTOFF_HOURS, isBeforeCutoff } from "@citrine/core/appointments";
 
-import { Banner, FormSubmit, Screen, TextField } from "../../../components";
+import { Banner, FormSubmit, Screen, TextField, VisitLines } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
-import VisitLines from "../BookingDetail/VisitLines";
 import VisitSummary from "../BookingDetail/VisitSummary";
 
 const ConfirmStep = ({ header, business, choices: { visit, member }, slot, form }) => {

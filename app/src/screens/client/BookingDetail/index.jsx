@@ -1,14 +1,13 @@
 import { isUpcoming } from "@citrine/core/appointments";
 
 import { useAppointmentQuery } from "../../../api/appointments";
-import { Card, Loaded, Screen, Text } from "../../../components";
+import { Card, Loaded, Screen, Text, VisitLines } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
 import BookAgainButton from "./BookAgainButton";
 import BookingActions from "./BookingActions";
 import BookingLinks from "./BookingLinks";
 import RatingCard from "./RatingCard";
 import StatusBanner from "./StatusBanner";
-import VisitLines from "./VisitLines";
 import VisitSummary from "./VisitSummary";
 
 const NOT_FOUND = { error: { code: "not_found" } };

@@ -7,7 +7,7 @@ import { HOUR, MINUTE, toMs } from "@citrine/core/time";
 export const HOUR_HEIGHT = 96;
 export const RULER_WIDTH = 46;
 
-const NARROWEST_COLUMN = 104;
+const NARROWEST_COLUMN = 94;
 const CELL = 30 * MINUTE;
 
 export const offsetOf = (instant, origin) => ((toMs(instant) - origin) / HOUR) * HOUR_HEIGHT;
@@ -18,7 +18,7 @@ export const frameOf = ([start, end], origin) => ({ top: offsetOf(start, origin)
 export const columnWidthFor = (gridWidth, columnCount) => {
   const room = gridWidth - RULER_WIDTH;
   const fitting = room / NARROWEST_COLUMN;
-  return room / (columnCount <= fitting ? columnCount : Math.round(fitting) - 0.5);
+  return room / (columnCount <= fitting ? columnCount : Math.floor(fitting - 0.5) + 0.5);
 };
 
 const stepsThrough = ([from, to], step) =>
@@ -33,10 +33,10 @@ export const freeCells = (span, taken) =>
     taken,
   );
 
-/** The [first, last) of equal parts to draw: those on screen from `scrolledPast`, and `spare` more on each side. */
-export const partsNear = ({ scrolledPast, partSize, screenSize, spare }) => [
-  Math.max(scrolledPast - spare, 0),
-  scrolledPast + Math.ceil(screenSize / partSize) + 1 + spare,
+/** The [first, last) of equal parts to draw: those on screen at a scroll `offset`, and `spare` more on each side. */
+export const partsNear = ({ offset, screenSize, partSize, spare }) => [
+  Math.max(Math.floor(offset / partSize) - spare, 0),
+  Math.ceil((offset + screenSize) / partSize) + spare,
 ];
 
 /** The stretch of a span between two of its hours, counted from its top. */

@@ -1,32 +1,44 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { Animated } from "react-native";
 
 import { HOUR_HEIGHT, partsNear } from "./geometry";
 
 const SPARE_COLUMNS = 2;
 const SPARE_HOURS = 3;
+const REDRAW_EVERY = 100;
 
-/** Follows both scrolls, and says which `columns` and `hours` are near the screen. It renders once per part passed. */
-export const useViewport = ({ width, height }, columnWidth) => {
-  const [scrollX] = useState(() => new Animated.Value(0));
-  const [columnsPast, setColumnsPast] = useState(0);
-  const [hoursPast, setHoursPast] = useState(0);
+const coarse = (offset) => Math.round(offset / REDRAW_EVERY) * REDRAW_EVERY;
 
-  const across = useMemo(
-    () => ({
-      followAcross: { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
-      onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-        useNativeDriver: true,
-        listener: ({ nativeEvent }) => setColumnsPast(Math.floor(nativeEvent.contentOffset.x / columnWidth)),
-      }),
+// A scroll that ends after its screen was covered can report no size and no offset.
+const isOnShow = ({ layoutMeasurement }) => layoutMeasurement.width > 0;
+
+const trackAcross = (onMove) => {
+  const scrollX = new Animated.Value(0);
+  let lastX = 0;
+  const listener = ({ nativeEvent }) => {
+    if (!isOnShow(nativeEvent)) return scrollX.setValue(lastX);
+    lastX = nativeEvent.contentOffset.x;
+    onMove(coarse(lastX));
+  };
+  return {
+    followAcross: { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
+    onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+      useNativeDriver: true,
+      listener,
     }),
-    [scrollX, columnWidth],
-  );
+  };
+};
+
+/** Follows both scrolls, and says which `columns` and `hours` are near the screen. */
+export const useViewport = ({ width, height }, columnWidth) => {
+  const [x, setX] = useState(0);
+  const [y, setY] = useState(0);
+  const [across] = useState(() => trackAcross(setX));
 
   return {
     ...across,
-    onScrollDown: ({ nativeEvent }) => setHoursPast(Math.floor(nativeEvent.contentOffset.y / HOUR_HEIGHT)),
-    columns: partsNear({ scrolledPast: columnsPast, partSize: columnWidth, screenSize: width, spare: SPARE_COLUMNS }),
-    hours: partsNear({ scrolledPast: hoursPast, partSize: HOUR_HEIGHT, screenSize: height, spare: SPARE_HOURS }),
+    onScrollDown: ({ nativeEvent }) => isOnShow(nativeEvent) && setY(coarse(nativeEvent.contentOffset.y)),
+    columns: partsNear({ offset: x, screenSize: width, partSize: columnWidth, spare: SPARE_COLUMNS }),
+    hours: partsNear({ offset: y, screenSize: height, partSize: HOUR_HEIGHT, spare: SPARE_HOURS }),
   };
 };

@@ -1,7 +1,7 @@
 import { dateIn, dayNumberOf, instantAt, MINUTE, minuteOfTime, minutesBetween, toIso } from "@citrine/core/time";
 import { useController } from "react-hook-form";
 
-import { Chip, ChipRow, DateField, Field, Row, TimeField } from "../../../../components";
+import { Chip, ChipRow, DateField, Field, Row, TimeField, ZoneNote } from "../../../../components";
 import { useI18n, useToday } from "../../../../hooks";
 import { joinDetails } from "../../../../utils/joinDetails";
 import MemberField from "./MemberField";
@@ -51,6 +51,7 @@ const PlacementFields = ({ form, placement, serviceIds }) => {
           onChange={endAt}
         />
       </Row>
+      <ZoneNote timezone={timezone} />
       {freeStarts ? (
         <Field label={t("placement.freeTimes")} hint={freeStarts.length === 0 && t("placement.noFreeTimes")}>
           <ChipRow>

@@ -1,5 +1,7 @@
-import { ListRow, Section, Text } from "../../../components";
 import { useI18n } from "../../../hooks";
+import Text from "../../atoms/Text/Text";
+import ListRow from "../ListRow/ListRow";
+import Section from "../Section/Section";
 
 const VisitLines = ({ lines, price, currency }) => {
   const { t, format } = useI18n();
