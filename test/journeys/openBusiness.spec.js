@@ -1,5 +1,6 @@
 import { signUp } from "@citrine/dev/kit/people.js";
 
+import { expectBooked, startBooking } from "../support/booking.js";
 import { button, expect, field, heading, radio, tab, tap, test, text } from "../support/journey.js";
 
 const AT_THE_DOOR = { lat: 40.4235, lng: -3.7052 };
@@ -40,8 +41,11 @@ test("a new owner is led from the details to a service and hours, and a client b
   const client = await signUp(server);
   const [postcode] = (await client.get("/places?q=28004&country=ES")).items;
   const [found] = (await client.get(`/businesses?${new URLSearchParams(postcode.point)}`)).items;
-  const [{ id: serviceId }] = (await client.get(`/businesses/${found.id}/services`)).items;
-  const booking = await client.post("/appointments", { serviceId, start: "2027-06-10T11:00:00+02:00" });
+  const clientPage = await startBooking(openPhone, client, { business: found }, { services: ["Haircut"] });
+  await radio(clientPage, "11:00").click();
+  await tap(clientPage, "Confirm booking");
+  await expectBooked(clientPage, "Thu 10 Jun, 11:00");
+  const [booking] = (await client.get("/appointments")).items;
 
   expect(found.point.lng).toBeGreaterThan(postcode.point.lng);
   expect(booking).toMatchObject({ price: "18.50", status: "confirmed", business: { phone: "+34612345678" } });
