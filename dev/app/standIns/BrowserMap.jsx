@@ -10,7 +10,7 @@ import { View } from "react-native";
 import { handset } from "./handset.js";
 import { drawGround } from "./mapGround.js";
 
-const GROUND = { position: "absolute", inset: 0, background: "#eef0e8" };
+const GROUND = { position: "absolute", inset: 0, background: "#f1f4ea" };
 // With no streets to show, it stays far enough out to name the districts around.
 const DISTRICT_ZOOM = 14;
 const OPTIONS = {
@@ -71,7 +71,13 @@ const Layers = ({
     }
     map.fitBounds(center.toBounds(viewKm * 2000), { animate: false });
     return leaflet.layerGroup([
-      leaflet.circle(center, { radius: radiusKm * 1000, weight: 1, color: colors.primary, fillOpacity: 0.12 }),
+      leaflet.circle(center, {
+        radius: radiusKm * 1000,
+        weight: 1,
+        color: colors.primary,
+        fillColor: colors.money,
+        fillOpacity: 0.05,
+      }),
       leaflet.circleMarker(center, { radius: 7, color: colors.card, fillColor: colors.money, fillOpacity: 1 }),
     ]);
   };

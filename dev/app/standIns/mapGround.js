@@ -4,12 +4,14 @@ import leaflet from "leaflet";
 const LETTER_WIDTH = 6;
 const LINE_HEIGHT = 14;
 const LABEL_SPACING = [16, 14];
+const HALF_PIN = [16, 16];
+const SCALE_SIZE = [70, 28];
 
 // Something has to move under the finger, or a drag looks like nothing.
 const Squares = leaflet.GridLayer.extend({
   createTile: () => {
     const tile = document.createElement("div");
-    tile.style.background = "linear-gradient(#f8f9f4 2px, #0000 0), linear-gradient(90deg, #f8f9f4 2px, #0000 0)";
+    tile.style.background = "linear-gradient(#fff 2px, #0000 0), linear-gradient(90deg, #fff 2px, #0000 0)";
     tile.style.backgroundSize = "25% 25%";
     return tile;
   },
@@ -17,24 +19,34 @@ const Squares = leaflet.GridLayer.extend({
 
 const labelFor = ({ name, lat, lng }) => {
   const html = document.createElement("div");
-  // Drawn, as on a real map, and so neither read aloud nor found as text.
   html.ariaHidden = true;
   html.textContent = name;
-  html.style.cssText = `width: max-content; translate: -50% -50%; font: 11px system-ui; color: ${colors.muted}`;
+  html.style.cssText = `width: max-content; translate: -50% -50%; font: 11px Roboto, Helvetica, Arial, sans-serif; color: ${colors.muted}`;
   const icon = leaflet.divIcon({ html, className: "", iconSize: [0, 0] });
   return leaflet.marker({ lat, lng }, { icon, pane: "shadowPane", interactive: false, keyboard: false });
+};
+
+const around = (point, half) => leaflet.bounds(point.subtract(half), point.add(half));
+
+/** Where the pins, the centre and the scale are. */
+const occupied = (map) => {
+  const boxes = [around(leaflet.point(0, map.getSize().y), SCALE_SIZE)];
+  map.eachLayer(
+    (layer) => layer.getLatLng && boxes.push(around(map.latLngToContainerPoint(layer.getLatLng()), HALF_PIN)),
+  );
+  return boxes;
 };
 
 /** Of places that would be written over each other, the first. */
 const legible = (map, places) => {
   const view = leaflet.bounds([0, 0], map.getSize());
-  const taken = [];
+  const taken = occupied(map);
   return places.filter((place) => {
     const middle = map.latLngToContainerPoint(place);
     const half = leaflet.point(place.name.length * LETTER_WIDTH, LINE_HEIGHT).divideBy(2);
-    const room = leaflet.bounds(middle.subtract(half), middle.add(half));
+    const room = around(middle, half);
     if (!view.contains(room) || taken.some((other) => other.overlaps(room))) return false;
-    taken.push(leaflet.bounds(room.min.subtract(LABEL_SPACING), room.max.add(LABEL_SPACING)));
+    taken.push(around(middle, half.add(LABEL_SPACING)));
     return true;
   });
 };

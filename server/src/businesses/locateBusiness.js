@@ -3,6 +3,7 @@ import ngeohash from "ngeohash";
 
 import { townAt } from "../places/describePoint.js";
 import { geocode, placeInAddress } from "../places/geocode.js";
+import { keyOfPostcode } from "../places/keys.js";
 
 const EXACT_GEOHASH = 9;
 // A cell of about 1.2 km by 0.6 km.
@@ -39,10 +40,17 @@ const atPlace = ({ lat, lng, name, postcode }, typedPostcode) => ({
   postcode: postcode ?? typedPostcode,
 });
 
+/** The same postcode typed another way, or a first one for the pin's own town. */
+const isAlreadyAt = (place, { postcode, locality, country }) =>
+  place.country === country &&
+  (place.postcode && postcode ? place.key === keyOfPostcode(postcode) : place.name === locality);
+
 const position = async (db, { point, ...business }, before) => {
   if (point) return before && kmBetween(point, before.exactPoint) === 0 ? {} : { exactPoint: point, locality: null };
   if (!before || (business.postcode && business.postcode !== before.postcode)) {
-    return atPlace(await geocode(db, business), business.postcode);
+    const place = await geocode(db, business);
+    const { postcode, ...moved } = atPlace(place, business.postcode);
+    return before && isAlreadyAt(place, before) ? { postcode } : { postcode, ...moved };
   }
   const place = await placeMovedTo(db, business, before);
   return place ? atPlace(place) : {};

@@ -9,16 +9,24 @@ const ringRadii = (fromKm, radiusKm) => [
   radiusKm,
 ];
 
-const containing = (word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
-
 /** What businesses are sorted by. */
 export const rankOf = ({ distanceKm, id }) => [distanceKm, id];
 
-/** The `count` nearest businesses that match a search, past the rank `after`. */
+/** The `count` nearest businesses that match a search, past the rank `after`. `words` are letters and digits. */
 export const nearest = (db, { lat, lng, radiusKm, category, words }, { after = [], count }) => {
   const [afterKm, afterId] = after;
   const radii = ringRadii(afterKm ?? 0, radiusKm);
   const covers = radii.map((km) => cellsCovering({ lat, lng }, km).join(" "));
   const find = words.length ? findNearestMatching : findNearest;
-  return find(db, { lat, lng, radii, covers, category, patterns: words.map(containing), afterKm, afterId, count });
+  return find(db, {
+    lat,
+    lng,
+    radii,
+    covers,
+    category,
+    patterns: words.map((word) => `%${word}%`),
+    afterKm,
+    afterId,
+    count,
+  });
 };

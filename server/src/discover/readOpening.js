@@ -8,11 +8,11 @@ import { findWorkingTeam } from "./queries.js";
 /** When a business is open, which is whenever one of its team works, without telling who is away. */
 export const readOpening = async (context, businessId) => {
   const { db, now } = context;
-  const latest = later(now, BOOKING_HORIZON_DAYS * DAY);
+  const [earliest, latest] = [later(now, -DAY), later(now, BOOKING_HORIZON_DAYS * DAY)];
   await requireKnownBusiness(context, businessId);
-  const team = await findWorkingTeam(db, { businessId, earliest: now, latest });
-  const [opensAt = null, closesAt = null] =
-    openSpans(team, team[0]?.timezone, [now, latest].map(toMs))[0]?.map(toIso) ?? [];
+  const team = await findWorkingTeam(db, { businessId, earliest, latest });
+  const periods = openSpans(team, team[0]?.timezone, [toMs(earliest), toMs(latest)]);
+  const [opensAt, closesAt] = periods.find(([, end]) => end > now)?.map(toIso) ?? [null, null];
   return {
     weeklyHours: openingHours(team),
     opensAt,

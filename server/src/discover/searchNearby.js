@@ -4,8 +4,8 @@ import { toIso } from "@citrine/core/time";
 import * as z from "zod";
 
 import { presentBusiness, whereabouts } from "../businesses/presentBusiness.js";
-import { fold } from "../db/fold.js";
 import { cursorAt, pageOf, readCursor } from "../http/paging.js";
+import { wordsOf } from "../places/keys.js";
 import { thoseFreeOn, withFreeTimes } from "./freeTimes.js";
 import { withMatchedServices } from "./matchServices.js";
 import { nearest, rankOf } from "./nearest.js";
@@ -45,7 +45,7 @@ const freePage = async (context, { after: pageStart, limit, freeOn, ...search })
 };
 
 export const searchNearby = async (context, { q = "", cursor, ...filters }) => {
-  const search = { ...filters, words: fold(q).match(/[^\s,-]+/g) ?? [], after: readCursor(cursor, CURSOR) };
+  const search = { ...filters, words: wordsOf(q), after: readCursor(cursor, CURSOR) };
   const { items, nextCursor } = await (search.freeOn ? freePage : nearestPage)(context, search);
   return { items: items.map((row) => presentCard(context, row)), nextCursor };
 };

@@ -8,6 +8,7 @@ import { styles } from "./styles";
 const SOURCES = [
   { name: "GeoNames", credit: "about.geoNames", url: "https://www.geonames.org" },
   { name: "Etalab", credit: "about.etalab", url: "https://github.com/datagouv/decoupage-administratif" },
+  { name: "OpenStreetMap", credit: "about.openStreetMap", url: "https://www.openstreetmap.org/copyright" },
 ];
 
 const About = () => {

@@ -1,8 +1,9 @@
 import { kmBetween } from "@citrine/core/distance";
 
 import { usePositionQuery } from "../../../api/discover";
-import { Avatar, Card, Column, RatingSummary, Row, Text } from "../../../components";
+import { Avatar, Card, Column, Icon, RatingSummary, Row, Text } from "../../../components";
 import { useI18n, useUser } from "../../../hooks";
+import { colors } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
 import HeaderActions from "./HeaderActions";
 import OpeningPill from "./OpeningPill";
@@ -12,25 +13,30 @@ const HeaderCard = ({ business, opening }) => {
   const { homePoint } = useUser();
   const here = usePositionQuery().data ?? homePoint;
   const { name, pictureUrl, category, address, locality, point, followerCount: count } = business;
+  const where = address ?? locality;
 
   return (
     <Card>
       <Row gap={12}>
         <Avatar name={name} url={pictureUrl} size={76} />
         <Column fill gap={3}>
-          <Row wrap gap={0}>
+          <Row wrap gap={0} style={styles.figures}>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (
-              <Text variant="strong">{` · ${t("businessProfile.followers", { count, number: format.number(count) })}`}</Text>
+              <Text variant="strong">{t("businessProfile.followers", { count, number: format.number(count) })}</Text>
             ) : null}
           </Row>
           <Text variant="small">
-            {joinDetails(
-              t(`categories.${category}`),
-              address ?? locality,
-              here && format.distance(kmBetween(here, point)),
-            )}
+            {joinDetails(t(`categories.${category}`), here && format.distance(kmBetween(here, point)))}
           </Text>
+          {where ? (
+            <Row gap={3}>
+              <Icon name="location-outline" size={13} color={colors.muted} />
+              <Text variant="small" lines={2}>
+                {where}
+              </Text>
+            </Row>
+          ) : null}
           <OpeningPill opening={opening} timezone={business.timezone} />
         </Column>
       </Row>

@@ -22,8 +22,8 @@ const BusinessCard = ({ business, selected }) => {
           <Text variant="heading" lines={2}>
             {name}
           </Text>
-          <Row wrap gap={0}>
-            <Text variant="small">{`${joinDetails(t(`categories.${category}`), format.distance(distanceKm))} · `}</Text>
+          <Row wrap gap={0} style={styles.details}>
+            <Text variant="small">{joinDetails(t(`categories.${category}`), format.distance(distanceKm))}</Text>
             <RatingSummary business={business} />
           </Row>
           {service ? (

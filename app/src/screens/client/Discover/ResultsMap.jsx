@@ -8,12 +8,12 @@ import { styles } from "./styles";
 const CLOSEST_VIEW_KM = 0.5;
 const ROOM_FOR_PINS = 1.2;
 
-/** Nothing at all once the map has failed, which leaves the list. */
-const ResultsMap = ({ area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
+/** Once the map has failed there is only the list. `hidden` makes room for the offer to widen an empty search. */
+const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
   const { map } = useGateways();
   const isTablet = useIsTablet();
   const [works, setWorks] = useState(map.isAvailable);
-  if (!works) return null;
+  if (hidden || !works) return null;
 
   // In a city the nearest are a few streets away, and would be one heap in a view of the whole radius.
   const farthestKm = businesses.at(-1)?.distanceKm ?? radiusKm;

@@ -36,6 +36,7 @@ const Discover = () => {
   const isSelected = ({ id }) => id === selectedId;
   const items = [...businesses].sort((first, second) => isSelected(second) - isSelected(first));
   const isWaiting = area.point ? !query.currentData : area.isLocating;
+  const refetch = area.point ? query.refetch : () => area.change({ place: null });
 
   const header = (
     <>
@@ -43,9 +44,13 @@ const Discover = () => {
         <AreaChip area={area} onPress={chooseArea} />
         <CategoryChips value={category} onChange={filterBy("category")} />
       </ChipRow>
-      {area.point ? (
-        <ResultsMap area={area} businesses={businesses} selectedId={selectedId} onSelect={setSelectedId} />
-      ) : null}
+      <ResultsMap
+        hidden={!area.point || (query.data && items.length === 0)}
+        area={area}
+        businesses={businesses}
+        selectedId={selectedId}
+        onSelect={setSelectedId}
+      />
       <DayChips value={freeOn} today={area.today} onChange={filterBy("date")} />
     </>
   );
@@ -65,7 +70,7 @@ const Discover = () => {
       scroll={false}
     >
       <PagedList
-        query={{ ...query, currentData: isWaiting ? undefined : { items } }}
+        query={{ ...query, refetch, currentData: isWaiting ? undefined : { items } }}
         header={header}
         renderItem={(business) => <BusinessCard business={business} selected={isSelected(business)} />}
         empty={query.hasNextPage && !query.isError ? <Skeleton /> : noResults}

@@ -15,7 +15,8 @@ export const useNearby = ({ point, radiusKm }, filters) => {
   const businesses = useMemo(() => pages?.flatMap(({ items }) => items) ?? [], [pages]);
 
   // Where few are free a page is too short to scroll, so it can't be left to the list to ask for the next.
-  const needsMore = hasNextPage && !isFetching && !isError && pages.at(-1).items.length < LIMITS.pageSize;
+  const isShort = businesses.length < LIMITS.pageSize || pages.at(-1).items.length === 0;
+  const needsMore = isShort && hasNextPage && !isFetching && !isError;
   useEffect(() => {
     if (needsMore) fetchNextPage();
   }, [needsMore, fetchNextPage, pages]);
