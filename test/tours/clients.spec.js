@@ -66,7 +66,7 @@ tour("clients", async ({ server, openPhone, look, named, t }) => {
   await look(page, "ClientDetail-erase");
 });
 
-tour("importing clients", async ({ server, openPhone, look, named, t }) => {
+tour("importing clients", async ({ server, openPhone, look, t }) => {
   const page = await openPhone((await openSalon(server)).owner);
   await tab(page, t("tabs.Clients")).click();
   await look(page, "Clients-empty");
@@ -74,7 +74,7 @@ tour("importing clients", async ({ server, openPhone, look, named, t }) => {
   await look(page, "ImportClients");
 
   const savedOnMac = `Nombre;Tel.;Correo;Alta
-${named("Jos\x8e Mu\x96oz")};612345678;jose@example.com;04/05/2024
+Jos\x8e Mu\x96oz;612345678;jose@example.com;04/05/2024
 Marta Lozano;3,46123E+11;marta@example.com;
 Hugo Torres;655201840;;
 Hugo Torres;655 20 18 40;;`;

@@ -51,3 +51,12 @@ test("a name that was damaged before the file was saved gets a warning", async (
     { row: 3, code: "odd_name", value: "Ana Mu?oz" },
   ]);
 });
+
+test("a Windows list that the owner says is from a Mac gets warnings", async () => {
+  const bytes = fileOf(["José Ruiz", "Ana Muñoz", "Luis Fernández", "Raúl Gil", "Ana Gil"], "latin1");
+  const { warnings } = await readList({ bytes, country: "ES", encoding: "macintosh" });
+  assert.deepEqual(
+    warnings.map(({ row }) => row),
+    [2, 3, 4, 5],
+  );
+});

@@ -76,6 +76,10 @@ test("a list of names alone keeps their commas", async () => {
   assert.deepEqual(await read("Cliente\nMuñoz, Ana\nTorres, Hugo"), ["Muñoz, Ana", "Torres, Hugo"]);
 });
 
+test("a rule of dashes is no client, and a name that starts with Total is one", async () => {
+  assert.deepEqual(await read("Name\n-----\nTotal Look"), ["Total Look", { row: 2, code: "no_name", value: "-----" }]);
+});
+
 const CLEAN = "Name,Phone,E-mail\nInès Lefèvre,612345678,ines@example.com\nHugo Torres,,\n";
 const CLIENTS = ["Inès Lefèvre | +34612345678 | ines@example.com", "Hugo Torres"];
 const WITH_SEMICOLONS = CLEAN.replaceAll(",", ";");

@@ -16,6 +16,7 @@ export const refuseGarbled = (row, valuesOf) => {
   }
 };
 
-/** Damage from before the file was saved, such as "InÃ¨s" or "In?s", which no way of reading it undoes. */
-export const looksDamaged = (name) =>
-  IN_ANY_TEXT.test(name) || IN_A_NAME.test(name) || /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|√|\?\p{L}|\p{L}\?|\?\?/u.test(name);
+// Odd, but perhaps just as the old system held it: "InÃ¨s", "In?s", "MuÑoz", "Fern·ndez".
+const ODD = /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|[√˙¸]|\?\p{L}|\p{L}\?|\?\?|[a-z][À-Þ]|[A-Z][À-Þ][a-z]|[^lL ]·/u;
+
+export const looksDamaged = (name) => [IN_ANY_TEXT, IN_A_NAME, ODD].some((pattern) => pattern.test(name));

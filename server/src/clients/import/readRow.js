@@ -5,6 +5,7 @@ import { fold } from "../../db/fold.js";
 import { looksDamaged } from "./garbled.js";
 
 const NOTHING = /^(?:[-–—.?]+|#?n\/?[ad]|null|none|0)$/i;
+const ONLY_STROKES = /^[-–—._=*`~#]+$/;
 const BETWEEN_VALUES = /:::|[;,/|\n]| (?:-|o|or|ou) /;
 const ROUNDED = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 // With fewer digits, a mistyped national number could pass for a foreign one.
@@ -60,7 +61,7 @@ export const readRow = (valuesOf, country) => {
   };
 
   const wholeName = storable(
-    [...valuesOf("name"), ...valuesOf("lastName")].filter((cell) => !/^[-–—.]+$/.test(cell)).join(" "),
+    [...valuesOf("name"), ...valuesOf("lastName")].filter((cell) => !ONLY_STROKES.test(cell)).join(" "),
   );
   const name = within(LIMITS.nameLength, "name_shortened", wholeName.replace(/\s+/g, " ").trim());
   if (looksDamaged(name)) problems.push({ code: "odd_name", value: name });

@@ -8,7 +8,7 @@ import { kindOf } from "./headings.js";
 export const TOP_ROWS = 30;
 
 const CONTACT = /\S@\S|(?:\d[ .-]?){7}/;
-const TOTAL = /^(?:sub|grand )?total(?:es|s)?\b/i;
+const TOTAL = /^(?:sub|grand )?total(?:es|s)?[\s:]*(?:\d|(?:de |des )?clien|$)/i;
 
 export const problemInRow = (code, row) => new Problem(code, { fields: { file: `see_row:${row}` } });
 
@@ -30,10 +30,10 @@ export const best = (items, scoreOf) => {
 };
 
 const findHeader = (top) => {
-  const known = best(
-    top.filter((row) => !holdsContact(row)),
-    knownCount,
-  );
+  // A title may give the salon's own phone and address, but by a third such row the clients have begun.
+  const begun = top.filter(holdsContact)[2]?.row ?? Infinity;
+  const candidates = top.filter((row) => row.row < begun && !holdsContact(row));
+  const known = best(candidates, knownCount);
   if (known && knownCount(known) > 0) return known;
   // Headings that we don't know: a full row with no phone or address, over rows that have them.
   const fullest = best(top, filledCount);

@@ -17,13 +17,16 @@ const HeaderActions = ({ client }) => {
       <ClientPicker exceptId={clientRecordId} onPick={answer} />
     ));
     if (!duplicate) return;
+    if (client.userId && duplicate.userId) {
+      toast(t("errors.two_accounts"), "danger");
+      return;
+    }
 
     const outcome = t("clients.merge.message", { kept: client.name, duplicate: duplicate.name });
-    const oneHasAccount = Boolean(client.userId) !== Boolean(duplicate.userId);
     const agreed = await confirm({
       icon: "git-merge-outline",
       title: t("clients.merge.title"),
-      message: oneHasAccount ? `${outcome} ${t("clients.merge.shared")}` : outcome,
+      message: client.userId || duplicate.userId ? `${outcome} ${t("clients.merge.shared")}` : outcome,
       yes: t("clients.merge.yes"),
       no: t("clients.merge.no"),
     });

@@ -28,8 +28,9 @@ const ClientCard = ({ client, today, onPress }) => {
       title={name}
       detail={joinDetails(
         lastVisitAt ? visits : (contact ?? visits),
-        lastVisitAt && lastVisit(dateIn(timezone, lastVisitAt)),
-        noShowCount > 0 && t("clients.noShows", { count: noShowCount }),
+        noShowCount > 0
+          ? t("clients.noShows", { count: noShowCount })
+          : lastVisitAt && lastVisit(dateIn(timezone, lastVisitAt)),
       )}
       trailing={lastVisitAt ? <Text variant="money">{format.money(client.totalSpent, currency)}</Text> : null}
       onPress={onPress}

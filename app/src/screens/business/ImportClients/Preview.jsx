@@ -5,6 +5,7 @@ import { useImportClientsMutation, useImportPreviewQuery } from "../../../api/cl
 import { Banner, ListRow, SaveButton, Screen, Section, Skeleton } from "../../../components";
 import { useAction, useI18n, useWorkplace } from "../../../hooks";
 import ColumnMatch from "./ColumnMatch";
+import EncodingChoice from "./EncodingChoice";
 import Findings from "./Findings";
 import Refusal from "./Refusal";
 import Sample from "./Sample";
@@ -38,8 +39,9 @@ const Preview = ({ frame, file, onOtherFile, onDone }) => {
           onPress={onOtherFile}
         />
       </Section>
-      {error && !isFetching ? (
-        <Refusal error={error} encoding={choices.encoding} onCorrect={correct} onRetry={refetch} />
+      {error && !isFetching ? <Refusal error={error} onRetry={refetch} /> : null}
+      {choices.encoding || error?.code === "garbled_text" ? (
+        <EncodingChoice encoding={choices.encoding} onCorrect={correct} />
       ) : null}
       {isFetching && !preview ? <Skeleton /> : null}
       {preview ? (
