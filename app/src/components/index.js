@@ -61,3 +61,5 @@ export { default as QrCode } from "./atoms/QrCode/QrCode";
 export { default as AffectedBanner } from "./molecules/AffectedBanner/AffectedBanner";
 export { default as RatingSummary } from "./molecules/RatingSummary/RatingSummary";
 export { default as VisitLines } from "./molecules/VisitLines/VisitLines";
+export { default as PostGrid } from "./molecules/PostGrid/PostGrid";
+export { default as PostTile } from "./molecules/PostGrid/PostTile";

@@ -30,3 +30,4 @@ export { default as clientImport } from "./clientImport";
 export { default as about } from "./about";
 export { default as businessProfile } from "./businessProfile";
 export { default as discover } from "./discover";
+export { default as posts } from "./posts";

@@ -1,0 +1,57 @@
+import { LIMITS } from "@citrine/core/limits";
+
+import { api, paged } from "./api";
+import { del, get, put } from "./http";
+import { dispatchOnSuccess, evictPosts, updateCachedPosts } from "./postCache";
+
+const providesTags = ["Posts"];
+
+/** Stories are grouped by author and played oldest first, so every page is needed before any is displayed. */
+const fetchAllPages = async (send, url, params) => {
+  const items = [];
+  let cursor;
+  do {
+    const { data, error } = await send(get(url, { ...params, limit: LIMITS.pageSize, cursor }));
+    if (error) return { error };
+    items.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: { items } };
+};
+
+export const {
+  useFeedInfiniteQuery,
+  useStoriesQuery,
+  useBusinessPostsInfiniteQuery,
+  useBusinessStoriesQuery,
+  usePostQuery,
+  useDeletePostMutation,
+  useMarkStorySeenMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    feed: build.infiniteQuery({ ...paged(() => get("/feed")), providesTags }),
+    stories: build.query({ queryFn: (_arg, _api, _options, send) => fetchAllPages(send, "/stories"), providesTags }),
+    /** Each page has `locked: true` when the viewer may not see the showcase. */
+    businessPosts: build.infiniteQuery({
+      ...paged((businessId) => get(`/businesses/${businessId}/posts`)),
+      providesTags,
+    }),
+    businessStories: build.query({
+      queryFn: (businessId, _api, _options, send) =>
+        fetchAllPages(send, `/businesses/${businessId}/posts`, { kind: "story" }),
+      providesTags,
+    }),
+    post: build.query({ query: (postId) => get(`/posts/${postId}`), providesTags }),
+    deletePost: build.mutation({
+      query: (postId) => del(`/posts/${postId}`),
+      onQueryStarted: dispatchOnSuccess((postId) => evictPosts(({ id }) => id === postId)),
+    }),
+    markStorySeen: build.mutation({
+      query: (postId) => put(`/posts/${postId}/seen`),
+      onQueryStarted: (postId, { dispatch }) => {
+        const markSeen = (stories) => stories.map((story) => (story.id === postId ? { ...story, seen: true } : story));
+        dispatch(updateCachedPosts(markSeen, ["stories", "businessStories"]));
+      },
+    }),
+  }),
+});
