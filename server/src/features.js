@@ -14,6 +14,7 @@ import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
 import { removeUnusedMedia } from "./media/removeUnusedMedia.js";
 import { mediaRoutes } from "./media/routes.js";
+import { reportRoutes } from "./moderation/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
 import { serviceRoutes } from "./services/routes.js";
@@ -38,6 +39,7 @@ export const routes = [
   ...mediaRoutes,
   ...noticeRoutes,
   ...placeRoutes,
+  ...reportRoutes,
   ...serviceRoutes,
   ...showcaseRoutes,
   ...teamRoutes,

@@ -9,6 +9,8 @@ const USES = [
     rows: `post_photos JOIN posts p ON p.id = post_id JOIN businesses b ON b.id = p.business_id WHERE media_id = m.id`,
     visible: POST_IS_VISIBLE,
   },
+  // Served only by the moderation console.
+  { rows: "report_photos WHERE media_id = m.id", visible: "false" },
 ];
 
 const inAnyUse = (conditionOf) =>
