@@ -1,4 +1,4 @@
-import { api, paged } from "./api";
+import { api, OFFLINE_RETENTION_SECONDS, paged } from "./api";
 import { get, post } from "./http";
 
 export const { useAgendaQuery, useRequestsInfiniteQuery, useBookManuallyMutation } = api.injectEndpoints({
@@ -6,6 +6,7 @@ export const { useAgendaQuery, useRequestsInfiniteQuery, useBookManuallyMutation
     agenda: build.query({
       query: ({ businessId, date }) => get(`/businesses/${businessId}/agenda`, { date }),
       providesTags: ["Appointments", "Team"],
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
     }),
     requests: build.infiniteQuery({
       ...paged((businessId) => get(`/businesses/${businessId}/requests`)),

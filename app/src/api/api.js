@@ -27,6 +27,9 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
+/** `keepUnusedDataFor` for the queries that must stay readable offline after their screen has closed. */
+export const OFFLINE_RETENTION_SECONDS = 24 * 60 * 60;
+
 /** The options of an infinite query over `{items, nextCursor}` pages, from the request for its first page. */
 export const paged = (firstPage) => ({
   infiniteQueryOptions: { initialPageParam: "", getNextPageParam: ({ nextCursor }) => nextCursor },

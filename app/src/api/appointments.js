@@ -1,4 +1,4 @@
-import { api, paged } from "./api";
+import { api, OFFLINE_RETENTION_SECONDS, paged } from "./api";
 import { get, post } from "./http";
 
 const providesTags = ["Appointments"];
@@ -15,7 +15,11 @@ export const {
   useRateVisitMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    bookings: build.infiniteQuery({ ...paged((when) => get("/appointments", { when })), providesTags }),
+    bookings: build.infiniteQuery({
+      ...paged((when) => get("/appointments", { when })),
+      providesTags,
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
+    }),
     appointment: build.query({ query: (appointmentId) => get(`/appointments/${appointmentId}`), providesTags }),
     book: build.mutation({
       query: (booking) => post("/appointments", booking),

@@ -1,6 +1,6 @@
 import { LIMITS } from "@citrine/core/limits";
 
-import { api, paged } from "./api";
+import { api, OFFLINE_RETENTION_SECONDS, paged } from "./api";
 import { del, get, put } from "./http";
 import { dispatchOnSuccess, evictPosts, updateCachedPosts } from "./postCache";
 
@@ -29,8 +29,16 @@ export const {
   useMarkStorySeenMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    feed: build.infiniteQuery({ ...paged(() => get("/feed")), providesTags }),
-    stories: build.query({ queryFn: (_arg, _api, _options, send) => fetchAllPages(send, "/stories"), providesTags }),
+    feed: build.infiniteQuery({
+      ...paged(() => get("/feed")),
+      providesTags,
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
+    }),
+    stories: build.query({
+      queryFn: (_arg, _api, _options, send) => fetchAllPages(send, "/stories"),
+      providesTags,
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
+    }),
     /** Each page has `locked: true` when the viewer may not see the showcase. */
     businessPosts: build.infiniteQuery({
       ...paged((businessId) => get(`/businesses/${businessId}/posts`)),

@@ -1,4 +1,5 @@
 import { LIMITS } from "@citrine/core/limits";
+import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -43,6 +44,7 @@ const fitToLimits = async (uri, square) => {
  * async pick({most, square, camera}) → [{uri, width, height}], JPEGs within LIMITS, or [] when cancelled.
  *   It throws {code: "denied"} when the camera is refused.
  * formPart(image) → what FormData.append takes
+ * async clearCache() deletes every downloaded image from memory and disk.
  */
 export const images = {
   async pick({ most = 1, square = false, camera = false } = {}) {
@@ -64,4 +66,6 @@ export const images = {
   },
 
   formPart: ({ uri }) => ({ uri, name: "photo.jpg", type: "image/jpeg" }),
+
+  clearCache: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
 };

@@ -17,3 +17,4 @@ export { useIsOnline, useUser, useWorkplace } from "./useSession";
 export { useShareDownload } from "./useShareDownload";
 export { useAffectedCount, useFinishChange } from "./useAffected";
 export { useRefetchAfter } from "./useRefetchAfter";
+export { useCachedAppointment } from "./useCachedAppointment";

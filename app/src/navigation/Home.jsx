@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useWorkplace } from "../hooks";
+import OfflinePrefetch from "./OfflinePrefetch";
 import * as screens from "./screens/tabs";
 import TabBar from "./TabBar/TabBar";
 import { useLeftTeamNotice } from "./useLeftTeamNotice";
@@ -22,9 +23,12 @@ const Home = () => {
   useLeftTeamNotice();
 
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {tabs.map((name) => screens[name] && <Tabs.Screen key={name} name={name} component={screens[name]} />)}
-    </Tabs.Navigator>
+    <>
+      <OfflinePrefetch />
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {tabs.map((name) => screens[name] && <Tabs.Screen key={name} name={name} component={screens[name]} />)}
+      </Tabs.Navigator>
+    </>
   );
 };
 

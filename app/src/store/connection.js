@@ -5,13 +5,16 @@ const CLOCK_TOLERANCE_MS = 5000;
 
 const connection = createSlice({
   name: "connection",
-  initialState: { online: true, clock: { offset: 0, setAt: 0 } },
+  initialState: { online: true, clock: { offset: 0, setAt: 0 }, lastResponseAt: null },
   reducers: {
     serverAnswered: (state, { payload: { serverTime, deviceTime } }) => {
       state.online = true;
+      if (!serverTime) return;
+      state.lastResponseAt = serverTime;
       const offset = serverTime - deviceTime;
       if (Math.abs(offset - state.clock.offset) > CLOCK_TOLERANCE_MS) state.clock = { offset, setAt: deviceTime };
     },
+    connectionRestored: (state, { payload: { clock, lastResponseAt } }) => ({ ...state, clock, lastResponseAt }),
     /** Something failed to reach the server; `watchConnection` finds out whether it is really away. */
     connectionDoubted: () => {},
     wentOffline: (state) => {
@@ -21,9 +24,10 @@ const connection = createSlice({
   selectors: {
     selectIsOnline: ({ online }) => online,
     selectClock: ({ clock }) => clock,
+    selectLastResponseAt: ({ lastResponseAt }) => lastResponseAt,
   },
 });
 
-export const { serverAnswered, connectionDoubted, wentOffline } = connection.actions;
-export const { selectIsOnline, selectClock } = connection.selectors;
+export const { serverAnswered, connectionDoubted, connectionRestored, wentOffline } = connection.actions;
+export const { selectIsOnline, selectClock, selectLastResponseAt } = connection.selectors;
 export default connection;

@@ -9,6 +9,7 @@ import { followEvents } from "./followEvents";
 import { followLinks } from "./followLinks";
 import { keepSession } from "./keepSession";
 import leftTeam, { forgetLeftTeam } from "./leftTeam";
+import { persistOfflineCache } from "./offlineCache";
 import { resumeOpening } from "./resumeOpening";
 import session from "./session";
 import { watchConnection } from "./watchConnection";
@@ -16,7 +17,15 @@ import { watchConnection } from "./watchConnection";
 const SLICES = [api, connection, leftTeam, session];
 
 // Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket}` and may return its clean-up.
-const BACKGROUND_WORK = [followEvents, followLinks, forgetLeftTeam, resumeOpening, watchConnection, keepSession];
+const BACKGROUND_WORK = [
+  followEvents,
+  followLinks,
+  forgetLeftTeam,
+  persistOfflineCache,
+  resumeOpening,
+  watchConnection,
+  keepSession,
+];
 
 /** The store, and `start`, which begins its background work and returns the function that ends it. */
 export const createStore = (gateways) => {

@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { api } from "../api/api";
+import { restoreOfflineCache } from "./offlineCache";
 import { guestLocaleChosen, sessionRestored, sideChosen, signedIn, signedOut, userLoaded } from "./session";
 
 const STORAGE_KEY = "session";
@@ -24,12 +25,14 @@ export const keepSession = ({ store, listen, gateways: { tokenStore, storage, cr
     },
   });
 
-  const restore = async () => {
+  const readStoredSession = async () => {
     const [token, saved] = await Promise.all([tokenStore.read(), storage.read(STORAGE_KEY)]);
     // iOS keeps the keychain when an app is removed, so a token alone is left over from an earlier install.
-    return token && saved?.user ? { ...saved, token } : { ...saved, user: null, side: null };
+    if (!token || !saved?.user) return { ...saved, user: null, side: null };
+    await restoreOfflineCache(store, storage, saved.user.id).catch((error) => crashReports.record(error));
+    return { ...saved, token };
   };
-  restore()
+  readStoredSession()
     .catch((error) => void crashReports.record(error))
     .then((restored) => store.dispatch(sessionRestored(restored)));
 };

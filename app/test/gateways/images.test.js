@@ -1,9 +1,11 @@
 import { LIMITS } from "@citrine/core/limits";
+import { Image } from "expo-image";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 import { images } from "../../src/gateways/images";
 
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
 jest.mock("expo-image-picker");
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -98,4 +100,11 @@ test("an image is uploaded as a named JPEG file", () => {
     name: "photo.jpg",
     type: "image/jpeg",
   });
+});
+
+test("clearCache deletes downloaded images from memory and disk", async () => {
+  await images.clearCache();
+
+  expect(Image.clearMemoryCache).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });

@@ -22,7 +22,7 @@ export const fakeGateways = (user) => ({
   device: { languages: () => ["en"], country: () => "ES", timezone: () => "Europe/Madrid" },
   files: { pick: jest.fn(async () => null), formPart: ({ uri }) => uri },
   haptics: { success: jest.fn(), warning: jest.fn(), tap: jest.fn() },
-  images: { pick: jest.fn(async () => []), formPart: ({ uri }) => uri },
+  images: { pick: jest.fn(async () => []), formPart: ({ uri }) => uri, clearCache: jest.fn() },
   links: {
     initialUrl: async () => null,
     onUrl: jest.fn(() => () => {}),

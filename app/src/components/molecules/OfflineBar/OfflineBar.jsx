@@ -3,6 +3,7 @@ import { space, tones } from "../../../theme";
 import Icon from "../../atoms/Icon/Icon";
 import Row from "../../atoms/Row/Row";
 import Text from "../../atoms/Text/Text";
+import LastUpdate from "./LastUpdate";
 import { styles } from "./styles";
 
 const OfflineBar = () => {
@@ -14,6 +15,7 @@ const OfflineBar = () => {
       <Text variant="label" color={tones.warning.ink}>
         {t("common.offline")}
       </Text>
+      <LastUpdate />
     </Row>
   );
 };

@@ -3,5 +3,5 @@ import { StyleSheet } from "react-native";
 import { space, tones } from "../../../theme";
 
 export const styles = StyleSheet.create({
-  bar: { justifyContent: "center", padding: space.tight, backgroundColor: tones.warning.ground },
+  bar: { flexWrap: "wrap", justifyContent: "center", padding: space.tight, backgroundColor: tones.warning.ground },
 });

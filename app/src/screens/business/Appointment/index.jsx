@@ -1,8 +1,7 @@
 import { canTransition, isLive, partiesOf, partyMaySet } from "@citrine/core/appointments";
 
-import { useAppointmentQuery } from "../../../api/appointments";
 import { Banner, Loaded, Screen, VisitLines } from "../../../components";
-import { useI18n, useUser } from "../../../hooks";
+import { useCachedAppointment, useI18n, useUser } from "../../../hooks";
 import BookingDetail from "../../client/BookingDetail";
 import ChangesSection from "./ChangesSection";
 import ClientSection from "./ClientSection";
@@ -22,7 +21,7 @@ const nextStepFor = (parties, appointment) => {
 const Appointment = ({ route }) => {
   const { t } = useI18n();
   const user = useUser();
-  const query = useAppointmentQuery(route.params.appointmentId);
+  const query = useCachedAppointment(route.params.appointmentId);
   // Once it is given to a colleague, what was cached is no longer this member's to act on.
   const appointment = query.error?.code === "not_found" ? undefined : query.currentData;
   const parties = appointment ? partiesOf(user, appointment) : [];

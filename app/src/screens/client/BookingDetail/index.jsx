@@ -1,8 +1,7 @@
 import { isUpcoming } from "@citrine/core/appointments";
 
-import { useAppointmentQuery } from "../../../api/appointments";
 import { Card, Loaded, Screen, Text, VisitLines } from "../../../components";
-import { useI18n, useNow } from "../../../hooks";
+import { useCachedAppointment, useI18n, useNow } from "../../../hooks";
 import BookAgainButton from "./BookAgainButton";
 import BookingActions from "./BookingActions";
 import BookingLinks from "./BookingLinks";
@@ -17,7 +16,7 @@ const forClient = (query) => (query.currentData && !query.currentData.business ?
 
 const BookingDetail = ({ route }) => {
   const { t } = useI18n();
-  const query = forClient(useAppointmentQuery(route.params.appointmentId));
+  const query = forClient(useCachedAppointment(route.params.appointmentId));
   const booking = query.currentData;
   const now = useNow();
 

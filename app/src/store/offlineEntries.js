@@ -1,0 +1,41 @@
+const OFFLINE_ENDPOINT_NAMES = ["agenda", "bookings", "feed", "stories"];
+const CONNECTIVITY_ERROR_CODES = ["unreachable", "unavailable"];
+
+const MAX_ENTRY_COUNT = 20;
+const MAX_PAGE_COUNT = 2;
+// Android cannot read an AsyncStorage value over 2 MB, and a character can take 3 bytes.
+const MAX_TOTAL_CHARACTERS = 650_000;
+
+// After any other error, such as a 404 for a removed team member, the retained data must not be stored.
+const isStorable = ({ endpointName, data, error }) =>
+  OFFLINE_ENDPOINT_NAMES.includes(endpointName) &&
+  data !== undefined &&
+  (!error || CONNECTIVITY_ERROR_CODES.includes(error.code));
+
+const truncatePages = (data) =>
+  data.pages
+    ? { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) }
+    : data;
+
+/**
+ * Picks the `{endpointName, arg, value}` entries to store from RTK Query's `queries` state, most recently fetched
+ * first, within MAX_ENTRY_COUNT and MAX_TOTAL_CHARACTERS.
+ */
+export const pickOfflineEntries = (queries) => {
+  const candidates = Object.values(queries)
+    .filter(isStorable)
+    .sort((first, second) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
+    .slice(0, MAX_ENTRY_COUNT);
+
+  const entries = [];
+  let remainingCharacters = MAX_TOTAL_CHARACTERS;
+  for (const { endpointName, originalArgs, data } of candidates) {
+    const entry = { endpointName, arg: originalArgs, value: truncatePages(data) };
+    const characterCount = JSON.stringify(entry).length;
+    if (characterCount <= remainingCharacters) {
+      entries.push(entry);
+      remainingCharacters -= characterCount;
+    }
+  }
+  return entries;
+};
