@@ -7,6 +7,7 @@ export const paths = {
   post: (postId) => `/posts/${postId}`,
   followRequests: (businessId) => `/follow-requests/${businessId}`,
   client: (clientRecordId) => `/clients/${clientRecordId}`,
+  notifications: () => "/notifications",
   openBusiness: () => "/open-business",
   setUpBusiness: () => "/set-up-business",
   joinTeam: () => "/join",

@@ -63,3 +63,4 @@ export { default as RatingSummary } from "./molecules/RatingSummary/RatingSummar
 export { default as VisitLines } from "./molecules/VisitLines/VisitLines";
 export { default as PostGrid } from "./molecules/PostGrid/PostGrid";
 export { default as PostTile } from "./molecules/PostGrid/PostTile";
+export { default as NotificationsButton } from "./molecules/NotificationsButton/NotificationsButton";

@@ -7,6 +7,7 @@ const LINKED_SCREENS = {
   BookingDetail: paths.booking(":appointmentId"),
   Appointment: paths.appointment(":appointmentId"),
   ClientDetail: paths.client(":clientRecordId"),
+  Notifications: paths.notifications(),
   OpenBusiness: paths.openBusiness(),
   SetUpBusiness: paths.setUpBusiness(),
   JoinTeam: paths.joinTeam(),

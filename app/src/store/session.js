@@ -1,6 +1,5 @@
+import { CLIENT_SIDE } from "@citrine/core/sides";
 import { createSlice } from "@reduxjs/toolkit";
-
-export const CLIENT_SIDE = "client";
 
 const nobody = { token: null, user: null, side: null };
 
@@ -51,4 +50,5 @@ export const {
 } = session.actions;
 export const { selectIsRestored, selectToken, selectUser, selectLocale, selectPendingPath, selectWorkplace } =
   session.selectors;
+export const selectSideId = (state) => selectWorkplace(state)?.businessId ?? CLIENT_SIDE;
 export default session;

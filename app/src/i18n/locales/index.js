@@ -31,3 +31,4 @@ export { default as about } from "./about";
 export { default as businessProfile } from "./businessProfile";
 export { default as discover } from "./discover";
 export { default as posts } from "./posts";
+export { default as notifications } from "./notifications";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { Icon, Row, Text, Touchable } from "../../components";
-import { useI18n } from "../../hooks";
+import { Badge, Icon, Row, Text, Touchable } from "../../components";
+import { useI18n, useUnreadBadge } from "../../hooks";
 import { colors } from "../../theme";
 import { styles } from "./styles";
 
@@ -20,17 +20,29 @@ const ICONS = {
 
 const TabBar = ({ state, navigation, insets }) => {
   const { t } = useI18n();
+  const unreadBadge = useUnreadBadge();
 
   const renderTab = ({ key, name }, index) => {
     const selected = index === state.index;
     const ink = selected ? colors.primary : colors.muted;
-    const open = () => {
+    const badge = name === "Notifications" ? unreadBadge : undefined;
+    const openTab = () => {
       navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
       navigation.navigate(name);
     };
     return (
-      <Touchable key={key} role="tab" aria-selected={selected} onPress={open} style={styles.tab}>
-        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={ink} />
+      <Touchable
+        key={key}
+        role="tab"
+        aria-selected={selected}
+        label={badge?.label}
+        onPress={openTab}
+        style={styles.tab}
+      >
+        <View style={styles.icon}>
+          <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={ink} />
+          <Badge count={badge?.count} style={styles.badge} />
+        </View>
         <Text
           variant={selected ? "label" : "small"}
           color={ink}

@@ -30,3 +30,4 @@ export { default as ClientForm } from "../../screens/business/ClientForm";
 export { default as ImportClients } from "../../screens/business/ImportClients";
 export { default as BusinessProfile } from "../../screens/client/BusinessProfile";
 export { default as About } from "../../screens/account/About";
+export { default as Notifications } from "../../screens/account/Notifications";

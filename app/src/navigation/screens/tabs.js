@@ -6,3 +6,4 @@ export { default as Manage } from "../../screens/business/Manage";
 export { default as Cash } from "../../screens/business/Cash";
 export { default as Clients } from "../../screens/business/Clients";
 export { default as Discover } from "../../screens/client/Discover";
+export { default as Notifications } from "../../screens/account/Notifications";

@@ -1,9 +1,10 @@
+import { CLIENT_SIDE } from "@citrine/core/sides";
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch } from "react-redux";
 
 import { ListRow, Section } from "../../../components";
 import { useI18n, useUser, useWorkplace } from "../../../hooks";
-import { CLIENT_SIDE, sideChosen } from "../../../store/session";
+import { sideChosen } from "../../../store/session";
 
 const SidesSection = () => {
   const { t } = useI18n();

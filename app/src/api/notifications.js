@@ -1,0 +1,22 @@
+import { api, paged } from "./api";
+import { get, post } from "./http";
+
+export const notificationsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    notices: build.infiniteQuery({
+      ...paged((sideId) => get("/notifications", { sideId })),
+      providesTags: ["Notices"],
+    }),
+    unreadNotices: build.query({ query: () => get("/notifications/unread"), providesTags: ["Notices"] }),
+    markNoticeRead: build.mutation({
+      query: (noticeId) => post(`/notifications/${noticeId}/read`),
+      invalidatesTags: ["Notices"],
+    }),
+    markAllNoticesRead: build.mutation({
+      query: (sideId) => post("/notifications/read", { sideId }),
+      invalidatesTags: ["Notices"],
+    }),
+  }),
+});
+
+export const { useNoticesInfiniteQuery, useUnreadNoticesQuery, useMarkAllNoticesReadMutation } = notificationsApi;

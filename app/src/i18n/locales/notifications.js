@@ -1,0 +1,36 @@
+export default {
+  en: {
+    badgeLabel: { one: "Notifications, %{count} unread", other: "Notifications, %{count} unread" },
+    unread: "New",
+    markAllRead: "Mark all as read",
+    empty: "You’re all caught up",
+    emptyClient: "Reminders, booking changes and news from the businesses you follow will show here.",
+    emptyWork: "New bookings, changes and cancellations will show here.",
+    openAgenda: "Open the agenda",
+    unreadAsClient: { one: "%{count} unread as a client", other: "%{count} unread as a client" },
+    unreadAtWorkplace: { one: "%{count} unread at %{name}", other: "%{count} unread at %{name}" },
+  },
+  es: {
+    badgeLabel: { one: "Avisos, %{count} sin leer", other: "Avisos, %{count} sin leer" },
+    unread: "Nuevo",
+    markAllRead: "Marcar todo como leído",
+    empty: "Estás al día",
+    emptyClient: "Aquí verás tus recordatorios, los cambios en tus citas y las novedades de los negocios que sigues.",
+    emptyWork: "Aquí verás las citas nuevas, los cambios y las cancelaciones.",
+    openAgenda: "Abrir la agenda",
+    unreadAsClient: { one: "%{count} sin leer como cliente", other: "%{count} sin leer como cliente" },
+    unreadAtWorkplace: { one: "%{count} sin leer en %{name}", other: "%{count} sin leer en %{name}" },
+  },
+  fr: {
+    badgeLabel: { one: "Alertes, %{count} non lue", other: "Alertes, %{count} non lues" },
+    unread: "Nouveau",
+    markAllRead: "Tout marquer comme lu",
+    empty: "Vous êtes à jour",
+    emptyClient:
+      "Vous retrouverez ici vos rappels, les changements de rendez-vous et les nouveautés des établissements que vous suivez.",
+    emptyWork: "Vous retrouverez ici les nouveaux rendez-vous, les changements et les annulations.",
+    openAgenda: "Ouvrir l’agenda",
+    unreadAsClient: { one: "%{count} non lue côté client", other: "%{count} non lues côté client" },
+    unreadAtWorkplace: { one: "%{count} non lue chez %{name}", other: "%{count} non lues chez %{name}" },
+  },
+};

@@ -1,0 +1,36 @@
+import { capitalise } from "@citrine/core/format";
+import { useDispatch } from "react-redux";
+
+import { Card, Column, Icon, IconDisc, Pill, Row, Text } from "../../../components";
+import { useI18n, useNow } from "../../../hooks";
+import { hasTargetScreen, openNotice } from "../../../notifications/openNotice";
+import { colors } from "../../../theme";
+import { getNoticeIcon } from "./noticeIcons";
+
+const NoticeCard = ({ notice }) => {
+  const { t, format } = useI18n();
+  const dispatch = useDispatch();
+  const now = useNow();
+  const { title, body, read, createdAt } = notice;
+
+  return (
+    <Card edge={!read} onPress={() => dispatch(openNotice(notice))}>
+      <Row>
+        <IconDisc size={44} {...getNoticeIcon(notice)} />
+        <Column fill gap={3}>
+          <Text variant="heading" color={read ? colors.muted : undefined}>
+            {title}
+          </Text>
+          <Text variant={read ? "muted" : "body"}>{body}</Text>
+          <Row wrap>
+            {read ? null : <Pill tone="info" icon="ellipse" title={t("notifications.unread")} />}
+            <Text variant="small">{capitalise(format.ago(createdAt, now))}</Text>
+          </Row>
+        </Column>
+        {hasTargetScreen(notice) ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null}
+      </Row>
+    </Card>
+  );
+};
+
+export default NoticeCard;

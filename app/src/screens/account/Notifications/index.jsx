@@ -1,0 +1,48 @@
+import { useMarkAllNoticesReadMutation, useNoticesInfiniteQuery } from "../../../api/notifications";
+import { IconButton, PagedList, Screen } from "../../../components";
+import { useAction, useI18n, useIsOnline, useSideId, useUnreadBadge, useWorkplace } from "../../../hooks";
+import EmptyInbox from "./EmptyInbox";
+import NoticeCard from "./NoticeCard";
+import OtherSideBanners from "./OtherSideBanners";
+
+const Notifications = () => {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+  const workplace = useWorkplace();
+  const sideId = useSideId();
+  const notices = useNoticesInfiniteQuery(sideId);
+  const unreadCount = useUnreadBadge().count;
+  const [markAllNoticesRead] = useMarkAllNoticesReadMutation();
+  const [markAllRead] = useAction(() => markAllNoticesRead(sideId).unwrap());
+
+  return (
+    <Screen
+      title={t("tabs.Notifications")}
+      subtitle={workplace?.name}
+      actions={
+        <>
+          {unreadCount > 0 ? (
+            <IconButton
+              onDark
+              icon="checkmark-done"
+              label={t("notifications.markAllRead")}
+              disabled={!isOnline}
+              onPress={markAllRead}
+            />
+          ) : null}
+        </>
+      }
+      scroll={false}
+    >
+      <PagedList
+        query={notices}
+        columns={1}
+        header={<OtherSideBanners />}
+        renderItem={(notice) => <NoticeCard notice={notice} />}
+        empty={<EmptyInbox />}
+      />
+    </Screen>
+  );
+};
+
+export default Notifications;
