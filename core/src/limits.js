@@ -18,6 +18,8 @@ export const LIMITS = {
   servicesPerBusiness: 500,
   servicesPerVisit: 5,
   futureBookingsPerBusiness: 10,
+  localReminders: 60,
+  waitlistEntriesPerClient: 20,
   nameLength: 60,
   noteLength: 300,
   captionLength: 2200,

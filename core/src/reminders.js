@@ -6,7 +6,7 @@ const LEAD_HOURS = [24, 2];
 export const remindersOf = ({ id, start }) =>
   LEAD_HOURS.map((leadHours) => ({
     id: `reminder-${id}-${toMs(start)}-${leadHours}`,
-    leadHours,
+    kind: `reminder_${leadHours}h`,
     dueAt: new Date(toMs(start) - leadHours * HOUR),
   }));
 
@@ -15,3 +15,9 @@ export const nextReminderAt = (appointment, now) =>
   appointment.status === "confirmed"
     ? (remindersOf(appointment).find(({ dueAt }) => toMs(dueAt) >= toMs(now))?.dueAt ?? null)
     : null;
+
+/** The latest reminder that is due at `now`, or null. None is due from the appointment's start onwards. */
+export const findDueReminder = (appointment, now) => {
+  if (appointment.status !== "confirmed" || toMs(appointment.start) <= toMs(now)) return null;
+  return remindersOf(appointment).findLast(({ dueAt }) => toMs(dueAt) <= toMs(now)) ?? null;
+};

@@ -9,6 +9,8 @@ CREATE TABLE notices (
   staff_id uuid,
   -- The user whom it is about, where no appointment names them.
   person_id uuid,
+  -- The id of the reminder that it delivers, which the phone also uses for its local copy.
+  reminder_id text,
   -- What was true when it was sent and is not personal, such as the start.
   facts jsonb NOT NULL DEFAULT '{}',
   read boolean NOT NULL DEFAULT false,
@@ -16,3 +18,4 @@ CREATE TABLE notices (
 );
 CREATE INDEX notices_by_reader ON notices (user_id, seq);
 CREATE INDEX ON notices (appointment_id) WHERE appointment_id IS NOT NULL;
+CREATE UNIQUE INDEX notices_one_per_reminder ON notices (reminder_id) WHERE reminder_id IS NOT NULL;

@@ -17,6 +17,8 @@ import { mediaRoutes } from "./media/routes.js";
 import { reportRoutes } from "./moderation/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
+import { reminderRoutes } from "./reminders/routes.js";
+import { sendDueReminders } from "./reminders/sendDueReminders.js";
 import { serviceRoutes } from "./services/routes.js";
 import { announcePost } from "./showcase/announcePost.js";
 import { removeExpiredStories } from "./showcase/removePosts.js";
@@ -40,6 +42,7 @@ export const routes = [
   ...noticeRoutes,
   ...placeRoutes,
   ...reportRoutes,
+  ...reminderRoutes,
   ...serviceRoutes,
   ...showcaseRoutes,
   ...teamRoutes,
@@ -50,6 +53,7 @@ export const tasks = { announcePost };
 
 /** Work that falls due with time, each `(context)`. They run every minute, and are safe to run twice at once. */
 export const sweeps = [
+  sendDueReminders,
   lapseRequests,
   forgetOldCodes,
   forgetIdleSessions,

@@ -19,6 +19,8 @@ const toTeam = {
   target: ({ appointmentId }) => paths.appointment(appointmentId),
 };
 
+const reminder = { ...toClient, type: "reminder", toggle: "reminders" };
+
 const toFollower = { side: "client", sound: "default", toggle: "follows" };
 
 export const NOTICE_KINDS = {
@@ -27,6 +29,9 @@ export const NOTICE_KINDS = {
   business_moved: toClient,
   business_cancelled: toClient,
   request_lapsed: toClient,
+
+  reminder_24h: reminder,
+  reminder_2h: reminder,
 
   team_booked: toTeam,
   team_requested: toTeam,

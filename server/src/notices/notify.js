@@ -4,11 +4,20 @@ import { noticeStored } from "../realtime/events.js";
 import { insertNotices } from "./queries.js";
 
 /**
- * Stores a notice for each of `userIds` whose toggle allows it, in the caller's transaction, and pushes it.
- * `about` holds any of businessId, appointmentId, staffId, personId and postId.
+ * Stores those of `notices` that their reader's toggles allow, in the caller's transaction, and pushes them.
+ * Each has `userId` and `kind`, and any of businessId, appointmentId, staffId, personId, postId, reminderId and facts.
  */
-export const notify = async ({ db, now, publish }, kind, { userIds, facts = {}, ...about }) => {
-  if (userIds.length === 0) return;
-  const stored = await insertNotices(db, { ...about, userIds, kind, facts, toggle: NOTICE_KINDS[kind].toggle, now });
+export const storeNotices = async (context, notices) => {
+  if (notices.length === 0) return;
+  const { db, now, publish } = context;
+  const rows = notices.map((notice) => ({ facts: {}, ...notice, toggle: NOTICE_KINDS[notice.kind].toggle }));
+  const stored = await insertNotices(db, { notices: JSON.stringify(rows), now });
   stored.forEach((notice) => publish(noticeStored(notice)));
 };
+
+/** Sends the same notice to each of `userIds`, through `storeNotices`. */
+export const notify = (context, kind, { userIds, ...details }) =>
+  storeNotices(
+    context,
+    [...new Set(userIds)].map((userId) => ({ ...details, userId, kind })),
+  );

@@ -1,16 +1,22 @@
 import { many, one } from "../db/statement.js";
 
 export const insertNotices = many(`
-  INSERT INTO notices (user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, facts, created_at)
-  SELECT id, $kind, $businessId, $appointmentId, $staffId, $personId, $postId, $facts, $now
-  FROM users
-  WHERE id = ANY($userIds) AND deleted_at IS NULL AND coalesce((notif_prefs -> $toggle::text)::boolean, true)
+  INSERT INTO notices (
+    user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, reminder_id, facts, created_at
+  )
+  SELECT reader.id, kind, "businessId", "appointmentId", "staffId", "personId", "postId", "reminderId", facts, $now
+  FROM jsonb_to_recordset($notices) AS notice (
+    "userId" uuid, kind text, toggle text, "businessId" uuid, "appointmentId" uuid, "staffId" uuid, "personId" uuid,
+    "postId" uuid, "reminderId" text, facts jsonb
+  )
+  JOIN users reader ON reader.id = "userId"
+  WHERE reader.deleted_at IS NULL AND coalesce((reader.notif_prefs -> toggle)::boolean, true)
   ON CONFLICT DO NOTHING
-  RETURNING id, user_id`);
+  RETURNING id, user_id, kind`);
 
 const NOTICE = `
   SELECT n.id, n.seq, n.user_id, n.kind, n.business_id, n.appointment_id, n.post_id, n.facts, n.read, n.created_at,
-    reader.locale, b.name AS business_name, b.timezone, a.lines, m.name AS staff_name,
+    n.reminder_id, reader.locale, b.name AS business_name, b.timezone, a.lines, m.name AS staff_name,
     coalesce(c.name, person.display_name) AS person_name,
     coalesce(c.deleted, person.deleted_at IS NOT NULL) AS person_deleted
   FROM notices n

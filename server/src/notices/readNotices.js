@@ -5,11 +5,11 @@ import { pageBySeq } from "../http/paging.js";
 import { findNotice, findNotices } from "./queries.js";
 
 const presentNotice = (row) => {
-  const { id, userId, kind, read, createdAt } = row;
+  const { id, userId, kind, reminderId, read, createdAt } = row;
   const { type, side, sound, target } = NOTICE_KINDS[kind];
   const subject = { ...row, ...row.facts };
   const { title, body } = wordNotice(row.locale, subject);
-  return { id, userId, type, kind, side, sound, targetPath: target(subject), title, body, read, createdAt };
+  return { id, userId, type, kind, side, sound, targetPath: target(subject), title, body, reminderId, read, createdAt };
 };
 
 export const readNotice = async ({ db }, noticeId) => {
