@@ -4,6 +4,7 @@ import App from "./src/App";
 import { config } from "./src/gateways/config";
 import { createCrashReports } from "./src/gateways/crashReports";
 import { device } from "./src/gateways/device";
+import { draftPhotos } from "./src/gateways/draftPhotos";
 import { files } from "./src/gateways/files";
 import { haptics } from "./src/gateways/haptics";
 import { images } from "./src/gateways/images";
@@ -21,6 +22,7 @@ const gateways = {
   config,
   crashReports: createCrashReports(),
   device,
+  draftPhotos,
   files,
   haptics,
   images,

@@ -6,6 +6,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import BrowserMap from "./standIns/BrowserMap.jsx";
+import { draftPhotos } from "./standIns/draftPhotos.js";
 import { links } from "./standIns/links.js";
 import { location } from "./standIns/location.js";
 import { network } from "./standIns/network.js";
@@ -20,6 +21,7 @@ const gateways = {
   config: { apiUrl: window.location.origin, version: Constants.expoConfig.version },
   crashReports: { record: (error) => console.error(error) },
   device,
+  draftPhotos,
   files: { ...files, formPart },
   haptics: { success: doNothing, warning: doNothing, tap: doNothing },
   images: { ...images, formPart },

@@ -5,16 +5,18 @@ import { api } from "../api/api";
 import { createHttp } from "../api/http";
 import { createSocket } from "../api/socket";
 import connection from "./connection";
+import drafts from "./drafts";
 import { followEvents } from "./followEvents";
 import { followLinks } from "./followLinks";
 import { keepSession } from "./keepSession";
 import leftTeam, { forgetLeftTeam } from "./leftTeam";
 import { persistOfflineCache } from "./offlineCache";
+import { persistDrafts } from "./persistDrafts";
 import { resumeOpening } from "./resumeOpening";
 import session from "./session";
 import { watchConnection } from "./watchConnection";
 
-const SLICES = [api, connection, leftTeam, session];
+const SLICES = [api, connection, drafts, leftTeam, session];
 
 // Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket}` and may return its clean-up.
 const BACKGROUND_WORK = [
@@ -22,6 +24,7 @@ const BACKGROUND_WORK = [
   followLinks,
   forgetLeftTeam,
   persistOfflineCache,
+  persistDrafts,
   resumeOpening,
   watchConnection,
   keepSession,

@@ -15,11 +15,17 @@ const fakeTokenStore = (token) => {
   return { read: () => read("token"), write: (value) => write("token", value), clear: () => remove("token") };
 };
 
+const createFakeDraftPhotos = () => {
+  const { write, keys, remove } = fakeStorage({});
+  return { save: write, getUri: async (fileName) => `file:///drafts/${fileName}`, listFileNames: keys, remove };
+};
+
 /** An English-language phone in Madrid, on which `user`, if given, has signed in. */
 export const fakeGateways = (user) => ({
   config: { apiUrl: "https://api.citrine.test", version: "1.0.0" },
   crashReports: { record: jest.fn() },
   device: { languages: () => ["en"], country: () => "ES", timezone: () => "Europe/Madrid" },
+  draftPhotos: createFakeDraftPhotos(),
   files: { pick: jest.fn(async () => null), formPart: ({ uri }) => uri },
   haptics: { success: jest.fn(), warning: jest.fn(), tap: jest.fn() },
   images: { pick: jest.fn(async () => []), formPart: ({ uri }) => uri, clearCache: jest.fn() },

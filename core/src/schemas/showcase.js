@@ -21,6 +21,14 @@ export const newPost = postDetails
     path: ["mediaUrls"],
   });
 
+/** The composer's form, whose photos are still files on the phone. */
+export const postDraft = postDetails.extend({
+  photos: z
+    .array(z.looseObject({ uri: z.string() }))
+    .min(1)
+    .max(PHOTOS_PER_KIND.post),
+});
+
 export const postSearch = z.object({ kind, ...page });
 
 export const followerSearch = z.object({ status: z.enum(["pending", "active"]).optional(), ...page });
