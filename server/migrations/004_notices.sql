@@ -17,5 +17,6 @@ CREATE TABLE notices (
   created_at timestamptz NOT NULL
 );
 CREATE INDEX notices_by_reader ON notices (user_id, seq);
+CREATE INDEX notices_unread ON notices (user_id) WHERE NOT read;
 CREATE INDEX ON notices (appointment_id) WHERE appointment_id IS NOT NULL;
 CREATE UNIQUE INDEX notices_one_per_reminder ON notices (reminder_id) WHERE reminder_id IS NOT NULL;

@@ -12,11 +12,11 @@ export const notificationsApi = api.injectEndpoints({
       query: (noticeId) => post(`/notifications/${noticeId}/read`),
       invalidatesTags: ["Notices"],
     }),
-    markAllNoticesRead: build.mutation({
-      query: (sideId) => post("/notifications/read", { sideId }),
+    markNoticesRead: build.mutation({
+      query: (selection) => post("/notifications/read", selection),
       invalidatesTags: ["Notices"],
     }),
   }),
 });
 
-export const { useNoticesInfiniteQuery, useUnreadNoticesQuery, useMarkAllNoticesReadMutation } = notificationsApi;
+export const { useNoticesInfiniteQuery, useUnreadNoticesQuery, useMarkNoticesReadMutation } = notificationsApi;

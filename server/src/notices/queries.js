@@ -1,3 +1,5 @@
+import { CLIENT_SIDE } from "@citrine/core/sides";
+
 import { many, one } from "../db/statement.js";
 
 export const insertNotices = many(`
@@ -29,5 +31,26 @@ const NOTICE = `
 
 export const findNotice = one(`${NOTICE} WHERE n.id = $noticeId`);
 
+// The SQL equivalent of core's getNoticeSideId. Its parameters come from getSideParameters.
+const SIDE_ID = `
+  CASE WHEN n.kind = ANY($workKinds) AND n.business_id = ANY($workplaceIds) THEN n.business_id::text
+  ELSE '${CLIENT_SIDE}' END`;
+const MATCHES_SIDE = `($sideId::text IS NULL OR ${SIDE_ID} = $sideId)`;
+
 export const findNotices = many(`
-  ${NOTICE} WHERE n.user_id = $userId AND n.seq < $before ORDER BY n.seq DESC LIMIT $limit + 1`);
+  ${NOTICE} WHERE n.user_id = $userId AND n.seq < $before AND ${MATCHES_SIDE} ORDER BY n.seq DESC LIMIT $limit + 1`);
+
+export const countUnreadBySide = many(`
+  SELECT ${SIDE_ID} AS side_id, count(*)::integer, max(n.created_at) AS latest_at
+  FROM notices n
+  WHERE n.user_id = $userId AND NOT n.read
+  GROUP BY side_id
+  ORDER BY latest_at DESC`);
+
+export const updateNoticeAsRead = one(`
+  UPDATE notices SET read = true WHERE id = $noticeId AND user_id = $userId RETURNING id`);
+
+export const updateNoticesAsRead = many(`
+  UPDATE notices n SET read = true
+  WHERE n.user_id = $userId AND NOT n.read AND ${MATCHES_SIDE}
+    AND ($reminderId::text IS NULL OR n.reminder_id = $reminderId)`);

@@ -3,13 +3,28 @@ import { wordNotice } from "@citrine/core/notices/wording";
 
 import { pageBySeq } from "../http/paging.js";
 import { findNotice, findNotices } from "./queries.js";
+import { getSideParameters } from "./sideParameters.js";
 
 const presentNotice = (row) => {
-  const { id, userId, kind, reminderId, read, createdAt } = row;
+  const { id, userId, kind, businessId, reminderId, read, createdAt } = row;
   const { type, side, sound, target } = NOTICE_KINDS[kind];
   const subject = { ...row, ...row.facts };
   const { title, body } = wordNotice(row.locale, subject);
-  return { id, userId, type, kind, side, sound, targetPath: target(subject), title, body, reminderId, read, createdAt };
+  return {
+    id,
+    userId,
+    type,
+    kind,
+    side,
+    businessId,
+    sound,
+    targetPath: target(subject),
+    title,
+    body,
+    reminderId,
+    read,
+    createdAt,
+  };
 };
 
 export const readNotice = async ({ db }, noticeId) => {
@@ -17,5 +32,5 @@ export const readNotice = async ({ db }, noticeId) => {
   return row && presentNotice(row);
 };
 
-export const listNotices = ({ db, user }, page) =>
-  pageBySeq(db, findNotices, { ...page, userId: user.id }, presentNotice);
+export const listNotices = ({ db, user }, query) =>
+  pageBySeq(db, findNotices, { ...query, ...getSideParameters(user) }, presentNotice);

@@ -1,12 +1,9 @@
-import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
-
 import { Problem } from "../http/problem.js";
+import { WORK_KINDS } from "../notices/sideParameters.js";
 import { teamChanged } from "../realtime/events.js";
 import { loadOwnMember } from "./access.js";
 import { findComingBookings } from "./coverQueries.js";
 import { deleteWorkCopies, lockLiveAppointments, markRemoved } from "./queries.js";
-
-const workKinds = Object.keys(NOTICE_KINDS).filter((kind) => NOTICE_KINDS[kind].side === "work");
 
 /** Their past visits stay under their name, and their coming ones stay booked, as `affected`. */
 export const removeMember = async (context, staffId) => {
@@ -18,7 +15,7 @@ export const removeMember = async (context, staffId) => {
   if (userId) {
     // A cancellation that is under way would otherwise leave them a notice after the clear-out.
     await lockLiveAppointments(db, { staffId });
-    await deleteWorkCopies(db, { userId, businessId, staffId, workKinds });
+    await deleteWorkCopies(db, { userId, businessId, staffId, workKinds: WORK_KINDS });
   }
   publish(teamChanged([user.id, userId], businessId));
   return { affected: await findComingBookings(db, { staffIds: [staffId], now }) };

@@ -1,4 +1,4 @@
-import { useMarkAllNoticesReadMutation, useNoticesInfiniteQuery } from "../../../api/notifications";
+import { useMarkNoticesReadMutation, useNoticesInfiniteQuery } from "../../../api/notifications";
 import { IconButton, PagedList, Screen } from "../../../components";
 import { useAction, useI18n, useIsOnline, useSideId, useUnreadBadge, useWorkplace } from "../../../hooks";
 import EmptyInbox from "./EmptyInbox";
@@ -12,8 +12,8 @@ const Notifications = () => {
   const sideId = useSideId();
   const notices = useNoticesInfiniteQuery(sideId);
   const unreadCount = useUnreadBadge().count;
-  const [markAllNoticesRead] = useMarkAllNoticesReadMutation();
-  const [markAllRead] = useAction(() => markAllNoticesRead(sideId).unwrap());
+  const [markNoticesRead] = useMarkNoticesReadMutation();
+  const [markAllRead] = useAction(() => markNoticesRead({ sideId }).unwrap());
 
   return (
     <Screen
