@@ -2,7 +2,7 @@ import { spanOfDates } from "@citrine/core/time";
 import { useCallback, useMemo, useState } from "react";
 
 import { useAgendaQuery } from "../../../api/agenda";
-import { Column, IconButton, Loaded, Screen, SetupChecklist, ZoneNote } from "../../../components";
+import { Column, IconButton, Loaded, NotificationsButton, Screen, SetupChecklist, ZoneNote } from "../../../components";
 import { useI18n, useNow, useToday, useWorkplace } from "../../../hooks";
 import { joinDetails } from "../../../utils/joinDetails";
 import DayGrid from "./DayGrid";
@@ -50,6 +50,7 @@ const Agenda = ({ navigation }) => {
             label={t(isList ? "agenda.showGrid" : "agenda.showList")}
             onPress={() => setIsList(!isList)}
           />
+          {isOwner ? <NotificationsButton /> : null}
           {isOwner ? <IconButton onDark icon="add" label={t("agenda.add")} onPress={add} /> : null}
         </>
       }

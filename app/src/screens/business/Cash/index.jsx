@@ -1,4 +1,4 @@
-import { ListRow, Loaded, Screen, Section, Text } from "../../../components";
+import { ListRow, Loaded, NotificationsButton, Screen, Section, Text } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
 import AddEntryButton from "./AddEntryButton";
 import AwaitingBanner from "./AwaitingBanner";
@@ -10,7 +10,15 @@ const Cash = ({ navigation }) => {
   const today = useCashDay(useWorkplace());
 
   return (
-    <Screen title={t("tabs.Cash")} actions={<AddEntryButton day={today.currentData} />}>
+    <Screen
+      title={t("tabs.Cash")}
+      actions={
+        <>
+          <NotificationsButton />
+          <AddEntryButton day={today.currentData} />
+        </>
+      }
+    >
       <Loaded query={today}>
         {(day) => (
           <DayBook day={day}>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useClientsInfiniteQuery } from "../../../api/clients";
-import { EmptyState, IconButton, PagedList, Screen, SearchBox } from "../../../components";
+import { EmptyState, IconButton, NotificationsButton, PagedList, Screen, SearchBox } from "../../../components";
 import { useDebounced, useI18n, useToday, useWorkplace } from "../../../hooks";
 import ClientCard from "./ClientCard";
 
@@ -36,6 +36,7 @@ const Clients = ({ navigation }) => {
       actions={
         <>
           <IconButton onDark icon="cloud-upload-outline" label={t("clientImport.title")} onPress={startImport} />
+          <NotificationsButton />
           <IconButton onDark icon="add" label={t("clients.new")} onPress={() => navigation.navigate("ClientForm")} />
         </>
       }

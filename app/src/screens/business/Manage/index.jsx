@@ -1,5 +1,5 @@
 import { useBusinessQuery } from "../../../api/businesses";
-import { Column, Grid, Loaded, Screen, SetupChecklist, Skeleton } from "../../../components";
+import { Column, Grid, Loaded, NotificationsButton, Screen, SetupChecklist, Skeleton } from "../../../components";
 import { useI18n, useIsTablet, useWorkplace } from "../../../hooks";
 import { space } from "../../../theme";
 import SidesSection from "../../account/Profile/SidesSection";
@@ -13,7 +13,7 @@ const Manage = () => {
   const business = useBusinessQuery(useWorkplace().businessId);
 
   return (
-    <Screen title={t("tabs.Manage")}>
+    <Screen title={t("tabs.Manage")} actions={<NotificationsButton />}>
       <Loaded query={business} placeholder={<Skeleton cards={1} />}>
         {(loaded) => <BusinessCard business={loaded} />}
       </Loaded>
