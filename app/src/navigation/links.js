@@ -8,6 +8,7 @@ const LINKED_SCREENS = {
   Appointment: paths.appointment(":appointmentId"),
   ClientDetail: paths.client(":clientRecordId"),
   Notifications: paths.notifications(),
+  FollowRequests: paths.followRequests(":businessId"),
   OpenBusiness: paths.openBusiness(),
   SetUpBusiness: paths.setUpBusiness(),
   JoinTeam: paths.joinTeam(),

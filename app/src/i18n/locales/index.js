@@ -32,3 +32,6 @@ export { default as businessProfile } from "./businessProfile";
 export { default as discover } from "./discover";
 export { default as posts } from "./posts";
 export { default as notifications } from "./notifications";
+export { default as composer } from "./composer";
+export { default as followers } from "./followers";
+export { default as showcase } from "./showcase";

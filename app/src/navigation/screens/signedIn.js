@@ -31,3 +31,6 @@ export { default as ImportClients } from "../../screens/business/ImportClients";
 export { default as BusinessProfile } from "../../screens/client/BusinessProfile";
 export { default as About } from "../../screens/account/About";
 export { default as Notifications } from "../../screens/account/Notifications";
+export { default as NewPost } from "../../screens/business/NewPost";
+export { default as Followers } from "../../screens/business/Followers";
+export { default as FollowRequests } from "../../screens/business/FollowRequests";

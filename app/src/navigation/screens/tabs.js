@@ -7,3 +7,4 @@ export { default as Cash } from "../../screens/business/Cash";
 export { default as Clients } from "../../screens/business/Clients";
 export { default as Discover } from "../../screens/client/Discover";
 export { default as Notifications } from "../../screens/account/Notifications";
+export { default as Showcase } from "../../screens/business/Showcase";

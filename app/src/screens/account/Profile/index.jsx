@@ -1,7 +1,8 @@
 import { displayPhone } from "@citrine/core/contact";
 
 import { Avatar, ListCard, ListRow, Screen, Section } from "../../../components";
-import { useGateways, useI18n, useUser } from "../../../hooks";
+import { useGateways, useI18n, useUser, useWorkplace } from "../../../hooks";
+import PrivacySection from "../../business/Manage/PrivacySection";
 import AccountSection from "./AccountSection";
 import PreferencesSection from "./PreferencesSection";
 import SidesSection from "./SidesSection";
@@ -10,6 +11,7 @@ const Profile = ({ navigation }) => {
   const { t } = useI18n();
   const { config } = useGateways();
   const user = useUser();
+  const workplace = useWorkplace();
 
   return (
     <Screen title={t("tabs.Profile")} narrow>
@@ -21,6 +23,7 @@ const Profile = ({ navigation }) => {
         onPress={() => navigation.navigate("EditProfile")}
       />
       <SidesSection />
+      {workplace?.isOwner ? <PrivacySection businessId={workplace.businessId} /> : null}
       <PreferencesSection />
       <AccountSection />
       <Section>

@@ -6,11 +6,13 @@ import SidesSection from "../../account/Profile/SidesSection";
 import AccountSection from "./AccountSection";
 import BookingSection from "./BookingSection";
 import BusinessCard from "./BusinessCard";
+import PrivacySection from "./PrivacySection";
 import WorkSection from "./WorkSection";
 
 const Manage = () => {
   const { t } = useI18n();
-  const business = useBusinessQuery(useWorkplace().businessId);
+  const { businessId } = useWorkplace();
+  const business = useBusinessQuery(businessId);
 
   return (
     <Screen title={t("tabs.Manage")} actions={<NotificationsButton />}>
@@ -24,6 +26,7 @@ const Manage = () => {
           {business.data ? <BookingSection business={business.data} /> : null}
         </Column>
         <Column gap={space.card}>
+          <PrivacySection businessId={businessId} />
           <AccountSection />
           <SidesSection />
         </Column>

@@ -1,0 +1,34 @@
+import { Button, Card, Column, IconDisc, Text } from "../../../components";
+import { useI18n } from "../../../hooks";
+import { styles } from "./styles";
+
+/** Shown until the first photo is added. */
+const PhotoSources = ({ kind, isAdding, onChoose }) => {
+  const { t } = useI18n();
+  return (
+    <Card>
+      <Column centered style={styles.invitation}>
+        <IconDisc icon={kind === "story" ? "time-outline" : "images-outline"} size={56} />
+        <Text aria-live="polite" variant="muted" centered>
+          {t(isAdding ? "composer.preparing" : `composer.${kind}.hint`)}
+        </Text>
+      </Column>
+      <Button
+        variant="outline"
+        icon="images-outline"
+        title={t(`composer.${kind}.library`)}
+        disabled={isAdding}
+        onPress={() => onChoose("library")}
+      />
+      <Button
+        variant="outline"
+        icon="camera-outline"
+        title={t("common.picture.camera")}
+        disabled={isAdding}
+        onPress={() => onChoose("camera")}
+      />
+    </Card>
+  );
+};
+
+export default PhotoSources;

@@ -1,0 +1,34 @@
+import { Button, FormScreen } from "../../../components";
+import { useI18n } from "../../../hooks";
+import CaptionField from "./CaptionField";
+import LookFields from "./LookFields";
+import PhotosField from "./PhotosField";
+import { usePostForm } from "./usePostForm";
+
+/** Composes a post or story of `kind`, or edits the draft `draftId`. */
+const NewPost = ({ route }) => {
+  const { kind, draftId } = route.params;
+  const { t } = useI18n();
+  const { form, saveForLater } = usePostForm({ kind, draftId });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(draftId ? "composer.editDraft" : `composer.${kind}.title`)}
+      saveTitle={t("composer.publish")}
+    >
+      <PhotosField form={form} kind={kind} />
+      <CaptionField form={form} />
+      <LookFields form={form} />
+      <Button
+        variant="link"
+        icon="bookmark-outline"
+        title={t("composer.saveDraft")}
+        disabled={form.formState.isSubmitting}
+        onPress={saveForLater}
+      />
+    </FormScreen>
+  );
+};
+
+export default NewPost;
