@@ -16,7 +16,7 @@ const drafts = createSlice({
   initialState,
   reducers: {
     draftsRestored: (state, { payload: restoredDrafts }) => {
-      state.items.push(...restoredDrafts);
+      state.items = [...state.items, ...restoredDrafts];
     },
     draftAdded: (state, { payload: draft }) => {
       state.items.unshift(draft);

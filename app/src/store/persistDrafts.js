@@ -1,5 +1,7 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
 import { draftsRestored, selectDrafts } from "./drafts";
-import { selectUser, sessionRestored, signedOut } from "./session";
+import { selectUser, sessionRestored, signedIn, signedOut } from "./session";
 
 const STORAGE_KEY = "drafts";
 
@@ -17,10 +19,12 @@ export const persistDrafts = ({ store, listen, gateways: { storage, draftPhotos 
   const resolveDraft = async (draft) => ({ ...draft, photos: await Promise.all(draft.photos.map(resolvePhoto)) });
 
   listen({
-    actionCreator: sessionRestored,
+    matcher: isAnyOf(sessionRestored, signedIn),
     effect: async (_action, { dispatch, getState }) => {
+      const user = selectUser(getState());
+      if (!user) return;
       const storedDrafts = (await storage.read(STORAGE_KEY)) ?? [];
-      const ownDrafts = storedDrafts.filter(({ userId }) => userId === selectUser(getState())?.id);
+      const ownDrafts = storedDrafts.filter(({ userId }) => userId === user.id);
       dispatch(draftsRestored(await Promise.all(ownDrafts.map(resolveDraft))));
       await removeUnusedFiles(await draftPhotos.listFileNames());
     },

@@ -1,6 +1,15 @@
 import { useBusinessQuery } from "../../../api/businesses";
 import { useBusinessPostsInfiniteQuery, useBusinessStoriesQuery } from "../../../api/posts";
-import { EmptyState, IconButton, Loaded, PostGrid, Screen, Skeleton, Text } from "../../../components";
+import {
+  EmptyState,
+  IconButton,
+  Loaded,
+  NotificationsButton,
+  PostGrid,
+  Screen,
+  Skeleton,
+  Text,
+} from "../../../components";
 import { useI18n, useOverlays, useWorkplace } from "../../../hooks";
 import AudienceCard from "./AudienceCard";
 import DraftList from "./DraftList";
@@ -32,7 +41,12 @@ const Showcase = ({ navigation }) => {
   return (
     <Screen
       title={t("tabs.Showcase")}
-      actions={<IconButton onDark icon="add" label={t("showcase.create")} onPress={chooseKind} />}
+      actions={
+        <>
+          <NotificationsButton />
+          <IconButton onDark icon="add" label={t("showcase.create")} onPress={chooseKind} />
+        </>
+      }
       scroll={false}
     >
       <PostGrid
