@@ -2,6 +2,7 @@ export const presentClient = (row) => ({
   id: row.id,
   businessId: row.businessId,
   userId: row.userId,
+  blocked: row.blocked,
   name: row.name,
   phone: row.phone,
   email: row.email,

@@ -5,7 +5,9 @@ import { JOIN_TOTALS, SPENT_ON_VISIT } from "./totals.js";
 /** The records that the owner sees. */
 export const LISTED = "NOT walk_in AND NOT deleted";
 
-const selectClients = (source = "client_records") => `SELECT c.*, totals.* FROM ${source} c ${JOIN_TOTALS}`;
+const selectClients = (source = "client_records") => `
+  SELECT c.*, totals.*, EXISTS (SELECT FROM blocks WHERE user_id = c.user_id AND business_id = c.business_id) AS blocked
+  FROM ${source} c ${JOIN_TOTALS}`;
 
 export const findClient = one(`${selectClients()} WHERE c.id = $clientRecordId AND ${LISTED}`);
 

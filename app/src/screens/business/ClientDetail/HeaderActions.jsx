@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEraseClientMutation, useMergeClientsMutation } from "../../../api/clients";
 import { ClientPicker, IconButton } from "../../../components";
 import { useAction, useI18n, useOverlays } from "../../../hooks";
+import { useBlocking } from "../Followers/useBlocking";
 
 const HeaderActions = ({ client }) => {
   const { t } = useI18n();
@@ -10,6 +11,7 @@ const HeaderActions = ({ client }) => {
   const { choose, confirm, sheet, toast } = useOverlays();
   const [mergeClients] = useMergeClientsMutation();
   const [eraseClient] = useEraseClientMutation();
+  const { confirmBlock, confirmUnblock } = useBlocking(client);
   const clientRecordId = client.id;
 
   const merge = async () => {
@@ -51,11 +53,16 @@ const HeaderActions = ({ client }) => {
   };
 
   const [openMenu] = useAction(async () => {
+    const blockOption = client.blocked
+      ? { value: "unblock", icon: "lock-open-outline", title: t("followers.unblock.action") }
+      : { value: "block", icon: "ban-outline", tone: "danger", title: t("followers.block.action") };
     const options = [
       { value: "merge", icon: "git-merge-outline", title: t("clients.merge.action") },
+      client.userId && blockOption,
       { value: "erase", icon: "trash-outline", tone: "danger", title: t("clients.erase.action") },
     ];
-    await { merge, erase }[await choose({ title: client.name, options })]?.();
+    const handlers = { merge, block: confirmBlock, unblock: confirmUnblock, erase };
+    await handlers[await choose({ title: client.name, options })]?.();
   });
 
   const edit = () => navigation.navigate("ClientForm", { clientRecordId });

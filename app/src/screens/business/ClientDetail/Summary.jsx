@@ -28,6 +28,7 @@ const Summary = ({ client }) => {
               {name}
             </Text>
             {userId ? <Pill tone="success" icon="phone-portrait" title={t("clients.usesApp")} /> : null}
+            {client.blocked ? <Pill tone="danger" icon="ban" title={t("followers.blocked.status")} /> : null}
           </Column>
         </Row>
         <Row wrap gap={space.tight}>
