@@ -1,8 +1,8 @@
 import { LIMITS } from "@citrine/core/limits";
 
 import { api, OFFLINE_RETENTION_SECONDS, paged } from "./api";
+import { dispatchOnSuccess, evictPost, updateCachedItems } from "./cacheUpdates";
 import { del, get, put } from "./http";
-import { dispatchOnSuccess, evictPosts, updateCachedPosts } from "./postCache";
 
 const providesTags = ["Posts"];
 
@@ -11,7 +11,7 @@ const fetchAllPages = async (send, url, params) => {
   const items = [];
   let cursor;
   do {
-    const { data, error } = await send(get(url, { ...params, limit: LIMITS.pageSize, cursor }));
+    const { data, error } = await send(get(url, { ...params, limit: LIMITS.largestPage, cursor }));
     if (error) return { error };
     items.push(...data.items);
     cursor = data.nextCursor;
@@ -49,16 +49,25 @@ export const {
         fetchAllPages(send, `/businesses/${businessId}/posts`, { kind: "story" }),
       providesTags,
     }),
-    post: build.query({ query: (postId) => get(`/posts/${postId}`), providesTags }),
+    /** The data is null once the post has been evicted. */
+    post: build.query({
+      query: (postId) => get(`/posts/${postId}`),
+      onQueryStarted: (postId, { dispatch, queryFulfilled }) =>
+        queryFulfilled.catch(({ error }) => {
+          if (error?.code === "not_found") dispatch(evictPost(postId));
+        }),
+      providesTags,
+    }),
     deletePost: build.mutation({
       query: (postId) => del(`/posts/${postId}`),
-      onQueryStarted: dispatchOnSuccess((postId) => evictPosts(({ id }) => id === postId)),
+      onQueryStarted: dispatchOnSuccess(evictPost),
+      invalidatesTags: ["Posts"],
     }),
     markStorySeen: build.mutation({
       query: (postId) => put(`/posts/${postId}/seen`),
       onQueryStarted: (postId, { dispatch }) => {
         const markSeen = (stories) => stories.map((story) => (story.id === postId ? { ...story, seen: true } : story));
-        dispatch(updateCachedPosts(markSeen, ["stories", "businessStories"]));
+        dispatch(updateCachedItems(["stories", "businessStories"], markSeen));
       },
     }),
   }),

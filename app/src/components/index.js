@@ -64,3 +64,5 @@ export { default as VisitLines } from "./molecules/VisitLines/VisitLines";
 export { default as PostGrid } from "./molecules/PostGrid/PostGrid";
 export { default as PostTile } from "./molecules/PostGrid/PostTile";
 export { default as NotificationsButton } from "./molecules/NotificationsButton/NotificationsButton";
+export { default as LookCard } from "./molecules/LookCard/LookCard";
+export { default as StoryRing } from "./atoms/StoryRing/StoryRing";

@@ -6,6 +6,7 @@ const LINKED_SCREENS = {
   Book: paths.book(":businessId"),
   BookingDetail: paths.booking(":appointmentId"),
   Appointment: paths.appointment(":appointmentId"),
+  Post: paths.post(":postId"),
   ClientDetail: paths.client(":clientRecordId"),
   Notifications: paths.notifications(),
   FollowRequests: paths.followRequests(":businessId"),

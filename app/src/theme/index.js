@@ -38,6 +38,8 @@ export const gradients = {
   edge: ["#7284fd", "#93d9f4"],
   success: ["#15521e", "#177e23"],
   danger: ["#b10303", "#d70000"],
+  unseenStory: ["#ffbc1b", "#7284fd"],
+  seenStory: ["#d3d3d3", "#d3d3d3"],
 };
 
 export const fontSizes = { small: 12, body: 14, heading: 16, title: 20, display: 32 };

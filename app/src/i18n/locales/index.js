@@ -35,3 +35,6 @@ export { default as notifications } from "./notifications";
 export { default as composer } from "./composer";
 export { default as followers } from "./followers";
 export { default as showcase } from "./showcase";
+export { default as feed } from "./feed";
+export { default as following } from "./following";
+export { default as reporting } from "./reporting";

@@ -34,3 +34,8 @@ export { default as Notifications } from "../../screens/account/Notifications";
 export { default as NewPost } from "../../screens/business/NewPost";
 export { default as Followers } from "../../screens/business/Followers";
 export { default as FollowRequests } from "../../screens/business/FollowRequests";
+export { default as Post } from "../../screens/client/Post";
+export { default as StoryViewer } from "../../screens/client/StoryViewer";
+export { default as BusinessPosts } from "../../screens/client/BusinessPosts";
+export { default as Following } from "../../screens/account/Following";
+export { default as MutedAccounts } from "../../screens/account/MutedAccounts";

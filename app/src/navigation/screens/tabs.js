@@ -8,3 +8,4 @@ export { default as Clients } from "../../screens/business/Clients";
 export { default as Discover } from "../../screens/client/Discover";
 export { default as Notifications } from "../../screens/account/Notifications";
 export { default as Showcase } from "../../screens/business/Showcase";
+export { default as Feed } from "../../screens/client/Feed";

@@ -16,7 +16,7 @@ const PostTile = ({ post }) => {
   return (
     <Touchable
       label={post.caption ? t("posts.openCaptioned", { caption: post.caption }) : t("posts.open")}
-      onPress={() => navigation.push("Post", { postId: post.id })}
+      onPress={() => navigation.navigate("Post", { postId: post.id })}
       style={styles.tile}
     >
       <Photo url={post.mediaUrls[0]} thumbnail style={StyleSheet.absoluteFill} />

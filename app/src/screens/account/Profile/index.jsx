@@ -4,6 +4,7 @@ import { Avatar, ListCard, ListRow, Screen, Section } from "../../../components"
 import { useGateways, useI18n, useUser, useWorkplace } from "../../../hooks";
 import PrivacySection from "../../business/Manage/PrivacySection";
 import AccountSection from "./AccountSection";
+import FeedSection from "./FeedSection";
 import PreferencesSection from "./PreferencesSection";
 import SidesSection from "./SidesSection";
 
@@ -25,6 +26,7 @@ const Profile = ({ navigation }) => {
       <SidesSection />
       {workplace?.isOwner ? <PrivacySection businessId={workplace.businessId} /> : null}
       <PreferencesSection />
+      <FeedSection />
       <AccountSection />
       <Section>
         <ListRow

@@ -2,6 +2,7 @@ import { displayPhone } from "@citrine/core/contact";
 
 import { ListRow, Section } from "../../../components";
 import { useCall, useDirections, useI18n } from "../../../hooks";
+import { joinDetails } from "../../../utils/joinDetails";
 
 const AddressSection = ({ business: { address, postcode, locality, point, phone } }) => {
   const { t } = useI18n();
@@ -14,7 +15,7 @@ const AddressSection = ({ business: { address, postcode, locality, point, phone 
         <ListRow
           icon="navigate-outline"
           title={address}
-          detail={[postcode, locality].filter(Boolean).join(" ")}
+          detail={joinDetails([postcode, locality].filter(Boolean).join(" "), t("businessProfile.directions"))}
           onPress={() => showDirections(point)}
         />
       ) : (

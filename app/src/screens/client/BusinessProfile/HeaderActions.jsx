@@ -1,27 +1,19 @@
 import { Button, Row } from "../../../components";
-import { useCall, useDirections, useI18n } from "../../../hooks";
+import { useCall, useI18n } from "../../../hooks";
+import FollowButton from "./FollowButton";
 
-const HeaderActions = ({ business: { address, point, phone } }) => {
+const HeaderActions = ({ business: { id, name, phone, isPrivate, followStatus, blocked } }) => {
   const { t } = useI18n();
-  const call = useCall();
-  const showDirections = useDirections();
+  const callPhone = useCall();
   return (
     <Row>
-      {address ? (
-        <Button
-          fill
-          variant="outline"
-          icon="navigate-outline"
-          title={t("businessProfile.directions")}
-          onPress={() => showDirections(point)}
-        />
-      ) : null}
+      {blocked ? null : <FollowButton businessId={id} name={name} isPrivate={isPrivate} followStatus={followStatus} />}
       <Button
         fill
         variant="outline"
         icon="call-outline"
         title={t("businessProfile.call")}
-        onPress={() => call(phone)}
+        onPress={() => callPhone(phone)}
       />
     </Row>
   );

@@ -1,24 +1,26 @@
 import { kmBetween } from "@citrine/core/distance";
 
 import { usePositionQuery } from "../../../api/discover";
-import { Avatar, Card, Column, Icon, RatingSummary, Row, Text } from "../../../components";
+import { Card, Column, Icon, RatingSummary, Row, Text } from "../../../components";
 import { useI18n, useUser } from "../../../hooks";
 import { colors } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
 import HeaderActions from "./HeaderActions";
 import OpeningPill from "./OpeningPill";
+import ProfileAvatar from "./ProfileAvatar";
+import { styles } from "./styles";
 
-const HeaderCard = ({ business, opening }) => {
+const HeaderCard = ({ business, opening, stories }) => {
   const { t, format } = useI18n();
   const { homePoint } = useUser();
   const here = usePositionQuery().data ?? homePoint;
-  const { name, pictureUrl, category, address, locality, point, followerCount: count } = business;
+  const { category, address, locality, point, followerCount: count } = business;
   const where = address ?? locality;
 
   return (
     <Card>
       <Row gap={12}>
-        <Avatar name={name} url={pictureUrl} size={76} />
+        <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
           <Row wrap gap={0} style={styles.figures}>
             <RatingSummary business={business} variant="strong" />

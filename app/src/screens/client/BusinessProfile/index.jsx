@@ -1,12 +1,15 @@
 import { useBusinessQuery } from "../../../api/businesses";
 import { useOpeningQuery } from "../../../api/discover";
+import { useBusinessPostsInfiniteQuery, useBusinessStoriesQuery } from "../../../api/posts";
 import { useServicesQuery } from "../../../api/services";
 import { Banner, Button, Loaded, Screen } from "../../../components";
 import { useI18n, useRefetchAfter } from "../../../hooks";
 import AddressSection from "./AddressSection";
 import HeaderCard from "./HeaderCard";
 import HoursSection from "./HoursSection";
+import ProfileMenuButton from "./ProfileMenuButton";
 import ServicesSection from "./ServicesSection";
+import ShowcaseSection from "./ShowcaseSection";
 import SideBySide from "./SideBySide";
 
 const BusinessProfile = ({ navigation, route }) => {
@@ -15,6 +18,8 @@ const BusinessProfile = ({ navigation, route }) => {
   const businessQuery = useBusinessQuery(businessId);
   const servicesQuery = useServicesQuery(businessId);
   const openingQuery = useOpeningQuery(businessId);
+  const postsQuery = useBusinessPostsInfiniteQuery(businessId);
+  const storiesQuery = useBusinessStoriesQuery(businessId);
   useRefetchAfter(openingQuery, openingQuery.currentData?.closesAt);
 
   const { name, suspended } = businessQuery.currentData ?? {};
@@ -25,12 +30,13 @@ const BusinessProfile = ({ navigation, route }) => {
   return (
     <Screen
       title={name ?? t("businessProfile.title")}
+      actions={name && !isGone ? <ProfileMenuButton business={businessQuery.currentData} /> : null}
       footer={canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={book} /> : null}
     >
       <Loaded query={[businessQuery, servicesQuery, openingQuery]}>
         {(business, services, opening) => (
           <>
-            <HeaderCard business={business} opening={opening} />
+            <HeaderCard business={business} opening={opening} stories={storiesQuery.currentData?.items} />
             {canBook ? null : (
               <Banner
                 icon="calendar-outline"
@@ -51,6 +57,7 @@ const BusinessProfile = ({ navigation, route }) => {
                 bookableIds={canBook ? opening.bookableServiceIds : []}
                 onBook={book}
               />
+              <ShowcaseSection business={business} query={postsQuery} />
             </SideBySide>
           </>
         )}

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { Avatar, Column, Text, Touchable } from "../../../components";
+import { useI18n, useNow } from "../../../hooks";
+import { colors } from "../../../theme";
+import { styles } from "./styles";
+
+/** The author and age of a post, as a link to the author's profile. */
+const PostAuthor = ({ post, onDark }) => {
+  const { format } = useI18n();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { author, authorBusinessId: businessId, createdAt } = post;
+  const textColor = onDark ? colors.inverse : undefined;
+
+  return (
+    <Touchable style={styles.author} onPress={() => navigation.navigate("BusinessProfile", { businessId })}>
+      <Avatar name={author.name} url={author.pictureUrl} size={38} />
+      <Column fill gap={0}>
+        <Text variant="heading" color={textColor} lines={1}>
+          {author.name}
+        </Text>
+        <Text variant="small" color={textColor} lines={1}>
+          {format.ago(createdAt, now)}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+};
+
+export default PostAuthor;
