@@ -46,6 +46,8 @@ export const ERRORS = {
   too_many_bookings: [409, "A client may hold 10 future bookings per business."],
   too_late: [409, "A booking can be changed until 2 hours before it starts."],
   bad_transition: [409, "The appointment's status does not allow this."],
+  already_repeats: [409, "The appointment's series has later visits. Repeat its last visit instead."],
+  member_left: [409, "That team member is not in the team."],
 
   // Following
   blocked: [403, "This business does not take your follows or bookings."],

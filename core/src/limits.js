@@ -20,6 +20,8 @@ export const LIMITS = {
   futureBookingsPerBusiness: 10,
   localReminders: 60,
   waitlistEntriesPerClient: 20,
+  seriesVisits: 26,
+  seriesIntervalWeeks: 8,
   nameLength: 60,
   noteLength: 300,
   captionLength: 2200,

@@ -7,6 +7,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 export const MINUTES_PER_DAY = DAY / MINUTE;
+export const DAYS_PER_WEEK = 7;
 
 /** Takes a Date, an ISO string or milliseconds. */
 export const toMs = (instant) => new Date(instant).getTime();
@@ -20,6 +21,12 @@ export const addDays = (date, days) => dateOfDay(dayNumberOf(date) + days);
 
 /** 0 is Sunday. */
 export const weekdayOfDay = (dayNumber) => (dayNumber + 4) % 7;
+
+/** The dates from Monday to Sunday of the week that contains `date`. */
+export const listWeekDates = (date) => {
+  const daysSinceMonday = weekdayOfDay(dayNumberOf(date) - 1);
+  return Array.from({ length: DAYS_PER_WEEK }, (_unused, index) => addDays(date, index - daysSinceMonday));
+};
 
 /** The zone's name as the IANA database spells it, or null. */
 export const timeZoneNamed = (name) =>

@@ -12,6 +12,7 @@ const BOOKING = {
   timezone: "Europe/Madrid",
   personName: "Elena",
   staffName: "Lucía",
+  visitCount: 3,
   lines: [{ name: "Corte" }, { name: "Tinte" }],
   start: "2027-06-15T08:00:00Z",
 };

@@ -45,6 +45,9 @@ CREATE TABLE appointments (
     GENERATED ALWAYS AS (status = 'completed' AND price > 0 AND paid = 0 AND NOT no_charge) STORED,
   -- The client's rating. It is also counted in the business's rating_count and rating_stars.
   stars smallint CHECK (stars BETWEEN 1 AND 5),
+  -- Shared by the visits of a repeating booking.
+  series_id uuid,
+  interval_weeks smallint CHECK ((interval_weeks IS NULL) = (series_id IS NULL)),
   -- Counts changes of time and status.
   revision integer NOT NULL DEFAULT 0,
   -- When the next reminder falls due.
@@ -58,6 +61,7 @@ CREATE INDEX appointments_by_staff ON appointments (staff_id, starts_at) INCLUDE
 CREATE INDEX appointments_by_business ON appointments (business_id, starts_at);
 CREATE INDEX appointments_by_client ON appointments (client_id, starts_at) WHERE client_id IS NOT NULL;
 CREATE INDEX appointments_by_record ON appointments (client_record_id, starts_at);
+CREATE INDEX appointments_by_series ON appointments (series_id, starts_at) WHERE series_id IS NOT NULL;
 CREATE INDEX appointments_pending ON appointments (business_id, starts_at) WHERE status = 'pending';
 CREATE INDEX appointments_awaiting_payment ON appointments (business_id, starts_at, id) WHERE awaits_payment;
 CREATE INDEX appointments_to_remind ON appointments (remind_at) WHERE remind_at IS NOT NULL;

@@ -19,6 +19,7 @@ import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
 import { reminderRoutes } from "./reminders/routes.js";
 import { sendDueReminders } from "./reminders/sendDueReminders.js";
+import { seriesRoutes } from "./series/routes.js";
 import { serviceRoutes } from "./services/routes.js";
 import { announcePost } from "./showcase/announcePost.js";
 import { removeExpiredStories } from "./showcase/removePosts.js";
@@ -43,6 +44,7 @@ export const routes = [
   ...placeRoutes,
   ...reportRoutes,
   ...reminderRoutes,
+  ...seriesRoutes,
   ...serviceRoutes,
   ...showcaseRoutes,
   ...teamRoutes,

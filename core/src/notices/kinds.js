@@ -25,18 +25,22 @@ const toFollower = { side: "client", sound: "default", toggle: "follows" };
 
 export const NOTICE_KINDS = {
   business_booked: toClient,
+  business_series_booked: toClient,
   business_confirmed: toClient,
   business_moved: toClient,
   business_cancelled: toClient,
+  business_series_cancelled: toClient,
   request_lapsed: toClient,
 
   reminder_24h: reminder,
   reminder_2h: reminder,
 
   team_booked: toTeam,
+  team_series_booked: toTeam,
   team_requested: toTeam,
   team_moved: toTeam,
   team_cancelled: toTeam,
+  team_series_cancelled: toTeam,
   team_request_lapsed: toTeam,
 
   new_post: { ...toFollower, type: "new_post", target: ({ postId }) => paths.post(postId) },

@@ -19,6 +19,22 @@ export const noticeStrings = {
     team_moved: { title: "Booking moved", body: "%{person}: %{service} is now on %{when}, with %{staff}." },
     team_cancelled: { title: "Booking cancelled", body: "%{person}: %{service} with %{staff}, %{when}." },
     team_request_lapsed: { title: "Request lapsed", body: "Nobody answered %{person} about %{service} on %{when}." },
+    business_series_booked: {
+      title: "%{business} booked your regular visits",
+      body: "%{visitCount} visits for %{service} with %{staff}, starting %{when}.",
+    },
+    business_series_cancelled: {
+      title: "Bookings cancelled",
+      body: "%{business} cancelled %{visitCount} visits for %{service}, starting %{when}.",
+    },
+    team_series_booked: {
+      title: "New regular booking",
+      body: "%{person}: %{visitCount} visits for %{service} with %{staff}, starting %{when}.",
+    },
+    team_series_cancelled: {
+      title: "Bookings cancelled",
+      body: "%{person}: %{visitCount} visits for %{service}, starting %{when}.",
+    },
     new_post: { title: "New from %{business}", body: "Have a look at their latest work." },
     follow_accepted: { title: "%{business} accepted your request", body: "You can now see their posts and stories." },
     follow_request: { title: "Follow request", body: "%{person} wants to follow %{business}." },
@@ -43,6 +59,22 @@ export const noticeStrings = {
     team_moved: { title: "Cita cambiada", body: "%{person}: %{service} pasa al %{when}, con %{staff}." },
     team_cancelled: { title: "Cita cancelada", body: "%{person}: %{service} con %{staff}, el %{when}." },
     team_request_lapsed: { title: "Solicitud caducada", body: "Nadie respondió a %{person}: %{service}, el %{when}." },
+    business_series_booked: {
+      title: "%{business} te ha dado cita fija",
+      body: "%{visitCount} citas de %{service} con %{staff}, a partir del %{when}.",
+    },
+    business_series_cancelled: {
+      title: "Citas canceladas",
+      body: "%{business} ha cancelado %{visitCount} citas de %{service}, a partir del %{when}.",
+    },
+    team_series_booked: {
+      title: "Nueva cita fija",
+      body: "%{person}: %{visitCount} citas de %{service} con %{staff}, a partir del %{when}.",
+    },
+    team_series_cancelled: {
+      title: "Citas canceladas",
+      body: "%{person}: %{visitCount} citas de %{service}, a partir del %{when}.",
+    },
     new_post: { title: "Novedad de %{business}", body: "Echa un vistazo a su último trabajo." },
     follow_accepted: {
       title: "%{business} ha aceptado tu solicitud",
@@ -81,6 +113,22 @@ export const noticeStrings = {
     team_request_lapsed: {
       title: "Demande expirée",
       body: "Personne n’a répondu à %{person} : %{service}, le %{when}.",
+    },
+    business_series_booked: {
+      title: "%{business} a fixé vos prochains rendez-vous",
+      body: "%{service} avec %{staff} : %{visitCount} rendez-vous à partir du %{when}.",
+    },
+    business_series_cancelled: {
+      title: "Rendez-vous annulés",
+      body: "%{business} a annulé %{visitCount} rendez-vous (%{service}) à partir du %{when}.",
+    },
+    team_series_booked: {
+      title: "Nouveau rendez-vous récurrent",
+      body: "%{person} : %{visitCount} rendez-vous (%{service}) avec %{staff}, à partir du %{when}.",
+    },
+    team_series_cancelled: {
+      title: "Rendez-vous annulés",
+      body: "%{person} : %{visitCount} rendez-vous (%{service}) à partir du %{when}.",
     },
     new_post: { title: "Du nouveau chez %{business}", body: "Découvrez sa dernière réalisation." },
     follow_accepted: {

@@ -20,6 +20,7 @@ export const wordNotice = (locale, { kind, businessName, timezone, personName, p
     business: businessName,
     person: personDeleted ? t("deletedUser") : personName || t("walkIn"),
     staff: facts.staffName || t("deletedUser"),
+    visitCount: facts.visitCount,
     service: lines && visitName(lines),
     when: facts.start && wordMoment(locale, facts.start, timezone),
   };

@@ -41,3 +41,5 @@ export const rating = z.object({ stars: numeric(z.int().min(1).max(MOST_STARS)) 
 export const bookingList = z.object({ when: z.enum(["upcoming", "past"]).default("upcoming"), ...page });
 
 export const agendaSearch = z.object({ date });
+
+export const agendaWeekSearch = agendaSearch.extend({ staffId: id });

@@ -15,26 +15,56 @@ const NOTICES = {
   no_show: {},
 };
 
+// The kinds that replace those above when a notice covers several visits.
+const SERIES_NOTICES = {
+  booked: { client: "business_series_booked", team: "team_series_booked" },
+  cancelled: { client: "business_series_cancelled", team: "team_series_cancelled" },
+};
+
 const TAKES_A_SLOT = ["booked", "requested", "moved"];
 
-const present = (userIds) => [...new Set(userIds)].filter(Boolean);
+const toUniqueIds = (userIds) => [...new Set(userIds)].filter(Boolean);
 
-/** Tells everyone concerned, but for whoever made the change. `before` is the appointment as it stood. */
+const getAudiences = (appointment, before = appointment) => ({
+  client: toUniqueIds([appointment.clientId]),
+  team: toUniqueIds([appointment.ownerId, appointment.staffUserId, before.staffUserId]),
+});
+
+const excludeActor = ({ user }, userIds) => userIds.filter((userId) => userId !== user?.id);
+
+// A booking that is entered after its end only completes the records.
+const needsNotice = ({ now }, change, { end }) => change !== "booked" || toMs(end) > toMs(now);
+
+const publishChange = ({ publish }, change, appointment, audiences) => {
+  publish(appointmentChanged(toUniqueIds([...audiences.client, ...audiences.team]), appointment));
+  if (TAKES_A_SLOT.includes(change)) publish(slotTaken(appointment));
+};
+
+const sendNotice = (context, kind, userIds, { id, businessId, staffId, start }, facts) =>
+  notify(context, kind, { userIds, businessId, appointmentId: id, staffId, facts: { start, ...facts } });
+
+/** Publishes `change` and notifies every party except its author. `before` is the appointment before the change. */
 export const announce = async (context, change, appointment, before = appointment) => {
-  const { id, businessId, staffId, start } = appointment;
-  const audiences = {
-    client: present([appointment.clientId]),
-    team: present([appointment.ownerId, appointment.staffUserId, before.staffUserId]),
-  };
-
-  context.publish(appointmentChanged(present([...audiences.client, ...audiences.team]), appointment));
-  if (TAKES_A_SLOT.includes(change)) context.publish(slotTaken(appointment));
-
-  // Writing up a visit that is already over is book-keeping, not news.
-  if (change === "booked" && toMs(appointment.end) <= toMs(context.now)) return;
+  const audiences = getAudiences(appointment, before);
+  publishChange(context, change, appointment, audiences);
+  if (!needsNotice(context, change, appointment)) return;
 
   for (const [audience, kind] of Object.entries(NOTICES[change])) {
-    const userIds = audiences[audience].filter((userId) => userId !== context.user?.id);
-    await notify(context, kind, { userIds, businessId, appointmentId: id, staffId, facts: { start } });
+    await sendNotice(context, kind, excludeActor(context, audiences[audience]), appointment);
+  }
+};
+
+/** Like `announce` for `appointments` in start order. Each user gets one notice, for the visits that concern them. */
+export const announceSeries = async (context, change, appointments) => {
+  appointments.forEach((appointment) => publishChange(context, change, appointment, getAudiences(appointment)));
+  const visits = appointments.filter((appointment) => needsNotice(context, change, appointment));
+
+  for (const [audience, seriesKind] of Object.entries(SERIES_NOTICES[change])) {
+    const getUserIds = (visit) => excludeActor(context, getAudiences(visit)[audience]);
+    for (const userId of toUniqueIds(visits.flatMap(getUserIds))) {
+      const userVisits = visits.filter((visit) => getUserIds(visit).includes(userId));
+      const kind = userVisits.length > 1 ? seriesKind : NOTICES[change][audience];
+      await sendNotice(context, kind, [userId], userVisits[0], { visitCount: userVisits.length });
+    }
   }
 };

@@ -6,22 +6,27 @@ import { presentAppointment } from "./presentAppointment.js";
 import { ensureWalkInRecord, lockClientRecord } from "./queries.js";
 import { createAppointment, timesOf } from "./saveAppointment.js";
 
-/** Without a `clientRecordId`, the visit is a walk-in. */
-export const bookAsOwner = async (context, businessId, request) => {
-  const { db, now } = context;
-  const { serviceId, extraServiceIds, staffId, start, durationMin, clientRecordId, note } = request;
+export const loadRequestedVisit = async ({ db }, businessId, { serviceId, extraServiceIds, durationMin }) => {
+  const visit = visitFrom(await findServices(db, { businessId, withArchived: false }), [serviceId, ...extraServiceIds]);
+  return { ...visit, durationMin: durationMin ?? visit.durationMin };
+};
 
-  const usual = visitFrom(await findServices(db, { businessId, withArchived: false }), [serviceId, ...extraServiceIds]);
-  const visit = { ...usual, durationMin: durationMin ?? usual.durationMin };
+/** Locks the member and the client record for `request`. Without a `clientRecordId`, the visit is a walk-in. */
+export const claimManualBooking = async (context, businessId, request) => {
+  const { db, now } = context;
+  const { staffId, start, clientRecordId, note } = request;
+
+  const visit = await loadRequestedVisit(context, businessId, request);
   const warnings = await claimAsOwner(context, { businessId, staffId, ...timesOf(start, visit) });
 
-  const record = await (clientRecordId ? lockClientRecord : ensureWalkInRecord)(db, {
-    businessId,
-    clientRecordId,
-    now,
-  });
+  const lockRecord = clientRecordId ? lockClientRecord : ensureWalkInRecord;
+  const record = await lockRecord(db, { businessId, clientRecordId, now });
   if (!record) throw invalid({ clientRecordId: "invalid" });
 
-  const booking = { businessId, staffId, record, visit, start, status: "confirmed", note };
+  return { booking: { businessId, staffId, record, visit, start, status: "confirmed", note }, warnings };
+};
+
+export const bookAsOwner = async (context, businessId, request) => {
+  const { booking, warnings } = await claimManualBooking(context, businessId, request);
   return { ...presentAppointment(context, await createAppointment(context, booking)), warnings };
 };

@@ -36,6 +36,7 @@ export const presentAppointment = (context, row) => {
     status: row.status,
     cancelledBy: row.cancelledBy,
     note: row.note,
+    series: row.series,
     createdAt: row.createdAt,
   };
   if (parties.includes("client")) {

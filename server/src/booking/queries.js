@@ -1,10 +1,20 @@
 import { many, one } from "../db/statement.js";
 
+/** Appointment `later` is a confirmed visit that comes after appointment `a` in the same series. */
+export const FOLLOWS_IN_SERIES = `
+  later.series_id = a.series_id AND later.starts_at > a.starts_at AND later.id <> a.id AND later.status = 'confirmed'`;
+
+const SERIES = `
+  CASE WHEN a.series_id IS NOT NULL THEN json_build_object(
+    'id', a.series_id, 'intervalWeeks', a.interval_weeks,
+    'followingCount', (SELECT count(*) FROM appointments later WHERE ${FOLLOWS_IN_SERIES})
+  ) END`;
+
 /** What `presentAppointment` needs, for the appointments in `source`. */
 export const selectAppointments = (source = "appointments") => `
   SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
     a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.stars, a.revision, a.created_at,
-    a.paid, a.no_charge, a.awaits_payment,
+    a.paid, a.no_charge, a.awaits_payment, ${SERIES} AS series,
     m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
     c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
     b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,
@@ -37,16 +47,17 @@ export const lockLapsedRequests = many(`
 
 export const countFutureBookings = one(`
   SELECT count(*) FROM appointments
-  WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')`);
+  WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')
+    AND series_id IS NULL`);
 
 export const insertAppointment = one(`
   WITH saved AS (
     INSERT INTO appointments (
       business_id, client_id, client_record_id, staff_id, lines, price, starts_at, ends_at, blocked_until, status, note,
-      remind_at, created_at
+      series_id, interval_weeks, remind_at, created_at
     ) VALUES (
       $businessId, $clientId, $clientRecordId, $staffId, $lines, $price, $start, $end, $blockedUntil, $status, $note,
-      $remindAt, $now
+      $seriesId, $intervalWeeks, $remindAt, $now
     ) RETURNING *
   ) ${selectAppointments("saved")}`);
 

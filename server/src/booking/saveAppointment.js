@@ -2,7 +2,7 @@ import { nextReminderAt } from "@citrine/core/reminders";
 import { later, MINUTE } from "@citrine/core/time";
 
 import { Problem } from "../http/problem.js";
-import { announce } from "./announce.js";
+import { announce, announceSeries } from "./announce.js";
 import { insertAppointment, updateAppointment } from "./queries.js";
 
 // Every booking and every change to one goes through here, so reminders, notices and events always follow.
@@ -17,9 +17,8 @@ export const timesOf = (start, { durationMin, bufferMin }) => ({
   blockedUntil: later(start, (durationMin + bufferMin) * MINUTE),
 });
 
-export const createAppointment = async (context, { visit, record, start, ...details }) => {
-  const { db, now } = context;
-  const appointment = await insertAppointment(db, {
+const saveNewAppointment = ({ db, now }, { visit, record, start, ...details }) =>
+  insertAppointment(db, {
     ...details,
     ...timesOf(start, visit),
     clientId: record.userId,
@@ -29,15 +28,39 @@ export const createAppointment = async (context, { visit, record, start, ...deta
     remindAt: nextReminderAt({ start, status: details.status }, now),
     now,
   }).catch(refuseOverlap);
-  await announce(context, details.status === "pending" ? "requested" : "booked", appointment);
+
+const saveChangedAppointment = ({ db, now }, appointment) =>
+  updateAppointment(db, { ...appointment, remindAt: nextReminderAt(appointment, now) }).catch(refuseOverlap);
+
+export const createAppointment = async (context, booking) => {
+  const appointment = await saveNewAppointment(context, booking);
+  await announce(context, booking.status === "pending" ? "requested" : "booked", appointment);
   return appointment;
+};
+
+/** Saves `booking` at each of `starts`, with one notice for them all. */
+export const createAppointments = async (context, booking, starts) => {
+  const appointments = [];
+  for (const start of starts) appointments.push(await saveNewAppointment(context, { ...booking, start }));
+  await announceSeries(context, "booked", appointments);
+  return appointments;
 };
 
 /** `change` names it for `announce`. The appointment must be locked. */
 export const changeAppointment = async (context, before, change, fields) => {
-  const after = { ...before, ...fields };
-  const remindAt = nextReminderAt(after, context.now);
-  const appointment = await updateAppointment(context.db, { ...after, remindAt }).catch(refuseOverlap);
+  const appointment = await saveChangedAppointment(context, { ...before, ...fields });
   await announce(context, change, appointment, before);
   return appointment;
+};
+
+/** Cancels locked `visits` of one series on the business's behalf, with one notice for them all. */
+export const cancelAppointments = async (context, visits) => {
+  const appointments = [];
+  for (const visit of visits) {
+    appointments.push(
+      await saveChangedAppointment(context, { ...visit, status: "cancelled", cancelledBy: "business" }),
+    );
+  }
+  await announceSeries(context, "cancelled", appointments);
+  return appointments;
 };
