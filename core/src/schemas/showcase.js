@@ -25,7 +25,7 @@ export const newPost = postDetails
 export const postDraft = postDetails.extend({
   photos: z
     .array(z.looseObject({ uri: z.string() }))
-    .min(1)
+    .min(1, "photo_required")
     .max(PHOTOS_PER_KIND.post),
 });
 
