@@ -10,3 +10,6 @@ export const jpegBytes = (width, height) => plainImage(width, height).jpeg().toB
 
 /** Uploads a small JPEG as `person`, and gives its address. */
 export const uploadPicture = async (person) => (await person.post("/media", fileForm(await jpegBytes()))).url;
+
+/** Downloads an image as `person`, and gives sharp's metadata of it. */
+export const fetchImageMetadata = async (person, url) => sharp(await person.get(url)).metadata();

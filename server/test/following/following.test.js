@@ -107,3 +107,24 @@ test("of a muted business's post, story and cancellation, only the cancellation 
   await client.delete(`${path}/mute`);
   assert.equal((await client.get("/feed")).items.length, 1);
 });
+
+test("going private hides earlier posts from everyone but the current followers", async () => {
+  const { salon, owner, path, client: follower, follow } = await setScene();
+  const nonFollower = await signUp(server);
+  await Promise.all([publish(salon), follower.put(follow)]);
+  await owner.patch(path, { isPrivate: true });
+
+  assert.equal((await follower.get(`${path}/posts`)).items.length, 1);
+  assert.equal((await nonFollower.get(`${path}/posts`)).items.length, 0);
+});
+
+test("a client record is marked as blocked only at the business that blocked its account", async () => {
+  const { salon, client } = await setScene();
+  const otherSalon = await openSalon(server);
+  await salon.book(client, "09:00");
+  await otherSalon.book(client, "11:00");
+  await salon.owner.put(`${salon.path}/blocks/${client.id}`);
+
+  const isBlockedAt = async ({ owner, path }) => (await owner.get(`${path}/clients`)).items[0].blocked;
+  assert.deepEqual([await isBlockedAt(salon), await isBlockedAt(otherSalon)], [true, false]);
+});

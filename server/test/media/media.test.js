@@ -1,18 +1,16 @@
 import assert from "node:assert/strict";
+import { readdirSync } from "node:fs";
 import { test } from "node:test";
 
 import { LIMITS } from "@citrine/core/limits";
 import { callerFor, fileForm } from "@citrine/dev/kit/caller.js";
 import { signUp } from "@citrine/dev/kit/people.js";
-import { jpegBytes, plainImage, uploadPicture } from "@citrine/dev/kit/pictures.js";
+import { fetchImageMetadata, jpegBytes, plainImage, uploadPicture } from "@citrine/dev/kit/pictures.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
-import sharp from "sharp";
 
 import { serverForTests } from "../support/server.js";
 
 const server = await serverForTests();
-
-const stored = async (person, url) => sharp(await person.get(url)).metadata();
 
 test("a photo taken sideways is stored upright within 2048 px, without its metadata, with a thumbnail", async () => {
   const person = await signUp(server);
@@ -21,19 +19,20 @@ test("a photo taken sideways is stored upright within 2048 px, without its metad
     .withExifMerge({ IFD3: { GPSLatitudeRef: "N" } });
   const { url } = await person.post("/media", fileForm(await photo.jpeg().toBuffer()));
 
-  const { width, height, exif, orientation } = await stored(person, url);
+  const { width, height, exif, orientation } = await fetchImageMetadata(person, url);
   assert.deepEqual([width, height, exif, orientation], [1536, 2048, undefined, undefined]);
-  assert.equal((await stored(person, `${url}?size=thumb`)).height, 480);
+  assert.equal((await fetchImageMetadata(person, `${url}?size=thumb`)).height, 480);
 });
 
 test("a small picture is not enlarged, and one made for print is stored in screen colours", async () => {
   const person = await signUp(server);
   const { url } = await person.post("/media", fileForm(await plainImage().toColourspace("cmyk").jpeg().toBuffer()));
-  const { width, space } = await stored(person, url);
+  const { width, space } = await fetchImageMetadata(person, url);
   assert.deepEqual([width, space], [64, "srgb"]);
 });
 
-test("an upload that is no usable JPEG is refused with the reason", async () => {
+test("an upload that is no usable JPEG is refused with the reason, and leaves nothing on disk", async () => {
+  const fileNamesBefore = readdirSync(server.settings.MEDIA_DIR);
   const person = await signUp(server);
   const whole = await jpegBytes(800, 600);
   const cases = [
@@ -49,6 +48,7 @@ test("an upload that is no usable JPEG is refused with the reason", async () => 
     const { status, code } = await person.attempt.post("/media", body);
     assert.deepEqual([status, code], refusal);
   }
+  assert.deepEqual(readdirSync(server.settings.MEDIA_DIR), fileNamesBefore);
 });
 
 test("a picture of exactly 5 MB is taken", async () => {
