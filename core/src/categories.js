@@ -10,3 +10,42 @@ export const CATEGORIES = [
   "massage",
   "other",
 ];
+
+export const CATEGORY_NAMES = {
+  en: {
+    hair: "Hair",
+    barber: "Barber",
+    nails: "Nails",
+    beauty: "Beauty",
+    brows_lashes: "Brows and lashes",
+    makeup: "Make-up",
+    tattoo: "Tattoo",
+    piercing: "Piercing",
+    massage: "Massage",
+    other: "Other",
+  },
+  es: {
+    hair: "Peluquería",
+    barber: "Barbería",
+    nails: "Uñas",
+    beauty: "Estética",
+    brows_lashes: "Cejas y pestañas",
+    makeup: "Maquillaje",
+    tattoo: "Tatuajes",
+    piercing: "Piercing",
+    massage: "Masajes",
+    other: "Otros",
+  },
+  fr: {
+    hair: "Coiffure",
+    barber: "Barbier",
+    nails: "Ongles",
+    beauty: "Esthétique",
+    brows_lashes: "Cils et sourcils",
+    makeup: "Maquillage",
+    tattoo: "Tatouage",
+    piercing: "Piercing",
+    massage: "Massage",
+    other: "Autre",
+  },
+};

@@ -44,3 +44,11 @@ export const formatsFor = (locale) => FORMATS[locale];
 
 /** Spanish and French write days and months in lower case, except to open a line. */
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Formats minutes as "1 h 30 min", with the `common.hours` and `common.minutes` strings of `t`. */
+export const formatDuration = (t, totalMinutes) => {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  const parts = [hours && t("common.hours", { hours }), (minutes || !hours) && t("common.minutes", { minutes })];
+  return parts.filter(Boolean).join(" ");
+};

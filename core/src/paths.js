@@ -12,3 +12,14 @@ export const paths = {
   setUpBusiness: () => "/set-up-business",
   joinTeam: () => "/join",
 };
+
+// Web pages of the server that the app opens in the browser.
+export const LEGAL_PATHS = {
+  terms: "/terms",
+  privacy: "/privacy",
+  contact: "/contact",
+  deleteAccount: "/delete-account",
+};
+
+// Not under /b/, whose links the phone hands to the app.
+export const getPosterPath = (businessId) => `/poster/${businessId}`;

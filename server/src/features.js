@@ -14,6 +14,8 @@ import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
 import { removeUnusedMedia } from "./media/removeUnusedMedia.js";
 import { mediaRoutes } from "./media/routes.js";
+import { consolePages } from "./moderation/console/pages.js";
+import { deleteExpiredModeratorSessions } from "./moderation/moderators/sessions.js";
 import { reportRoutes } from "./moderation/routes.js";
 import { noticeRoutes } from "./notices/routes.js";
 import { placeRoutes } from "./places/routes.js";
@@ -21,12 +23,15 @@ import { reminderRoutes } from "./reminders/routes.js";
 import { sendDueReminders } from "./reminders/sendDueReminders.js";
 import { seriesRoutes } from "./series/routes.js";
 import { serviceRoutes } from "./services/routes.js";
+import { sharingPages } from "./sharing/pages.js";
+import { sharingRoutes } from "./sharing/routes.js";
 import { announcePost } from "./showcase/announcePost.js";
 import { removeExpiredStories } from "./showcase/removePosts.js";
 import { showcaseRoutes } from "./showcase/routes.js";
 import { forgetPastClashes } from "./team/affectedBookings.js";
 import { forgetOldInviteTries } from "./team/invites.js";
 import { teamRoutes } from "./team/routes.js";
+import { legalPages } from "./web/legalPages.js";
 
 export const routes = [
   healthRoute,
@@ -46,9 +51,13 @@ export const routes = [
   ...reminderRoutes,
   ...seriesRoutes,
   ...serviceRoutes,
+  ...sharingRoutes,
   ...showcaseRoutes,
   ...teamRoutes,
 ];
+
+/** The HTML pages, declared with web/page.js. */
+export const pages = [...consolePages, ...legalPages, ...sharingPages];
 
 /** Queued work by name, each `(context, payload)`. A task that throws is tried again. */
 export const tasks = { announcePost };
@@ -59,6 +68,7 @@ export const sweeps = [
   lapseRequests,
   forgetOldCodes,
   forgetIdleSessions,
+  deleteExpiredModeratorSessions,
   forgetOldReplies,
   forgetOldInviteTries,
   forgetPastClashes,

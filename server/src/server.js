@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 
 import { migrate } from "./db/migrate.js";
-import { routes, sweeps, tasks } from "./features.js";
+import { pages, routes, sweeps, tasks } from "./features.js";
 import { createApi } from "./http/api.js";
 import { runSweeps, startWorker } from "./jobs/worker.js";
 import { startBus } from "./realtime/bus.js";
@@ -20,7 +20,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
   // What every use case takes first. A request adds its `user`; a transaction replaces `db` and `publish`.
   const newContext = () => ({ ...world, publish: bus.publish, now: clock.now(), user: null });
 
-  const httpServer = createServer(mount(createApi(routes, newContext)));
+  const httpServer = createServer(mount(createApi({ routes, pages }, newContext)));
   const sockets = serveSockets(httpServer, bus, newContext);
   const worker = await startWorker({ tasks, sweeps }, newContext);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");

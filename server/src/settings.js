@@ -1,10 +1,15 @@
 import { resolve } from "node:path";
 
+import { commaList } from "@citrine/core/schemas/fields";
 import express from "express";
 import * as z from "zod";
 
 const wholeNumber = z.coerce.number().int().min(0);
 const webAddress = z.url({ protocol: /^https?$/ });
+const sha256Fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/);
 
 const isProxyList = (list) => {
   try {
@@ -39,6 +44,20 @@ const SETTINGS = z.object({
     .default("loopback")
     .describe("the proxies' addresses, or how many stand in front"),
   RATE_LIMIT_PER_MINUTE: wholeNumber.min(1).default(600).describe("how many requests a user may make in a minute"),
+  OPERATOR_NAME: z.string().optional().describe("the legal name of whoever runs this server"),
+  OPERATOR_ADDRESS: z.string().optional().describe("the operator's postal address"),
+  OPERATOR_EMAIL: z.email().optional().describe("the e-mail address at which users reach the operator"),
+  APP_STORE_URL: webAddress.optional().describe("the URL of the app in the App Store"),
+  PLAY_STORE_URL: webAddress.optional().describe("the URL of the app in Google Play"),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/)
+    .optional()
+    .describe("the Apple team ID and bundle identifier, such as ABCDE12345.com.example.citrine"),
+  ANDROID_PACKAGE: z.string().optional().describe("the Android package name, such as com.example.citrine"),
+  ANDROID_CERT_SHA256: commaList(z.array(sha256Fingerprint))
+    .optional()
+    .describe("the signing certificates' SHA-256 fingerprints (AB:CD:…), separated by commas"),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"])
     .default("info")

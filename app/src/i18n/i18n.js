@@ -1,4 +1,4 @@
-import { capitalise, formatsFor } from "@citrine/core/format";
+import { capitalise, formatDuration, formatsFor } from "@citrine/core/format";
 import { LOCALES } from "@citrine/core/locales";
 import { dayNumberOf } from "@citrine/core/time";
 import { createTranslator } from "@citrine/core/translator";
@@ -15,12 +15,7 @@ const createI18n = (locale) => {
 
   const format = {
     ...basic,
-    duration: (totalMinutes) => {
-      const hours = Math.floor(totalMinutes / 60);
-      const minutes = totalMinutes % 60;
-      const parts = [hours && t("common.hours", { hours }), (minutes || !hours) && t("common.minutes", { minutes })];
-      return parts.filter(Boolean).join(" ");
-    },
+    duration: (totalMinutes) => formatDuration(t, totalMinutes),
     distance: (km) => t("common.kilometres", { km: basic.number(Math.max(km, 0.1)) }),
     /** "Thu 17 Jun, 16:30". */
     moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,

@@ -23,6 +23,11 @@ const reminder = { ...toClient, type: "reminder", toggle: "reminders" };
 
 const toFollower = { side: "client", sound: "default", toggle: "follows" };
 
+const moderation = { type: "moderation", sound: "default", toggle: null };
+const toReporter = { ...moderation, side: "client", target: paths.notifications };
+const toAuthor = { ...moderation, side: "work", target: ({ targetId }) => paths.post(targetId) };
+const toReportedOwner = { ...toAuthor, target: ({ businessId }) => paths.business(businessId) };
+
 export const NOTICE_KINDS = {
   business_booked: toClient,
   business_series_booked: toClient,
@@ -42,6 +47,15 @@ export const NOTICE_KINDS = {
   team_cancelled: toTeam,
   team_series_cancelled: toTeam,
   team_request_lapsed: toTeam,
+
+  post_hidden: toAuthor,
+  post_restored: toAuthor,
+  story_hidden: toAuthor,
+  story_restored: toAuthor,
+  business_hidden: toReportedOwner,
+  business_restored: toReportedOwner,
+  report_actioned: toReporter,
+  report_reviewed: toReporter,
 
   new_post: { ...toFollower, type: "new_post", target: ({ postId }) => paths.post(postId) },
   follow_accepted: { ...toFollower, type: "follow_accepted", target: ({ businessId }) => paths.business(businessId) },

@@ -1,5 +1,8 @@
+import { moderationStrings } from "./moderationStrings.js";
+
 export const noticeStrings = {
   en: {
+    ...moderationStrings.en,
     when: "%{day} at %{time}",
     deletedUser: "Deleted user",
     walkIn: "Walk-in",
@@ -40,6 +43,7 @@ export const noticeStrings = {
     follow_request: { title: "Follow request", body: "%{person} wants to follow %{business}." },
   },
   es: {
+    ...moderationStrings.es,
     when: { one: "%{day} a la %{time}", other: "%{day} a las %{time}" },
     deletedUser: "Usuario eliminado",
     walkIn: "Sin cita",
@@ -83,6 +87,7 @@ export const noticeStrings = {
     follow_request: { title: "Solicitud de seguimiento", body: "%{person} quiere seguir a %{business}." },
   },
   fr: {
+    ...moderationStrings.fr,
     when: "%{day} à %{time}",
     deletedUser: "Utilisateur supprimé",
     walkIn: "Sans rendez-vous",

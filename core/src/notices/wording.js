@@ -21,6 +21,7 @@ export const wordNotice = (locale, { kind, businessName, timezone, personName, p
     person: personDeleted ? t("deletedUser") : personName || t("walkIn"),
     staff: facts.staffName || t("deletedUser"),
     visitCount: facts.visitCount,
+    reason: facts.reason && t(`moderationReasons.${facts.reason}`),
     service: lines && visitName(lines),
     when: facts.start && wordMoment(locale, facts.start, timezone),
   };

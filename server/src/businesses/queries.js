@@ -22,6 +22,10 @@ export const findBusiness = one(`
     b.hide_address AND EXISTS (
       SELECT FROM appointments WHERE client_id = $viewerId AND business_id = b.id AND status = 'confirmed'
     ) AS viewer_is_expected,
+    EXISTS (SELECT FROM reports WHERE reporter_id = $viewerId AND target_id = b.id) AND NOT EXISTS (
+      SELECT FROM appointments WHERE client_id = $viewerId AND business_id = b.id AND status IN ('pending', 'confirmed')
+        AND ends_at > $now
+    ) AS is_hidden_by_report,
     CASE WHEN b.owner_id = $viewerId THEN ${HAS_TAKINGS} END AS currency_fixed
   FROM businesses b
   WHERE b.id = $businessId`);

@@ -10,6 +10,9 @@ export const requireKnownBusiness = async ({ db, user }, businessId) =>
   knownTo(user, await findListing(db, { businessId }));
 
 export const readBusiness = async (context, businessId) => {
-  const { db, user } = context;
-  return presentBusiness(context, knownTo(user, await findBusiness(db, { businessId, viewerId: user?.id })));
+  const { db, user, now } = context;
+  const business = knownTo(user, await findBusiness(db, { businessId, viewerId: user?.id, now }));
+  // A reporter keeps access only while they have an upcoming booking to manage.
+  found(!business.isHiddenByReport || workplaceOf(user, businessId));
+  return presentBusiness(context, business);
 };

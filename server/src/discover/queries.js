@@ -3,6 +3,7 @@ import { EARTH_RADIUS_KM } from "@citrine/core/distance";
 import { MEMBER_CALENDAR, MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
 import { BUSINESS_COLUMNS } from "../businesses/queries.js";
 import { many } from "../db/statement.js";
+import { notReportedByViewer } from "../showcase/visibility.js";
 
 // The haversine formula, with cosines: PostgreSQL refuses the square of a tiny sine as an underflow.
 const DISTANCE_KM = `
@@ -26,6 +27,7 @@ const nearestWhere = (condition) =>
           SELECT id, ${DISTANCE_KM} AS km FROM businesses
           WHERE listed AND geohash >= cell AND geohash < cell || '~'
             AND ($category::text IS NULL OR category = $category) AND ${condition}
+            AND ${notReportedByViewer("id")}
           OFFSET 0
         ) AS candidate
       WHERE km <= ($radii::float8[])[ring + 1] AND ($afterKm::float8 IS NULL OR (km, id) > ($afterKm, $afterId))

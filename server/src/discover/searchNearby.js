@@ -45,7 +45,7 @@ const freePage = async (context, { after: pageStart, limit, freeOn, ...search })
 };
 
 export const searchNearby = async (context, { q = "", cursor, ...filters }) => {
-  const search = { ...filters, words: wordsOf(q), after: readCursor(cursor, CURSOR) };
+  const search = { ...filters, viewerId: context.user?.id, words: wordsOf(q), after: readCursor(cursor, CURSOR) };
   const { items, nextCursor } = await (search.freeOn ? freePage : nearestPage)(context, search);
   return { items: items.map((row) => presentCard(context, row)), nextCursor };
 };

@@ -1,8 +1,9 @@
 import express from "express";
 import helmet from "helmet";
 
+import { createSite } from "../web/createSite.js";
 import { endpoint } from "./endpoint.js";
-import { Problem } from "./problem.js";
+import { asProblem, Problem } from "./problem.js";
 import { createRateLimit } from "./rateLimit.js";
 
 // The route's pattern is logged, never the address, headers or body, which can hold tokens, codes and positions.
@@ -20,11 +21,6 @@ const keepOutOfCaches = (_request, response, next) => {
   next();
 };
 
-const asProblem = (error) => {
-  if (error instanceof Problem) return error;
-  return new Problem(error instanceof URIError ? "unreadable_request" : "internal");
-};
-
 const answerError = (log) => (error, request, response, _next) => {
   const { status, code, message, fields, retryAfterSeconds } = asProblem(error);
   if (status >= 500) log.error({ err: error, route: request.route?.path }, "request failed");
@@ -33,13 +29,14 @@ const answerError = (log) => (error, request, response, _next) => {
   response.status(status).json({ error: { code, message, fields } });
 };
 
-export const createApi = (routes, newContext) => {
+export const createApi = ({ routes, pages }, newContext) => {
   const { settings, log } = newContext();
   const countRequest = createRateLimit(settings.RATE_LIMIT_PER_MINUTE);
   const api = express().set("trust proxy", settings.TRUST_PROXY).set("etag", false).disable("x-powered-by");
 
   api.use(logRequests(log), helmet(), keepOutOfCaches);
   for (const route of routes) api[route.method.toLowerCase()](route.path, endpoint(route, newContext, countRequest));
+  api.use(createSite(pages, newContext, countRequest));
   api.use((_request, _response, next) => next(new Problem("not_found")), answerError(log));
   return api;
 };

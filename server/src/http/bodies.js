@@ -7,6 +7,7 @@ import multer from "multer";
 import { invalid, Problem } from "./problem.js";
 
 const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+const parseForm = promisify(express.urlencoded({ limit: LIMITS.jsonBytes }));
 
 const refuseOtherTypes = (request, type) => {
   if (request.is(type) === false && request.headers["content-length"] !== "0") {
@@ -23,6 +24,11 @@ export const readJson = async (request, response) => {
   });
   if (request.body === undefined) refuseOtherTypes(request, "application/json");
 };
+
+export const readForm = (request, response) =>
+  parseForm(request, response).catch(({ status }) => {
+    throw new Problem(status === 413 ? "too_large" : "unreadable_request");
+  });
 
 export const uploadReader = (fileSize) => {
   const limits = { fileSize, files: 1, fields: 10, fieldSize: LIMITS.jsonBytes };

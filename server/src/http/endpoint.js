@@ -1,19 +1,17 @@
-import { id } from "@citrine/core/schemas/fields";
-
 import { userOfToken } from "../accounts/sessions.js";
 import { requireAccess } from "../businesses/access.js";
 import { transact } from "../db/transact.js";
 import { readJson, uploadReader } from "./bodies.js";
 import { createOnce } from "./idempotency.js";
 import { networkOf } from "./network.js";
-import { found, parseInput, Problem } from "./problem.js";
+import { parseId, parseInput, Problem } from "./problem.js";
 
 const bearerToken = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
 
 const readParams = (route, request) => {
   const params = { ...request.params };
   for (const name in params) {
-    if (name.endsWith("Id")) params[name] = found(id.safeParse(params[name]).data);
+    if (name.endsWith("Id")) params[name] = parseId(params[name]);
   }
   return route.params ? { ...params, ...parseInput(route.params, params) } : params;
 };

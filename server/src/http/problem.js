@@ -1,5 +1,5 @@
 import { ERRORS } from "@citrine/core/errors";
-import { fieldErrors } from "@citrine/core/schemas/fields";
+import { fieldErrors, id } from "@citrine/core/schemas/fields";
 
 /** A refusal from the catalogue in core. Any other error is answered as a 500 that says nothing. */
 export class Problem extends Error {
@@ -9,6 +9,11 @@ export class Problem extends Error {
     Object.assign(this, { code, status, fields, retryAfterSeconds });
   }
 }
+
+export const asProblem = (error) => {
+  if (error instanceof Problem) return error;
+  return new Problem(error instanceof URIError ? "unreadable_request" : "internal");
+};
 
 /** A 400 from `{field: code}`. */
 export const invalid = (fields) =>
@@ -25,6 +30,9 @@ export const found = (record) => {
   if (!record) throw new Problem("not_found");
   return record;
 };
+
+/** Returns the UUID in a path parameter, or throws a 404. */
+export const parseId = (value) => found(id.safeParse(value).data);
 
 export const refuseAtLimit = (count, limit, what) => {
   if (count >= limit) throw new Problem("limit_reached", { message: `The limit is ${limit} ${what}.` });

@@ -1,0 +1,13 @@
+import { LEGAL_PATHS } from "@citrine/core/paths";
+
+import { getPage } from "./page.js";
+
+const getOperator = ({ OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL, MAIL_FROM, PUBLIC_URL }) => ({
+  name: OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname,
+  address: OPERATOR_ADDRESS,
+  email: OPERATOR_EMAIL ?? /[^\s<]*@[^\s>]*/.exec(MAIL_FROM)[0],
+});
+
+export const legalPages = Object.entries(LEGAL_PATHS).map(([documentName, path]) =>
+  getPage(path, ({ settings }) => ({ view: "legal", documentName, operator: getOperator(settings) })),
+);
