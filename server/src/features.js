@@ -12,6 +12,7 @@ import { exportRoutes } from "./exports/routes.js";
 import { followingRoutes } from "./following/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
+import { insightRoutes } from "./insights/routes.js";
 import { removeUnusedMedia } from "./media/removeUnusedMedia.js";
 import { mediaRoutes } from "./media/routes.js";
 import { consolePages } from "./moderation/console/pages.js";
@@ -44,6 +45,7 @@ export const routes = [
   ...discoverRoutes,
   ...exportRoutes,
   ...followingRoutes,
+  ...insightRoutes,
   ...mediaRoutes,
   ...noticeRoutes,
   ...placeRoutes,

@@ -1,6 +1,6 @@
 import { pipeline } from "node:stream/promises";
 
-import { dateIn } from "@citrine/core/time";
+import { dateIn, minuteOfDayIn, timeOfMinute } from "@citrine/core/time";
 import Papa from "papaparse";
 
 import { markLiteral } from "./literalText.js";
@@ -19,6 +19,9 @@ export const csvFile = ({ locale, country, timezone }, { name, columns, batches 
     text: markLiteral,
     number: (value) => String(value).replace(".", decimalMark),
     date: (instant) => dateIn(timezone, instant),
+    time: (instant) => timeOfMinute(minuteOfDayIn(timezone, instant)),
+    dateTime: (instant) => `${kinds.date(instant)} ${kinds.time(instant)}`,
+    dayKey: String,
   };
 
   const cellsOf = (row) =>

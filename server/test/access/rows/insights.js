@@ -1,0 +1,3 @@
+import { OWNER, row } from "../row.js";
+
+export const rows = [row("GET /businesses/:businessId/insights", OWNER)];
