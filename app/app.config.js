@@ -2,9 +2,11 @@
 const path = require("node:path");
 
 const permissionTexts = require("./config/permissionTexts");
+const withoutRemotePush = require("./config/withoutRemotePush");
 const { version } = require("./package.json");
 
 const BRAND_BLUE = "#455cb0";
+const NOTIFICATION_SOUNDS = ["citrine_appointment.wav", "citrine_business.wav"];
 const LANGUAGES = Object.keys(permissionTexts);
 
 // Each plugin declares these permissions unless it is told not to.
@@ -71,13 +73,22 @@ module.exports = ({ projectRoot }) => {
         monochromeImage: asset("monochrome-icon.png"),
       },
       // WRITE_EXTERNAL_STORAGE stays: up to Android 9, the picker won't take a photo without it.
-      blockedPermissions: ["android.permission.READ_EXTERNAL_STORAGE", "android.permission.SYSTEM_ALERT_WINDOW"],
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "com.google.android.c2dm.permission.RECEIVE",
+      ],
     },
     web: { favicon: asset("favicon.png") },
     plugins: [
+      withoutRemotePush,
       ...PLUGINS_WITHOUT_UNUSED_PERMISSIONS,
+      "expo-background-task",
       ["expo-localization", { supportedLocales: LANGUAGES }],
-      ["expo-notifications", { icon: asset("notification-icon.png"), color: BRAND_BLUE }],
+      [
+        "expo-notifications",
+        { icon: asset("notification-icon.png"), color: BRAND_BLUE, sounds: NOTIFICATION_SOUNDS.map(asset) },
+      ],
       ["expo-splash-screen", { image: asset("splash.png"), imageWidth: 160, backgroundColor: BRAND_BLUE }],
       ["react-native-maps", { androidGoogleMapsApiKey: mapsKey }],
       ...(hasFirebase ? FIREBASE_PLUGINS : []),

@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import App from "./src/App";
+import { defineBackgroundTask } from "./src/gateways/backgroundTask";
 import { config } from "./src/gateways/config";
 import { createCrashReports } from "./src/gateways/crashReports";
 import { device } from "./src/gateways/device";
@@ -12,15 +13,22 @@ import { links } from "./src/gateways/links";
 import { location } from "./src/gateways/location";
 import { createMap } from "./src/gateways/map";
 import { createNetwork } from "./src/gateways/network";
+import { createNotifier } from "./src/gateways/notifier";
+import { createSocketPush } from "./src/gateways/push";
 import { scanner } from "./src/gateways/scanner";
 import { sharing } from "./src/gateways/sharing";
 import { createSplash } from "./src/gateways/splash";
 import { storage } from "./src/gateways/storage";
 import { tokenStore } from "./src/gateways/tokenStore";
+import { syncInBackground } from "./src/notifications/syncInBackground";
+
+const crashReports = createCrashReports();
 
 const gateways = {
+  backgroundTask: defineBackgroundTask(() => syncInBackground(gateways), crashReports),
   config,
-  crashReports: createCrashReports(),
+  crashReports,
+  createPush: createSocketPush,
   device,
   draftPhotos,
   files,
@@ -30,6 +38,7 @@ const gateways = {
   location,
   map: createMap(),
   network: createNetwork(config.apiUrl),
+  notifier: createNotifier(),
   scanner,
   sharing,
   splash: createSplash(),

@@ -2,5 +2,6 @@
 export const keysOfPhone = (name = "a") => ({
   token: `${name}/token`,
   handset: `${name}/handset`,
+  notifier: `${name}/notifier`,
   stored: (key) => `${name}/storage/${key}`,
 });

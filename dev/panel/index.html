@@ -34,6 +34,7 @@
         <form id="handset" class="controls">
           <select name="position" aria-label="Position"></select>
           <label><input name="mapFails" type="checkbox" /> The map fails</label>
+          <label><input name="notificationsDenied" type="checkbox" /> Notifications denied</label>
         </form>
       </section>
       <section class="grows" tabindex="0" aria-label="Outbox">

@@ -6,16 +6,21 @@ import { expect, test as base } from "@playwright/test";
 // The browser logs every refused request, and react-native-modal listens for Android's back button.
 const EXPECTED_IN_CONSOLE = /^Failed to load resource|^WebSocket connection to|^BackHandler is not supported/;
 
+// A notification banner would cover the header's buttons.
+const DEFAULT_HANDSET = { doNotDisturb: true };
+
 const savedOnPhone = async (person, handset) => {
   const keys = keysOfPhone();
   const session = person && {
     [keys.token]: person.token,
     [keys.stored("session")]: JSON.stringify({ user: await person.get("/me") }),
   };
-  return Object.entries({ [keys.handset]: JSON.stringify(handset), ...session }).map(([name, value]) => ({
-    name,
-    value,
-  }));
+  return Object.entries({ [keys.handset]: JSON.stringify({ ...DEFAULT_HANDSET, ...handset }), ...session }).map(
+    ([name, value]) => ({
+      name,
+      value,
+    }),
+  );
 };
 
 export const test = base.extend({

@@ -8,6 +8,8 @@ export const notificationsApi = api.injectEndpoints({
       providesTags: ["Notices"],
     }),
     unreadNotices: build.query({ query: () => get("/notifications/unread"), providesTags: ["Notices"] }),
+    // "Notices" is also invalidated by a change of language or of the reminders toggle.
+    reminders: build.query({ query: () => get("/me/reminders"), providesTags: ["Appointments", "Notices"] }),
     markNoticeRead: build.mutation({
       query: (noticeId) => post(`/notifications/${noticeId}/read`),
       invalidatesTags: ["Notices"],
@@ -19,4 +21,5 @@ export const notificationsApi = api.injectEndpoints({
   }),
 });
 
-export const { useNoticesInfiniteQuery, useUnreadNoticesQuery, useMarkNoticesReadMutation } = notificationsApi;
+export const { useNoticesInfiniteQuery, useUnreadNoticesQuery, useRemindersQuery, useMarkNoticesReadMutation } =
+  notificationsApi;

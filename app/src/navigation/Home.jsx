@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { useWorkplace } from "../hooks";
+import { useNotificationSync } from "../notifications/useNotificationSync";
 import OfflinePrefetch from "./OfflinePrefetch";
 import * as screens from "./screens/tabs";
 import TabBar from "./TabBar/TabBar";
@@ -21,6 +22,7 @@ const Home = () => {
   const tabs = workplace ? workTabs : TAB_SETS.client;
   usePendingPath();
   useLeftTeamNotice();
+  useNotificationSync();
 
   return (
     <>

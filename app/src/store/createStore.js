@@ -10,19 +10,22 @@ import { followEvents } from "./followEvents";
 import { followLinks } from "./followLinks";
 import { keepSession } from "./keepSession";
 import leftTeam, { forgetLeftTeam } from "./leftTeam";
+import { listenForNotifications } from "./listenForNotifications";
+import notificationPermission from "./notificationPermission";
 import { persistOfflineCache } from "./offlineCache";
 import { persistDrafts } from "./persistDrafts";
 import { resumeOpening } from "./resumeOpening";
 import session from "./session";
 import { watchConnection } from "./watchConnection";
 
-const SLICES = [api, connection, drafts, leftTeam, session];
+const SLICES = [api, connection, drafts, leftTeam, notificationPermission, session];
 
-// Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket}` and may return its clean-up.
+// Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket, push}` and may return its clean-up.
 const BACKGROUND_WORK = [
   followEvents,
   followLinks,
   forgetLeftTeam,
+  listenForNotifications,
   persistOfflineCache,
   persistDrafts,
   resumeOpening,
@@ -32,8 +35,9 @@ const BACKGROUND_WORK = [
 
 /** The store, and `start`, which begins its background work and returns the function that ends it. */
 export const createStore = (gateways) => {
-  const { config, crashReports, device, WebSocket } = gateways;
-  const extra = { gateways, http: createHttp(config.apiUrl), socket: createSocket(config.apiUrl, WebSocket) };
+  const { config, crashReports, createPush, device, WebSocket } = gateways;
+  const socket = createSocket(config.apiUrl, WebSocket);
+  const extra = { gateways, http: createHttp(config.apiUrl), socket, push: createPush(socket, gateways) };
   const listeners = createListenerMiddleware({ onError: (error) => crashReports.record(error) });
   const guestLocale = device.languages().find((language) => LOCALES.includes(language)) ?? DEFAULT_LOCALE;
 

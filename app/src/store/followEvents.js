@@ -11,7 +11,6 @@ const STALE_AFTER = {
   cash_changed: ["Cash", "Appointments"],
   follow_changed: ["Business", "Follows", "Posts", "Notices"],
   slot_taken: ["Slots"],
-  notification: ["Notices"],
 };
 
 /** Holds the socket open while someone is signed in, and refetches what its events change. */

@@ -80,6 +80,28 @@ describe("native projects made with only the server's address", () => {
     ]);
   });
 
+  for (const fileName of ["citrine_appointment.wav", "citrine_business.wav"]) {
+    test(`both projects bundle ${fileName}`, () => {
+      const source = readFileSync(path.join(APP, "src/assets", fileName), "utf8");
+      assert.ok(read(`android/app/src/main/res/raw/${fileName}`) === source);
+      assert.ok(read(`ios/Citrine/${fileName}`) === source);
+      assert.ok(read("ios/Citrine.xcodeproj/project.pbxproj").includes(`${fileName} in Resources`));
+    });
+  }
+
+  test("iOS declares no entitlement", () => {
+    assert.deepEqual(allMatches(read("ios/Citrine/Citrine.entitlements"), /<key>(.*)</g), []);
+  });
+
+  test("iOS declares only the background mode that the background task uses", () => {
+    assert.match(read(INFO_PLIST), /UIBackgroundModes<\/key>\s*<array>\s*<string>processing<\/string>\s*<\/array>/);
+  });
+
+  test("Android disables Firebase Cloud Messaging", () => {
+    assert.match(read(MANIFEST), /c2dm\.permission\.RECEIVE" tools:node="remove"/);
+    assert.match(read(MANIFEST), /firebase_messaging_auto_init_enabled" android:value="false"/);
+  });
+
   test("Firebase is left out", async () => {
     assert.doesNotMatch(read("android/app/build.gradle"), /google-services|crashlytics/);
     assert.doesNotMatch(read("ios/Citrine/AppDelegate.swift"), /Firebase/);

@@ -1,5 +1,8 @@
 import { View } from "react-native";
 
+import { createFakeNotifier } from "./fakeNotifier";
+import { createLocalPush } from "./localPush";
+
 const fakeStorage = (saved) => {
   const values = new Map(Object.entries(saved));
   return {
@@ -22,8 +25,10 @@ const createFakeDraftPhotos = () => {
 
 /** An English-language phone in Madrid, on which `user`, if given, has signed in. */
 export const fakeGateways = (user) => ({
+  backgroundTask: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
   config: { apiUrl: "https://api.citrine.test", version: "1.0.0" },
   crashReports: { record: jest.fn() },
+  createPush: createLocalPush,
   device: { languages: () => ["en"], country: () => "ES", timezone: () => "Europe/Madrid" },
   draftPhotos: createFakeDraftPhotos(),
   files: { pick: jest.fn(async () => null), formPart: ({ uri }) => uri },
@@ -38,6 +43,7 @@ export const fakeGateways = (user) => ({
   location: { locate: jest.fn(async () => ({ point: { lat: 40.4168, lng: -3.7038 } })) },
   map: { isAvailable: true, View },
   network: { onChange: jest.fn(() => () => {}) },
+  notifier: createFakeNotifier(),
   scanner: { askForCamera: jest.fn(async () => true), View },
   sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
   splash: { hide: jest.fn() },

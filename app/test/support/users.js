@@ -1,9 +1,12 @@
+import { LOCAL_PUSH_TOKEN } from "./localPush";
+
 export const CLIENT = {
   id: "user-1",
   role: "client",
   displayName: "Elena Ruiz",
   email: "elena@example.com",
   locale: "en",
+  pushToken: LOCAL_PUSH_TOKEN,
   notifPrefs: { reminders: true, follows: true, business: true, messages: true },
   workplaces: [],
 };

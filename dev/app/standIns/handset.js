@@ -9,6 +9,11 @@ const USUAL = {
   position: { lat: 40.4168, lng: -3.7038 },
   mapFails: false,
   cameraAllowed: true,
+  notificationsDenied: false,
+  /** When true, the permission is undecided until the app prompts; `notificationsDenied` is then the answer. */
+  notificationsNeedPrompt: false,
+  /** When true, notifications are delivered without a banner or a sound. */
+  doNotDisturb: false,
 };
 
 /** The state of the pretend hardware, which the dev panel and the journeys set. */

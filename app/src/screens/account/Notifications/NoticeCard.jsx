@@ -3,7 +3,7 @@ import { useDispatch } from "react-redux";
 
 import { Card, Column, Icon, IconDisc, Pill, Row, Text } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
-import { hasTargetScreen, openNotice } from "../../../notifications/openNotice";
+import { hasTargetScreen, markAsRead, openNotice } from "../../../notifications/openNotice";
 import { colors } from "../../../theme";
 import { getNoticeIcon } from "./noticeIcons";
 
@@ -12,9 +12,10 @@ const NoticeCard = ({ notice }) => {
   const dispatch = useDispatch();
   const now = useNow();
   const { title, body, read, createdAt } = notice;
+  const hasTarget = hasTargetScreen(notice);
 
   return (
-    <Card edge={!read} onPress={() => dispatch(openNotice(notice))}>
+    <Card edge={!read} onPress={() => dispatch(hasTarget ? openNotice(notice) : markAsRead(notice))}>
       <Row>
         <IconDisc size={44} {...getNoticeIcon(notice)} />
         <Column fill gap={3}>
@@ -27,7 +28,7 @@ const NoticeCard = ({ notice }) => {
             <Text variant="small">{capitalise(format.ago(createdAt, now))}</Text>
           </Row>
         </Column>
-        {hasTargetScreen(notice) ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null}
+        {hasTarget ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null}
       </Row>
     </Card>
   );

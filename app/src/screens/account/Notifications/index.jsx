@@ -4,8 +4,9 @@ import { useAction, useI18n, useIsOnline, useSideId, useUnreadBadge, useWorkplac
 import EmptyInbox from "./EmptyInbox";
 import NoticeCard from "./NoticeCard";
 import OtherSideBanners from "./OtherSideBanners";
+import PermissionBanner from "./PermissionBanner";
 
-const Notifications = () => {
+const Notifications = ({ navigation }) => {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const workplace = useWorkplace();
@@ -30,6 +31,12 @@ const Notifications = () => {
               onPress={markAllRead}
             />
           ) : null}
+          <IconButton
+            onDark
+            icon="options-outline"
+            label={t("notifications.settings.title")}
+            onPress={() => navigation.navigate("NotificationSettings")}
+          />
         </>
       }
       scroll={false}
@@ -37,7 +44,12 @@ const Notifications = () => {
       <PagedList
         query={notices}
         columns={1}
-        header={<OtherSideBanners />}
+        header={
+          <>
+            <PermissionBanner />
+            <OtherSideBanners />
+          </>
+        }
         renderItem={(notice) => <NoticeCard notice={notice} />}
         empty={<EmptyInbox />}
       />
