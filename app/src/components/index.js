@@ -66,3 +66,5 @@ export { default as PostTile } from "./molecules/PostGrid/PostTile";
 export { default as NotificationsButton } from "./molecules/NotificationsButton/NotificationsButton";
 export { default as LookCard } from "./molecules/LookCard/LookCard";
 export { default as StoryRing } from "./atoms/StoryRing/StoryRing";
+export { default as LegalLinks } from "./molecules/LegalLinks/LegalLinks";
+export { default as SuspendedBanner } from "./molecules/SuspendedBanner/SuspendedBanner";

@@ -19,3 +19,6 @@ export { useAffectedCount, useFinishChange } from "./useAffected";
 export { useRefetchAfter } from "./useRefetchAfter";
 export { useCachedAppointment } from "./useCachedAppointment";
 export { useUnreadBadge } from "./useUnreadBadge";
+export { useBusinessLink } from "./useBusinessLink";
+export { useIsSuspended } from "./useIsSuspended";
+export { useOpenWebPage } from "./useOpenWebPage";

@@ -19,6 +19,9 @@ export const followEvents = ({ store: { dispatch }, listen, socket }) => {
     ...Object.entries(STALE_AFTER).map(([event, tags]) =>
       socket.on(event, () => dispatch(api.util.invalidateTags(tags))),
     ),
+    socket.on("notification", ({ type }) => {
+      if (type === "moderation") dispatch(api.util.invalidateTags(["Business", "Posts"]));
+    }),
     socket.on("dropped", () => dispatch(connectionDoubted())),
     socket.on("refused", () => dispatch(signedOut())),
   ];

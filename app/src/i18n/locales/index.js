@@ -38,3 +38,5 @@ export { default as showcase } from "./showcase";
 export { default as feed } from "./feed";
 export { default as following } from "./following";
 export { default as reporting } from "./reporting";
+export { default as legal } from "./legal";
+export { default as share } from "./share";

@@ -40,3 +40,4 @@ export { default as BusinessPosts } from "../../screens/client/BusinessPosts";
 export { default as Following } from "../../screens/account/Following";
 export { default as MutedAccounts } from "../../screens/account/MutedAccounts";
 export { default as NotificationSettings } from "../../screens/account/NotificationSettings";
+export { default as ShareBusiness } from "../../screens/business/ShareBusiness";

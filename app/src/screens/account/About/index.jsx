@@ -3,6 +3,7 @@ import { Image } from "expo-image";
 import logo from "../../../assets/icon.png";
 import { Card, Column, ListRow, Screen, Section, Text } from "../../../components";
 import { useGateways, useI18n } from "../../../hooks";
+import LegalSection from "./LegalSection";
 import { styles } from "./styles";
 
 const SOURCES = [
@@ -25,6 +26,7 @@ const About = () => {
           </Text>
         </Column>
       </Card>
+      <LegalSection />
       <Section title={t("about.placeData")}>
         {SOURCES.map(({ name, credit, url }) => (
           <ListRow

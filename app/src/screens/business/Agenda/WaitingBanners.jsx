@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import { AffectedBanner, Banner } from "../../../components";
-import { useAffectedCount, useI18n } from "../../../hooks";
+import { AffectedBanner, Banner, SuspendedBanner } from "../../../components";
+import { useAffectedCount, useI18n, useIsSuspended } from "../../../hooks";
 import { STATUS_LOOKS } from "../../../theme/looks";
 import { styles } from "./styles";
 
@@ -10,8 +10,10 @@ const WaitingBanners = ({ requestCount }) => {
   const { t } = useI18n();
   const navigation = useNavigation();
   const affectedCount = useAffectedCount();
-  return requestCount > 0 || affectedCount > 0 ? (
+  const isSuspended = useIsSuspended();
+  return isSuspended || requestCount > 0 || affectedCount > 0 ? (
     <View style={styles.waiting}>
+      {isSuspended ? <SuspendedBanner /> : null}
       {requestCount > 0 ? (
         <Banner
           {...STATUS_LOOKS.pending}

@@ -1,5 +1,14 @@
 import { useBusinessQuery } from "../../../api/businesses";
-import { Column, Grid, Loaded, NotificationsButton, Screen, SetupChecklist, Skeleton } from "../../../components";
+import {
+  Column,
+  Grid,
+  Loaded,
+  NotificationsButton,
+  Screen,
+  SetupChecklist,
+  Skeleton,
+  SuspendedBanner,
+} from "../../../components";
 import { useI18n, useIsTablet, useWorkplace } from "../../../hooks";
 import { space } from "../../../theme";
 import SidesSection from "../../account/Profile/SidesSection";
@@ -7,6 +16,7 @@ import AccountSection from "./AccountSection";
 import BookingSection from "./BookingSection";
 import BusinessCard from "./BusinessCard";
 import PrivacySection from "./PrivacySection";
+import ShareSection from "./ShareSection";
 import WorkSection from "./WorkSection";
 
 const Manage = () => {
@@ -20,6 +30,7 @@ const Manage = () => {
         {(loaded) => <BusinessCard business={loaded} />}
       </Loaded>
       <SetupChecklist />
+      {business.data?.suspended ? <SuspendedBanner /> : <ShareSection />}
       <Grid columns={useIsTablet() ? 2 : 1} gap={space.card}>
         <Column gap={space.card}>
           <WorkSection />

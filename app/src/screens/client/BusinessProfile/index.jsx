@@ -2,13 +2,14 @@ import { useBusinessQuery } from "../../../api/businesses";
 import { useOpeningQuery } from "../../../api/discover";
 import { useBusinessPostsInfiniteQuery, useBusinessStoriesQuery } from "../../../api/posts";
 import { useServicesQuery } from "../../../api/services";
-import { Banner, Button, Loaded, Screen } from "../../../components";
+import { Banner, Button, Loaded, Screen, SuspendedBanner } from "../../../components";
 import { useI18n, useRefetchAfter } from "../../../hooks";
 import AddressSection from "./AddressSection";
 import HeaderCard from "./HeaderCard";
 import HoursSection from "./HoursSection";
 import ProfileMenuButton from "./ProfileMenuButton";
 import ServicesSection from "./ServicesSection";
+import ShareButton from "./ShareButton";
 import ShowcaseSection from "./ShowcaseSection";
 import SideBySide from "./SideBySide";
 
@@ -30,14 +31,22 @@ const BusinessProfile = ({ navigation, route }) => {
   return (
     <Screen
       title={name ?? t("businessProfile.title")}
-      actions={name && !isGone ? <ProfileMenuButton business={businessQuery.currentData} /> : null}
+      actions={
+        name && !isGone ? (
+          <>
+            {suspended ? null : <ShareButton businessId={businessId} name={name} />}
+            <ProfileMenuButton business={businessQuery.currentData} />
+          </>
+        ) : null
+      }
       footer={canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={book} /> : null}
     >
       <Loaded query={[businessQuery, servicesQuery, openingQuery]}>
         {(business, services, opening) => (
           <>
             <HeaderCard business={business} opening={opening} stories={storiesQuery.currentData?.items} />
-            {canBook ? null : (
+            {suspended ? <SuspendedBanner /> : null}
+            {canBook || suspended ? null : (
               <Banner
                 icon="calendar-outline"
                 title={t("businessProfile.notBookable")}

@@ -2,7 +2,7 @@ import { useEffect, useRef } from "react";
 import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Gradient } from "../../../components";
+import { Gradient, LegalLinks } from "../../../components";
 import { useIsTablet } from "../../../hooks";
 import { space } from "../../../theme";
 import Hero from "./Hero";
@@ -28,8 +28,9 @@ const Welcome = () => {
           <LanguageButton />
           <View style={[styles.page, isTablet && styles.pageOnTablet]}>
             <Hero style={!isTablet && styles.page} />
-            <View style={[styles.panel, isTablet ? styles.panelOnTablet : { paddingBottom: bottom + space.wide }]}>
+            <View style={[styles.panel, isTablet ? styles.panelOnTablet : { paddingBottom: bottom + space.tight }]}>
               <SignInForm />
+              <LegalLinks />
             </View>
           </View>
         </ScrollView>

@@ -1,0 +1,8 @@
+import { StyleSheet } from "react-native";
+
+import { sizes, space } from "../../../theme";
+
+export const styles = StyleSheet.create({
+  links: { justifyContent: "center" },
+  link: { flexShrink: 1, minHeight: sizes.touch, paddingHorizontal: space.gap, justifyContent: "center" },
+});
