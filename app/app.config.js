@@ -27,10 +27,19 @@ const FIREBASE_PLUGINS = [
   ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
 ];
 
+// Only business links (`paths.business` in core) open the app. The server's other pages stay in the browser.
+const createBusinessLinkFilter = (host) => ({
+  action: "VIEW",
+  autoVerify: true,
+  category: ["BROWSABLE", "DEFAULT"],
+  data: [{ scheme: "https", host, pathPrefix: "/b/" }],
+});
+
 module.exports = ({ projectRoot }) => {
   const {
     CITRINE_API_URL: apiUrl = "",
     CITRINE_APP_ID: appId = "com.example.citrine",
+    CITRINE_APP_LINKS: appLinks,
     CITRINE_BUILD_NUMBER: buildNumber = "1",
     GOOGLE_MAPS_API_KEY: mapsKey,
     GOOGLE_SERVICES_JSON: androidFirebaseFile,
@@ -42,6 +51,7 @@ module.exports = ({ projectRoot }) => {
     throw new Error("Set CITRINE_API_URL to the server's address, such as https://api.example.com. See docs/phone.md.");
   }
 
+  const linkHost = appLinks === "true" ? new URL(apiUrl).hostname : undefined;
   const hasFirebase = Boolean(androidFirebaseFile || iosFirebaseFile);
   const asset = (name) => path.relative(projectRoot, path.join(__dirname, "src/assets", name));
 
@@ -59,6 +69,7 @@ module.exports = ({ projectRoot }) => {
     ios: {
       bundleIdentifier: appId,
       buildNumber,
+      associatedDomains: linkHost && [`applinks:${linkHost}`],
       supportsTablet: true,
       googleServicesFile: iosFirebaseFile,
       infoPlist: { ...permissionTexts.en, CFBundleAllowMixedLocalizations: true },
@@ -67,6 +78,7 @@ module.exports = ({ projectRoot }) => {
       package: appId,
       versionCode: Number(buildNumber),
       googleServicesFile: androidFirebaseFile,
+      intentFilters: linkHost && [createBusinessLinkFilter(linkHost)],
       adaptiveIcon: {
         foregroundImage: asset("adaptive-icon.png"),
         backgroundImage: asset("adaptive-background.png"),

@@ -4,6 +4,7 @@ import { signUp } from "../kit/people.js";
 import { DAYS_OF_HISTORY, planFlagship } from "./flagship.js";
 import { LOGINS } from "./logins.js";
 import { openBusinesses } from "./openBusinesses.js";
+import { planReports } from "./reports.js";
 import { planShowcases } from "./showcases.js";
 import { createTimeline } from "./timeline.js";
 import { TOWNS } from "./towns.js";
@@ -28,6 +29,7 @@ const loadDemo = async (server) => {
     planTrade(timeline, salon, { days: [-9, -5, -1, 0, 1, 2], perMember: 2, clients: townsfolk.get(salon.town) });
   }
   planShowcases(timeline, [flagship, ...others], { townsfolk, demoClients });
+  planReports(server, timeline, others, { townsfolk });
   await timeline.play();
   await server.setClock(null);
 };

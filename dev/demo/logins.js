@@ -9,3 +9,5 @@ export const LOGINS = {
     about: "Client, in French",
   },
 };
+
+export const MODERATOR_EMAIL = "moderator@example.com";

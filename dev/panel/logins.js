@@ -1,4 +1,4 @@
-import { LOGINS } from "../demo/logins.js";
+import { LOGINS, MODERATOR_EMAIL } from "../demo/logins.js";
 import { call, codeIn, element, phones } from "./page.js";
 
 // The same steps as on the phone: ask for a code, read it, send it back.
@@ -24,4 +24,11 @@ const rowOf = ({ identifier, displayName, about }) => {
   return element("li", {}, who, ...phones.map(buttonFor));
 };
 
-document.querySelector("#logins").append(...Object.values(LOGINS).map(rowOf));
+const consoleLink = element("a", { href: "/admin", target: "_blank" }, "Open the moderation console");
+const moderatorRow = element(
+  "li",
+  {},
+  element("div", {}, element("b", {}, MODERATOR_EMAIL), element("span", {}, consoleLink)),
+);
+
+document.querySelector("#logins").append(...Object.values(LOGINS).map(rowOf), moderatorRow);

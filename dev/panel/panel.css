@@ -133,3 +133,7 @@ button {
 button:hover {
   background: #e2eaf7;
 }
+
+#logins a {
+  color: inherit;
+}

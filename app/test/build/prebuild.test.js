@@ -117,6 +117,7 @@ describe("native projects made with every setting", () => {
   const { read, linkedPackages } = prebuiltCopy({
     env: {
       CITRINE_APP_ID: "test.salon.citrine",
+      CITRINE_APP_LINKS: "true",
       CITRINE_BUILD_NUMBER: "42",
       GOOGLE_MAPS_API_KEY: "a-maps-key",
       GOOGLE_SERVICES_JSON: "./google-services.json",
@@ -130,6 +131,11 @@ describe("native projects made with every setting", () => {
     assert.match(read("ios/Citrine.xcodeproj/project.pbxproj"), /BUNDLE_IDENTIFIER = "?test\.salon\.citrine/);
     assert.match(read(INFO_PLIST), /CFBundleVersion<\/key>\s*<string>42</);
     assert.match(read(MANIFEST), /geo\.API_KEY" android:value="a-maps-key"/);
+  });
+
+  test("they claim the server's business links", () => {
+    assert.match(read("ios/Citrine/Citrine.entitlements"), /<string>applinks:[\w.]+</);
+    assert.match(read(MANIFEST), /android:autoVerify="true".*android:pathPrefix="\/b\/"/s);
   });
 
   test("Crashlytics is linked and started", async () => {
