@@ -49,6 +49,11 @@ export const ERRORS = {
   already_repeats: [409, "The appointment's series has later visits. Repeat its last visit instead."],
   member_left: [409, "That team member is not in the team."],
 
+  // Waitlist
+  day_not_full: [409, "That date has a free time for this visit, so it can be booked now."],
+  date_not_bookable: [409, "`date` must be between today and 60 days ahead in the business's time zone."],
+  too_many_waitlist_entries: [409, "A client may hold 20 waitlist entries."],
+
   // Following
   blocked: [403, "This business does not take your follows or bookings."],
   blocks_team_member: [409, "A member of the team cannot be blocked."],

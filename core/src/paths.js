@@ -2,6 +2,14 @@
 export const paths = {
   business: (businessId) => `/b/${businessId}`,
   book: (businessId) => `/book/${businessId}`,
+  /** The time picker. Without a `staffId` it offers any team member. */
+  pickTime: ({ businessId, serviceIds: [serviceId, ...extraServiceIds], staffId, date }) => {
+    const query = new URLSearchParams({ serviceId });
+    extraServiceIds.forEach((id) => query.append("extraServiceIds", id));
+    if (staffId) query.append("staffId", staffId);
+    query.append("date", date);
+    return `${paths.book(businessId)}?${query}`;
+  },
   booking: (appointmentId) => `/bookings/${appointmentId}`,
   appointment: (appointmentId) => `/appointments/${appointmentId}`,
   post: (postId) => `/posts/${postId}`,

@@ -34,6 +34,11 @@ const QUEUE_IS_BUSY = `
   SELECT FROM graphile_worker.jobs
   WHERE locked_at > $1 OR (locked_at IS NULL AND run_at <= now() AND attempts < max_attempts) LIMIT 1`;
 
+// The queue's backoff follows the database's clock, so setting the dev clock would not bring a retry forward.
+const RETRY_FAILED_JOBS = `
+  SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+  FROM graphile_worker.jobs WHERE attempts > 0 AND locked_at IS NULL`;
+
 /**
  * The real server with an outbox for mail and SMS and a clock that can be set.
  * `pages` is served before the API, and `world` replaces any part of the outside world.
@@ -49,6 +54,7 @@ export const startDevServer = async (settings, { now = null, pages = express.Rou
   /** Resolves once all work that is due has been done. */
   const settle = async () => {
     await server.sweep();
+    await db.query(RETRY_FAILED_JOBS);
     while ((await db.query(QUEUE_IS_BUSY, [startedAt])).rowCount > 0) await sleep(10);
   };
   const setClock = (instant) => {

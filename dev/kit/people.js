@@ -4,7 +4,10 @@ import { callerFor } from "./caller.js";
 
 export const MADRID = { lat: 40.4168, lng: -3.7038 };
 
-export const lastCodeSentTo = (server, address) => /\b\d{6}\b/.exec(server.outbox.sentTo(address)[0].text)[0];
+export const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
+
+export const lastCodeSentTo = (server, address) =>
+  server.outbox.sentTo(address).flatMap(({ text }) => text.match(SIGN_IN_CODE_PATTERN) ?? [])[0];
 
 export const codeOtherThan = (code) => `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
 

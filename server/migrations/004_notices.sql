@@ -6,6 +6,8 @@ CREATE TABLE notices (
   kind text NOT NULL,
   business_id uuid,
   appointment_id uuid REFERENCES appointments ON DELETE CASCADE,
+  -- The revision that the notice describes. A delayed e-mail or SMS copy is dropped once there is a newer one.
+  appointment_revision integer,
   staff_id uuid,
   -- The user whom it is about, where no appointment names them.
   person_id uuid,

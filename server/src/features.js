@@ -13,8 +13,10 @@ import { followingRoutes } from "./following/routes.js";
 import { healthRoute } from "./http/health.js";
 import { forgetOldReplies } from "./http/idempotency.js";
 import { insightRoutes } from "./insights/routes.js";
+import { unlockAbandonedJobs } from "./jobs/unlockAbandonedJobs.js";
 import { removeUnusedMedia } from "./media/removeUnusedMedia.js";
 import { mediaRoutes } from "./media/routes.js";
+import { sendNoticeCopy } from "./messages/sendNoticeCopy.js";
 import { consolePages } from "./moderation/console/pages.js";
 import { deleteExpiredModeratorSessions } from "./moderation/moderators/sessions.js";
 import { reportRoutes } from "./moderation/routes.js";
@@ -32,6 +34,9 @@ import { showcaseRoutes } from "./showcase/routes.js";
 import { forgetPastClashes } from "./team/affectedBookings.js";
 import { forgetOldInviteTries } from "./team/invites.js";
 import { teamRoutes } from "./team/routes.js";
+import { checkWaitlist } from "./waitlist/checkWaitlist.js";
+import { removeExpiredWaitlistEntries } from "./waitlist/removeEntries.js";
+import { waitlistRoutes } from "./waitlist/routes.js";
 import { legalPages } from "./web/legalPages.js";
 
 export const routes = [
@@ -56,18 +61,23 @@ export const routes = [
   ...sharingRoutes,
   ...showcaseRoutes,
   ...teamRoutes,
+  ...waitlistRoutes,
 ];
 
 /** The HTML pages, declared with web/page.js. */
 export const pages = [...consolePages, ...legalPages, ...sharingPages];
 
-/** Queued work by name, each `(context, payload)`. A task that throws is tried again. */
-export const tasks = { announcePost };
+/** Queued work by name, each `(context, payload, job)`. A task that throws is tried again. */
+export const tasks = { announcePost, checkWaitlist };
+
+/** Tasks that wait on a gateway. Each has its own workers, so a gateway that hangs delays nothing else. */
+export const deliveryTasks = { sendMailCopy: sendNoticeCopy, sendSmsCopy: sendNoticeCopy };
 
 /** Work that falls due with time, each `(context)`. They run every minute, and are safe to run twice at once. */
 export const sweeps = [
   sendDueReminders,
   lapseRequests,
+  unlockAbandonedJobs,
   forgetOldCodes,
   forgetIdleSessions,
   deleteExpiredModeratorSessions,
@@ -75,5 +85,6 @@ export const sweeps = [
   forgetOldInviteTries,
   forgetPastClashes,
   removeExpiredStories,
+  removeExpiredWaitlistEntries,
   removeUnusedMedia,
 ];

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 
 import { migrate } from "./db/migrate.js";
-import { pages, routes, sweeps, tasks } from "./features.js";
+import { deliveryTasks, pages, routes, sweeps, tasks } from "./features.js";
 import { createApi } from "./http/api.js";
 import { runSweeps, startWorker } from "./jobs/worker.js";
 import { startBus } from "./realtime/bus.js";
@@ -22,7 +22,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
 
   const httpServer = createServer(mount(createApi({ routes, pages }, newContext)));
   const sockets = serveSockets(httpServer, bus, newContext);
-  const worker = await startWorker({ tasks, sweeps }, newContext);
+  const worker = await startWorker({ tasks, deliveryTasks, sweeps }, newContext);
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
 
   return {

@@ -39,6 +39,7 @@ export const NOTICE_KINDS = {
 
   reminder_24h: reminder,
   reminder_2h: reminder,
+  slot_freed: { ...toClient, type: "slot_freed", sound: "default", target: paths.pickTime },
 
   team_booked: toTeam,
   team_series_booked: toTeam,

@@ -17,6 +17,10 @@ export const noticeStrings = {
     reminder_24h: { title: "Your booking at %{business}", body: "%{service} with %{staff}, %{when}." },
     reminder_2h: { title: "See you soon at %{business}", body: "%{service} with %{staff}, %{when}." },
     reminder_local: { title: "Your booking at %{business}", body: "%{service}, %{when}. Tap to check your booking." },
+    slot_freed: {
+      title: "A time opened up at %{business}",
+      body: "%{service}, %{day}. Book soon: the first to confirm has it.",
+    },
     team_booked: { title: "New booking", body: "%{person}: %{service} with %{staff}, %{when}." },
     team_requested: { title: "Booking to approve", body: "%{person} asks for %{service} with %{staff}, %{when}." },
     team_moved: { title: "Booking moved", body: "%{person}: %{service} is now on %{when}, with %{staff}." },
@@ -58,6 +62,10 @@ export const noticeStrings = {
     reminder_24h: { title: "Tu cita en %{business}", body: "%{service} con %{staff}, el %{when}." },
     reminder_2h: { title: "Se acerca tu cita en %{business}", body: "%{service} con %{staff}, el %{when}." },
     reminder_local: { title: "Tu cita en %{business}", body: "%{service}, el %{when}. Toca para comprobar tu cita." },
+    slot_freed: {
+      title: "Hay un hueco libre en %{business}",
+      body: "%{service}, el %{day}. Reserva pronto: será para quien confirme primero.",
+    },
     team_booked: { title: "Nueva cita", body: "%{person}: %{service} con %{staff}, el %{when}." },
     team_requested: { title: "Cita por aprobar", body: "%{person} pide %{service} con %{staff}, el %{when}." },
     team_moved: { title: "Cita cambiada", body: "%{person}: %{service} pasa al %{when}, con %{staff}." },
@@ -110,6 +118,10 @@ export const noticeStrings = {
     reminder_local: {
       title: "Votre rendez-vous chez %{business}",
       body: "%{service}, le %{when}. Touchez pour vérifier votre rendez-vous.",
+    },
+    slot_freed: {
+      title: "Un créneau s’est libéré chez %{business}",
+      body: "%{service}, le %{day}. Réservez vite, il ira à la première personne qui confirme.",
     },
     team_booked: { title: "Nouveau rendez-vous", body: "%{person} : %{service} avec %{staff}, le %{when}." },
     team_requested: { title: "Rendez-vous à valider", body: "%{person} demande %{service} avec %{staff}, le %{when}." },

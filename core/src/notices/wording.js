@@ -23,6 +23,7 @@ export const wordNotice = (locale, { kind, businessName, timezone, personName, p
     visitCount: facts.visitCount,
     reason: facts.reason && t(`moderationReasons.${facts.reason}`),
     service: lines && visitName(lines),
+    day: facts.date && formatsFor(locale).day(facts.date),
     when: facts.start && wordMoment(locale, facts.start, timezone),
   };
   return { title: t(`${kind}.title`, values), body: t(`${kind}.body`, values) };

@@ -10,7 +10,8 @@ import { loadOffer, LONGEST_VISIT } from "./offer.js";
 const FURTHEST_EAST = 14 * HOUR;
 const FURTHEST_WEST = 12 * HOUR;
 
-const prepareSearch = async (context, { businessId, staffId, serviceId, extraServiceIds, moving, from, to }) => {
+/** The `{team, search}` that the slot engine takes, for the dates `from` to `to`. */
+export const prepareSearch = async (context, { businessId, staffId, serviceId, extraServiceIds, moving, from, to }) => {
   const { team, visit, timezone, ...offer } = await loadOffer(context, {
     serviceIds: [serviceId, ...extraServiceIds],
     staffId,

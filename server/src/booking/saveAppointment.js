@@ -2,6 +2,7 @@ import { nextReminderAt } from "@citrine/core/reminders";
 import { later, MINUTE } from "@citrine/core/time";
 
 import { Problem } from "../http/problem.js";
+import { removeFulfilledEntries } from "../waitlist/removeEntries.js";
 import { announce, announceSeries } from "./announce.js";
 import { insertAppointment, updateAppointment } from "./queries.js";
 
@@ -17,8 +18,9 @@ export const timesOf = (start, { durationMin, bufferMin }) => ({
   blockedUntil: later(start, (durationMin + bufferMin) * MINUTE),
 });
 
-const saveNewAppointment = ({ db, now }, { visit, record, start, ...details }) =>
-  insertAppointment(db, {
+const saveNewAppointment = async (context, { visit, record, start, ...details }) => {
+  const { db, now } = context;
+  const appointment = await insertAppointment(db, {
     ...details,
     ...timesOf(start, visit),
     clientId: record.userId,
@@ -28,6 +30,9 @@ const saveNewAppointment = ({ db, now }, { visit, record, start, ...details }) =
     remindAt: nextReminderAt({ start, status: details.status }, now),
     now,
   }).catch(refuseOverlap);
+  await removeFulfilledEntries(context, appointment);
+  return appointment;
+};
 
 const saveChangedAppointment = ({ db, now }, appointment) =>
   updateAppointment(db, { ...appointment, remindAt: nextReminderAt(appointment, now) }).catch(refuseOverlap);
@@ -49,6 +54,7 @@ export const createAppointments = async (context, booking, starts) => {
 /** `change` names it for `announce`. The appointment must be locked. */
 export const changeAppointment = async (context, before, change, fields) => {
   const appointment = await saveChangedAppointment(context, { ...before, ...fields });
+  if (change === "moved") await removeFulfilledEntries(context, appointment);
   await announce(context, change, appointment, before);
   return appointment;
 };

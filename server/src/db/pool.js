@@ -14,7 +14,8 @@ export const connectionOptions = (databaseUrl) => ({
 });
 
 export const createPool = (databaseUrl, log) => {
-  const pool = new pg.Pool({ ...connectionOptions(databaseUrl), max: 12, idleTimeoutMillis: 60_000 });
+  // Each of the three job runners holds one connection to listen on.
+  const pool = new pg.Pool({ ...connectionOptions(databaseUrl), max: 14, idleTimeoutMillis: 60_000 });
   // Without listeners, a connection that drops would end the process.
   const noteLoss = (error) => log.warn({ err: error }, "database connection lost");
   pool.on("error", noteLoss);

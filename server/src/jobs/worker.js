@@ -10,22 +10,31 @@ export const runSweeps = async (sweeps, context) => {
   }
 };
 
-export const startWorker = ({ tasks, sweeps }, newContext) => {
+const startRunner = (tasks, newContext, options) => {
   const { db, log } = newContext();
-  const withSweep = { ...tasks, sweep: (context) => runSweeps(sweeps, context) };
+  const taskEntries = Object.entries(tasks).map(([name, task]) => [
+    name,
+    async (payload, { job }) => {
+      await task(newContext(), payload, job);
+    },
+  ]);
   return run({
     pgPool: db,
     logger: queueLogger(log),
-    concurrency: 4,
     noHandleSignals: true,
-    crontab: "* * * * * sweep ?max=1&priority=-10",
-    taskList: Object.fromEntries(
-      Object.entries(withSweep).map(([name, task]) => [
-        name,
-        async (payload) => {
-          await task(newContext(), payload);
-        },
-      ]),
-    ),
+    taskList: Object.fromEntries(taskEntries),
+    ...options,
   });
+};
+
+/** Runs `tasks` and `sweeps` on shared workers, and each of `deliveryTasks` on workers of its own. */
+export const startWorker = async ({ tasks, deliveryTasks, sweeps }, newContext) => {
+  const sweep = (context) => runSweeps(sweeps, context);
+  const runners = await Promise.all([
+    startRunner({ ...tasks, sweep }, newContext, { concurrency: 4, crontab: "* * * * * sweep ?max=1&priority=-10" }),
+    ...Object.entries(deliveryTasks).map(([name, task]) =>
+      startRunner({ [name]: task }, newContext, { concurrency: 4, parsedCronItems: [] }),
+    ),
+  ]);
+  return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };
 };

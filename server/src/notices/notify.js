@@ -1,5 +1,6 @@
 import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
 
+import { enqueueCopies } from "../messages/enqueueCopies.js";
 import { noticeStored } from "../realtime/events.js";
 import { insertNotices } from "./queries.js";
 
@@ -13,6 +14,7 @@ export const storeNotices = async (context, notices) => {
   const rows = notices.map((notice) => ({ facts: {}, ...notice, toggle: NOTICE_KINDS[notice.kind].toggle }));
   const stored = await insertNotices(db, { notices: JSON.stringify(rows), now });
   stored.forEach((notice) => publish(noticeStored(notice)));
+  await enqueueCopies(context, stored);
 };
 
 /** Sends the same notice to each of `userIds`, through `storeNotices`. */

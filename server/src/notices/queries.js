@@ -4,9 +4,11 @@ import { many, one } from "../db/statement.js";
 
 export const insertNotices = many(`
   INSERT INTO notices (
-    user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, reminder_id, facts, created_at
+    user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, reminder_id, facts, created_at,
+    appointment_revision
   )
-  SELECT reader.id, kind, "businessId", "appointmentId", "staffId", "personId", "postId", "reminderId", facts, $now
+  SELECT reader.id, kind, "businessId", "appointmentId", "staffId", "personId", "postId", "reminderId", facts, $now,
+    (SELECT revision FROM appointments WHERE id = "appointmentId")
   FROM jsonb_to_recordset($notices) AS notice (
     "userId" uuid, kind text, toggle text, "businessId" uuid, "appointmentId" uuid, "staffId" uuid, "personId" uuid,
     "postId" uuid, "reminderId" text, facts jsonb
@@ -14,7 +16,10 @@ export const insertNotices = many(`
   JOIN users reader ON reader.id = "userId"
   WHERE reader.deleted_at IS NULL AND coalesce((reader.notif_prefs -> toggle)::boolean, true)
   ON CONFLICT DO NOTHING
-  RETURNING id, user_id, kind`);
+  RETURNING id, user_id, kind, (
+    SELECT CASE WHEN email IS NULL THEN 'sms' ELSE 'mail' END
+    FROM users WHERE id = user_id AND (notif_prefs -> 'messages')::boolean
+  ) AS copy_channel`);
 
 const NOTICE = `
   SELECT n.id, n.seq, n.user_id, n.kind, n.business_id, n.appointment_id, n.post_id, n.facts, n.read, n.created_at,
@@ -29,7 +34,7 @@ const NOTICE = `
   LEFT JOIN staff m ON m.id = n.staff_id
   LEFT JOIN users person ON person.id = n.person_id`;
 
-export const findNotice = one(`${NOTICE} WHERE n.id = $noticeId`);
+export const findNoticesByIds = many(`${NOTICE} WHERE n.id = ANY($noticeIds)`);
 
 // The SQL equivalent of core's getNoticeSideId. Its parameters come from getSideParameters.
 const SIDE_ID = `

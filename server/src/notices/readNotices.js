@@ -2,7 +2,7 @@ import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
 import { wordNotice } from "@citrine/core/notices/wording";
 
 import { pageBySeq } from "../http/paging.js";
-import { findNotice, findNotices } from "./queries.js";
+import { findNotices, findNoticesByIds } from "./queries.js";
 import { getSideParameters } from "./sideParameters.js";
 
 const presentNotice = (row) => {
@@ -27,10 +27,7 @@ const presentNotice = (row) => {
   };
 };
 
-export const readNotice = async ({ db }, noticeId) => {
-  const row = await findNotice(db, { noticeId });
-  return row && presentNotice(row);
-};
+export const readNotices = async ({ db }, noticeIds) => (await findNoticesByIds(db, { noticeIds })).map(presentNotice);
 
 export const listNotices = ({ db, user }, query) =>
   pageBySeq(db, findNotices, { ...query, ...getSideParameters(user) }, presentNotice);

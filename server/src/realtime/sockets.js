@@ -4,7 +4,7 @@ import { WebSocketServer } from "ws";
 import * as z from "zod";
 
 import { userOfToken } from "../accounts/sessions.js";
-import { readNotice } from "../notices/readNotices.js";
+import { createNoticeLoader } from "../notices/noticeLoader.js";
 import { rooms } from "./events.js";
 import { createRoomIndex } from "./roomIndex.js";
 
@@ -34,6 +34,7 @@ export const serveSockets = (httpServer, bus, newContext) => {
   const { log } = newContext();
   const server = new WebSocketServer({ noServer: true, path: "/ws", maxPayload: 1024 });
   const index = createRoomIndex();
+  const loadNotice = createNoticeLoader(newContext);
   const silent = new WeakSet();
 
   const signIn = async (socket, { token, watch }) => {
@@ -69,7 +70,7 @@ export const serveSockets = (httpServer, bus, newContext) => {
     if (sockets.size === 0) return;
     if (event === "session_ended") return sockets.forEach((socket) => socket.close(SOCKET_CLOSE.signedOut));
     // Only a server that holds one of the reader's sockets spends time wording a notice.
-    const content = event === "notification" ? await readNotice(newContext(), data.id) : data;
+    const content = event === "notification" ? await loadNotice(data.id) : data;
     if (content) sockets.forEach((socket) => send(socket, { event, data: content }));
   };
 

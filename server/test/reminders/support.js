@@ -1,4 +1,4 @@
-import { signUp } from "@citrine/dev/kit/people.js";
+import { SIGN_IN_CODE_PATTERN, signUp } from "@citrine/dev/kit/people.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
 export const MONDAY = "2027-06-14";
@@ -12,3 +12,7 @@ export const createBooking = async (server, { client: profile, ...salonOptions }
 /** The notices of one `type` that `person` has received, oldest first. */
 export const listNoticesOfType = async (person, type) =>
   (await person.get("/notifications")).items.filter((notice) => notice.type === type).reverse();
+
+/** The copies of notices that `outbox` holds for `person`, newest first. */
+export const listCopies = (outbox, person) =>
+  outbox.sentTo(person.identifier).filter(({ text }) => !SIGN_IN_CODE_PATTERN.test(text));

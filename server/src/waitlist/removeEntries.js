@@ -1,0 +1,21 @@
+import { dateIn } from "@citrine/core/time";
+
+import { found } from "../http/problem.js";
+import { waitlistChanged } from "../realtime/events.js";
+import { deleteEntriesForVisit, deleteExpiredEntries, deleteUserEntry } from "./queries.js";
+
+export const withdrawEntry = async ({ db, user, publish }, entryId) => {
+  found(await deleteUserEntry(db, { entryId, userId: user.id }));
+  publish(waitlistChanged(user.id));
+};
+
+/** Removes the client's entries for the date of `appointment` whose services it includes. */
+export const removeFulfilledEntries = async ({ db, publish }, appointment) => {
+  const { clientId, timezone, start, lines } = appointment;
+  if (!clientId) return;
+  const serviceIds = lines.map(({ serviceId }) => serviceId);
+  const removed = await deleteEntriesForVisit(db, { userId: clientId, date: dateIn(timezone, start), serviceIds });
+  if (removed.length > 0) publish(waitlistChanged(clientId));
+};
+
+export const removeExpiredWaitlistEntries = ({ db, now }) => deleteExpiredEntries(db, { now });
