@@ -19,7 +19,7 @@ const findsFirst = async (label, country, ...typed) => {
 describe("postcodes", () => {
   test("a code that three countries share is the given country's first", async () => {
     await findsFirst("28120 Ciudad Santo Domingo, Madrid, Spain", "ES", "28120");
-    await findsFirst("28120 Illiers-Combray, Eure-et-Loir, France", "fr", "28120");
+    await findsFirst("28120 Bailleau-le-Pin, Eure-et-Loir, France", "fr", "28120");
     await findsFirst("28120 Mount Holly, North Carolina, United States", "US", "28120");
   });
 
