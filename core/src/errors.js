@@ -44,6 +44,7 @@ export const ERRORS = {
   slot_taken: [409, "That time was just taken."],
   slot_unavailable: [409, "That time is not open for booking."],
   too_many_bookings: [409, "A client may hold 10 future bookings per business."],
+  look_unavailable: [409, "postId does not identify a post of this business that is visible to you."],
   too_late: [409, "A booking can be changed until 2 hours before it starts."],
   bad_transition: [409, "The appointment's status does not allow this."],
   already_repeats: [409, "The appointment's series has later visits. Repeat its last visit instead."],

@@ -4,6 +4,7 @@ import { MOST_STARS, STATUSES } from "../appointments.js";
 import { LIMITS } from "../limits.js";
 import { dayNumberOf, MINUTES_PER_DAY } from "../time.js";
 import { commaList, date, id, instant, numeric, page, paragraph } from "./fields.js";
+import { PHOTOS_PER_KIND } from "./showcase.js";
 
 const LONGEST_RANGE_DAYS = 92;
 
@@ -26,11 +27,22 @@ export const availabilitySearch = z
     path: ["to"],
   });
 
-export const newBooking = z.object({ serviceId: id, extraServiceIds, start: instant, staffId: id.nullish(), note });
+const bookingDetails = z.object({ serviceId: id, extraServiceIds, start: instant, staffId: id.nullish(), note });
+
+export const newBooking = bookingDetails.extend({
+  postId: id.nullish(),
+  photoIndex: numeric(
+    z
+      .int()
+      .min(0)
+      .max(PHOTOS_PER_KIND.post - 1)
+      .default(0),
+  ),
+});
 
 export const bookingNote = newBooking.pick({ note: true });
 
-export const manualBooking = newBooking.extend({ staffId: id, clientRecordId: id.nullish(), durationMin });
+export const manualBooking = bookingDetails.extend({ staffId: id, clientRecordId: id.nullish(), durationMin });
 
 export const move = z.object({ start: instant, staffId: id.nullish(), durationMin });
 

@@ -6,9 +6,13 @@ import { found, Problem } from "../http/problem.js";
 import { claimStart } from "./offer.js";
 import { presentAppointment } from "./presentAppointment.js";
 import { countFutureBookings, ensureAccountRecord, findContact } from "./queries.js";
+import { resolveLook } from "./resolveLook.js";
 import { createAppointment } from "./saveAppointment.js";
 
-export const bookAsClient = async (context, { serviceId, extraServiceIds, staffId, start, note }) => {
+export const bookAsClient = async (
+  context,
+  { serviceId, extraServiceIds, staffId, start, note, postId, photoIndex },
+) => {
   const { db, now, user } = context;
   const contact = found(await findContact(db, { userId: user.id }));
   const { businessId, approveBookings, visit, member } = await claimStart(context, {
@@ -17,6 +21,7 @@ export const bookAsClient = async (context, { serviceId, extraServiceIds, staffI
     start,
   });
   await refuseBlocked(context, businessId);
+  const look = await resolveLook(context, { businessId, postId, photoIndex });
 
   const foldedName = fold(contact.name);
   const record = await ensureAccountRecord(db, { ...contact, foldedName, businessId, userId: user.id, now });
@@ -24,6 +29,6 @@ export const bookAsClient = async (context, { serviceId, extraServiceIds, staffI
   if (held.count >= LIMITS.futureBookingsPerBusiness) throw new Problem("too_many_bookings");
 
   const status = approveBookings ? "pending" : "confirmed";
-  const booking = { businessId, staffId: member.id, record, visit, start, status, note };
+  const booking = { businessId, staffId: member.id, record, visit, start, status, note, ...look };
   return presentAppointment(context, await createAppointment(context, booking));
 };

@@ -36,6 +36,8 @@ export const presentAppointment = (context, row) => {
     status: row.status,
     cancelledBy: row.cancelledBy,
     note: row.note,
+    postId: row.postId,
+    lookPhotoUrl: mediaUrl(context, row.lookMediaId),
     series: row.series,
     createdAt: row.createdAt,
   };

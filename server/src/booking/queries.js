@@ -14,7 +14,7 @@ const SERIES = `
 export const selectAppointments = (source = "appointments") => `
   SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
     a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.stars, a.revision, a.created_at,
-    a.paid, a.no_charge, a.awaits_payment, ${SERIES} AS series,
+    a.paid, a.no_charge, a.awaits_payment, a.post_id, a.look_media_id, ${SERIES} AS series,
     m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
     c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
     b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,
@@ -54,10 +54,10 @@ export const insertAppointment = one(`
   WITH saved AS (
     INSERT INTO appointments (
       business_id, client_id, client_record_id, staff_id, lines, price, starts_at, ends_at, blocked_until, status, note,
-      series_id, interval_weeks, remind_at, created_at
+      series_id, interval_weeks, remind_at, post_id, look_media_id, created_at
     ) VALUES (
       $businessId, $clientId, $clientRecordId, $staffId, $lines, $price, $start, $end, $blockedUntil, $status, $note,
-      $seriesId, $intervalWeeks, $remindAt, $now
+      $seriesId, $intervalWeeks, $remindAt, $postId, $lookMediaId, $now
     ) RETURNING *
   ) ${selectAppointments("saved")}`);
 

@@ -58,7 +58,7 @@ export const findFollowers = many(`
   ORDER BY f.seq DESC LIMIT $limit + 1`);
 
 export const findFollowed = many(`
-  SELECT f.seq, f.business_id, f.status, b.name, b.category, b.picture_id
+  SELECT f.seq, f.business_id, f.status, b.name, b.category, b.is_private, b.picture_id
   FROM follows f JOIN businesses b ON b.id = f.business_id
   WHERE f.follower_id = $userId AND b.listed AND f.seq < $before
     AND NOT EXISTS (SELECT FROM reports WHERE reporter_id = $userId AND target_id = b.id)

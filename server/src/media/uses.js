@@ -9,6 +9,10 @@ const USES = [
     rows: `post_photos JOIN posts p ON p.id = post_id JOIN businesses b ON b.id = p.business_id WHERE media_id = m.id`,
     visible: POST_IS_VISIBLE,
   },
+  {
+    rows: "appointments WHERE look_media_id = m.id",
+    visible: "(client_id = $viewerId OR business_id = ANY($workplaceIds))",
+  },
   // Served only by the moderation console.
   { rows: "report_photos WHERE media_id = m.id", visible: "false" },
 ];

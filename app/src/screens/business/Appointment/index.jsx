@@ -1,6 +1,6 @@
 import { canTransition, isLive, partiesOf, partyMaySet } from "@citrine/core/appointments";
 
-import { Banner, Loaded, Screen, VisitLines } from "../../../components";
+import { Banner, Loaded, LookCard, Screen, VisitLines } from "../../../components";
 import { useCachedAppointment, useI18n, useUser } from "../../../hooks";
 import BookingDetail from "../../client/BookingDetail";
 import ChangesSection from "./ChangesSection";
@@ -40,6 +40,7 @@ const Appointment = ({ route }) => {
             <WhenCard appointment={appointment} />
             {isOwner ? <PaymentBanner appointment={appointment} /> : null}
             <ClientSection appointment={appointment} isOwner={isOwner} />
+            {appointment.lookPhotoUrl ? <LookCard url={appointment.lookPhotoUrl} isForTeam /> : null}
             <VisitLines {...appointment} />
             {isOwner && isLive(appointment) ? <ChangesSection appointment={appointment} /> : null}
           </>

@@ -10,6 +10,7 @@ import ServiceStep from "./ServiceStep";
 import TimeStep from "./TimeStep";
 import { useBookingForm } from "./useBookingForm";
 import { useChoices } from "./useChoices";
+import { useLook } from "./useLook";
 import { useTrail } from "./useTrail";
 import VisitCard from "./VisitCard";
 
@@ -28,9 +29,15 @@ const BookingFlow = ({ params, business, services, team }) => {
   const trail = useTrail(firstOpenStep(choices));
   const [{ date, slot, refusal }, setTime] = useState({ date: params.date });
 
-  const form = useBookingForm({ ...request, start: slot?.start }, (error) => {
-    setTime({ date, refusal: reportError(error) });
-    trail.back();
+  const look = useLook(params);
+
+  const form = useBookingForm({
+    request: { ...request, ...look.request, start: slot?.start },
+    onTimeGone: (error) => {
+      setTime({ date, refusal: reportError(error) });
+      trail.back();
+    },
+    onLookUnavailable: look.discardLook,
   });
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   useDiscardGuard(trail.isFirst && isDirty && !isSubmitting);
@@ -55,7 +62,16 @@ const BookingFlow = ({ params, business, services, team }) => {
   }
   if (step === "member") return <MemberStep header={header} choices={choices} onDone={() => trail.go("time")} />;
   if (step === "confirm") {
-    return <ConfirmStep header={header} business={business} choices={choices} slot={slot} form={form} />;
+    return (
+      <ConfirmStep
+        header={header}
+        business={business}
+        choices={choices}
+        slot={slot}
+        lookPhotoUrl={look.photoUrl}
+        form={form}
+      />
+    );
   }
 
   const pickTime = (picked) => {

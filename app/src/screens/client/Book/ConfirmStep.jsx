@@ -1,10 +1,10 @@
 import { CHANGE_CUTOFF_HOURS, isBeforeCutoff } from "@citrine/core/appointments";
 
-import { Banner, FormSubmit, Screen, TextField, VisitLines } from "../../../components";
+import { Banner, FormSubmit, LookCard, Screen, TextField, VisitLines } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
 import VisitSummary from "../BookingDetail/VisitSummary";
 
-const ConfirmStep = ({ header, business, choices: { visit, member }, slot, form }) => {
+const ConfirmStep = ({ header, business, choices: { visit, member }, slot, lookPhotoUrl, form }) => {
   const { t } = useI18n();
   const mayChange = isBeforeCutoff(slot.start, useNow());
   const { approveBookings, timezone, currency } = business;
@@ -13,6 +13,7 @@ const ConfirmStep = ({ header, business, choices: { visit, member }, slot, form 
   return (
     <Screen {...header} narrow footer={submit}>
       <VisitSummary {...slot} timezone={timezone} business={business} staffName={member?.name} />
+      {lookPhotoUrl ? <LookCard url={lookPhotoUrl} /> : null}
       <VisitLines lines={visit.lines} price={visit.price} currency={currency} />
       <TextField
         form={form}

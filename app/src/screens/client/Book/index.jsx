@@ -6,8 +6,8 @@ import { useI18n } from "../../../hooks";
 import BookingFlow from "./BookingFlow";
 
 /**
- * Params: `{businessId, serviceId?, extraServiceIds?, staffId?, date?}`. It opens on the first step that they leave
- * unanswered. A `staffId` of "any", or a `date`, also answers who.
+ * Params: `{businessId, serviceId?, extraServiceIds?, staffId?, date?, postId?, photoIndex?}`. It opens on the first
+ * step that they leave unanswered. A `staffId` of "any", or a `date`, also answers who.
  */
 const Book = ({ route: { params } }) => {
   const { t } = useI18n();

@@ -7,7 +7,7 @@ import { useCreate, useGateways, useI18n, useOverlays, useSchemaForm } from "../
 const TIME_IS_GONE = ["slot_taken", "slot_unavailable"];
 
 /** The note's form. Submitting it books `request`, or calls `onTimeGone(error)` and keeps the note. */
-export const useBookingForm = (request, onTimeGone) => {
+export const useBookingForm = ({ request, onTimeGone, onLookUnavailable }) => {
   const navigation = useNavigation();
   const { haptics } = useGateways();
   const { toast } = useOverlays();
@@ -24,6 +24,7 @@ export const useBookingForm = (request, onTimeGone) => {
         toast(t(status === "pending" ? "book.requested" : "book.booked"));
         navigation.replace("BookingDetail", { appointmentId: id });
       } catch (error) {
+        if (error.code === "look_unavailable") onLookUnavailable();
         if (!TIME_IS_GONE.includes(error.code)) throw error;
         onTimeGone(error);
       }

@@ -1,6 +1,6 @@
 import { isUpcoming } from "@citrine/core/appointments";
 
-import { Card, Loaded, Screen, Text, VisitLines } from "../../../components";
+import { Card, Loaded, LookCard, Screen, Text, VisitLines } from "../../../components";
 import { useCachedAppointment, useI18n, useNow } from "../../../hooks";
 import BookAgainButton from "./BookAgainButton";
 import BookingActions from "./BookingActions";
@@ -35,6 +35,7 @@ const BookingDetail = ({ route }) => {
             <VisitSummary {...booking} />
             <StatusBanner booking={booking} />
             {booking.mayRate ? <RatingCard booking={booking} /> : null}
+            {booking.lookPhotoUrl ? <LookCard url={booking.lookPhotoUrl} /> : null}
             <VisitLines {...booking} />
             {booking.note ? (
               <Card>
