@@ -24,6 +24,7 @@ const createFormats = (locale) => {
     (value, timezone) => local(value, timezone).format(pattern),
   ]);
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const percentages = new Intl.NumberFormat(locale, { style: "percent" });
   const currencies = {};
 
   return {
@@ -31,6 +32,7 @@ const createFormats = (locale) => {
     weekdayName: (weekday) => moment.localeData(locale).weekdays()[weekday],
     ago: (instant, now) => local(instant).from(moment.max(local(now), local(instant))),
     number: (value) => numbers.format(value),
+    percent: (ratio) => percentages.format(ratio),
     money: (amount, currency) =>
       (currencies[currency] ??= new Intl.NumberFormat(locale, { style: "currency", currency })).format(Number(amount)),
     /** An amount as the reader would type it. */

@@ -40,3 +40,5 @@ export { default as following } from "./following";
 export { default as reporting } from "./reporting";
 export { default as legal } from "./legal";
 export { default as share } from "./share";
+export { default as dataExport } from "./dataExport";
+export { default as insights } from "./insights";

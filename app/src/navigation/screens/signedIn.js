@@ -41,3 +41,5 @@ export { default as Following } from "../../screens/account/Following";
 export { default as MutedAccounts } from "../../screens/account/MutedAccounts";
 export { default as NotificationSettings } from "../../screens/account/NotificationSettings";
 export { default as ShareBusiness } from "../../screens/business/ShareBusiness";
+export { default as Export } from "../../screens/business/Export";
+export { default as Insights } from "../../screens/business/Insights";

@@ -1,5 +1,6 @@
 import { ListRow, Loaded, NotificationsButton, Screen, Section, Text } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
+import ExportRow from "../Export/ExportRow";
 import AddEntryButton from "./AddEntryButton";
 import AwaitingBanner from "./AwaitingBanner";
 import DayBook from "./DayBook";
@@ -28,10 +29,17 @@ const Cash = ({ navigation }) => {
       </Loaded>
       <Section>
         <ListRow
+          icon="bar-chart-outline"
+          title={t("insights.title")}
+          detail={t("insights.summary")}
+          onPress={() => navigation.navigate("Insights")}
+        />
+        <ListRow
           icon="calendar-outline"
           title={t("cash.past.title")}
           onPress={() => navigation.navigate("PastCashDays")}
         />
+        <ExportRow dataset="cash" />
       </Section>
       <Text variant="small" centered>
         {t("cash.notATill")}

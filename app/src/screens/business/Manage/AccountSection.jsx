@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { ListRow, Section } from "../../../components";
 import { useI18n } from "../../../hooks";
+import ExportRow from "../Export/ExportRow";
 
 const AccountSection = () => {
   const { t } = useI18n();
@@ -14,6 +15,7 @@ const AccountSection = () => {
         detail={t("manage.settingsHint")}
         onPress={() => navigation.navigate("Settings")}
       />
+      <ExportRow />
     </Section>
   );
 };

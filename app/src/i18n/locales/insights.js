@@ -1,0 +1,122 @@
+export default {
+  en: {
+    title: "Insights",
+    summary: "How your week or month is going",
+    week: { title: "Week", previous: "Previous week", next: "Next week", previousValue: "Week before: %{value}" },
+    month: { title: "Month", previous: "Previous month", next: "Next month", previousValue: "Month before: %{value}" },
+    cutoff: "Up to %{day} at %{time}, for a fair comparison.",
+    change: {
+      up: "Up %{value}",
+      down: "Down %{value}",
+      none: "No change",
+      points: { one: "%{count} point", other: "%{count} points" },
+    },
+    income: {
+      byService: "Income by service",
+      byMember: "Income by team member",
+      unlinked: "Other income, no appointment",
+    },
+    occupancy: { title: "Hours booked", hours: "%{booked} of %{working}" },
+    clients: { title: "Clients served", newCount: "New clients", returningCount: "Returning clients" },
+    noShows: {
+      title: "No-shows",
+      share: { one: "%{missed} of %{count} appointment", other: "%{missed} of %{count} appointments" },
+      lost: "%{amount} lost",
+    },
+    posts: {
+      title: "Posts that brought bookings",
+      bookings: { one: "%{count} booking", other: "%{count} bookings" },
+      none: "None in this period",
+      noneHint: "Link a service to a post, and clients can book straight from it.",
+    },
+    empty: {
+      title: "Nothing to show for this period",
+      message: "Complete appointments and record payments, and your charts will appear here.",
+    },
+  },
+  es: {
+    title: "Estadísticas",
+    summary: "Cómo va tu semana o tu mes",
+    week: {
+      title: "Semana",
+      previous: "Semana anterior",
+      next: "Semana siguiente",
+      previousValue: "Semana anterior: %{value}",
+    },
+    month: { title: "Mes", previous: "Mes anterior", next: "Mes siguiente", previousValue: "Mes anterior: %{value}" },
+    cutoff: "Hasta el %{day} (%{time}), para comparar el mismo tramo.",
+    change: {
+      up: "%{value} más",
+      down: "%{value} menos",
+      none: "Sin cambios",
+      points: { one: "%{count} punto", other: "%{count} puntos" },
+    },
+    income: {
+      byService: "Ingresos por servicio",
+      byMember: "Ingresos por profesional",
+      unlinked: "Otros ingresos, sin cita asociada",
+    },
+    occupancy: { title: "Horas reservadas", hours: "%{booked} de %{working}" },
+    clients: { title: "Clientes atendidos", newCount: "Clientes nuevos", returningCount: "Clientes que repiten" },
+    noShows: {
+      title: "Ausencias",
+      share: { one: "%{missed} de %{count} cita", other: "%{missed} de %{count} citas" },
+      lost: "%{amount} perdidos",
+    },
+    posts: {
+      title: "Publicaciones que trajeron citas",
+      bookings: { one: "%{count} reserva", other: "%{count} reservas" },
+      none: "Ninguna en este periodo",
+      noneHint: "Asocia un servicio a una publicación y podrán reservar directamente desde ella.",
+    },
+    empty: {
+      title: "No hay datos de este periodo",
+      message: "Completa citas y anota los cobros, y aquí verás tus gráficos.",
+    },
+  },
+  fr: {
+    title: "Statistiques",
+    summary: "Le point sur votre semaine ou votre mois",
+    week: {
+      title: "Semaine",
+      previous: "Semaine précédente",
+      next: "Semaine suivante",
+      previousValue: "Semaine précédente\u00a0: %{value}",
+    },
+    month: {
+      title: "Mois",
+      previous: "Mois précédent",
+      next: "Mois suivant",
+      previousValue: "Mois précédent\u00a0: %{value}",
+    },
+    cutoff: "Jusqu’au %{day} à %{time}, pour comparer à durée égale.",
+    change: {
+      up: "%{value} de plus",
+      down: "%{value} de moins",
+      none: "Stable",
+      points: { one: "%{count} point", other: "%{count} points" },
+    },
+    income: {
+      byService: "Recettes par prestation",
+      byMember: "Recettes par membre de l’équipe",
+      unlinked: "Autres recettes, hors rendez-vous",
+    },
+    occupancy: { title: "Heures réservées", hours: "%{booked} sur %{working}" },
+    clients: { title: "Clients reçus", newCount: "Nouveaux clients", returningCount: "Clients déjà venus" },
+    noShows: {
+      title: "Absences",
+      share: { one: "%{missed} sur %{count} rendez-vous", other: "%{missed} sur %{count} rendez-vous" },
+      lost: "%{amount} perdus",
+    },
+    posts: {
+      title: "Réservations par publication",
+      bookings: { one: "%{count} réservation", other: "%{count} réservations" },
+      none: "Aucune sur cette période",
+      noneHint: "Associez une prestation à une publication pour qu’on puisse la réserver directement.",
+    },
+    empty: {
+      title: "Aucune donnée sur cette période",
+      message: "Terminez des rendez-vous et notez les paiements pour voir vos graphiques ici.",
+    },
+  },
+};
