@@ -7,8 +7,8 @@ import { SMTPServer } from "smtp-server";
 export const UNKNOWN_MAILBOX = "nobody@example.com";
 
 /** A real SMTP server on loopback: `{url, stop}`. It hands each mail to `outbox` before it acknowledges it. */
-export const startMailServer = async (outbox) => {
-  const keep = async (stream, { rcptTo }) => {
+export const startMailServer = async (outbox, { port = 0 } = {}) => {
+  const storeMail = async (stream, { rcptTo }) => {
     const { from, subject, text, html, attachments } = await simpleParser(stream);
     await outbox.send({ to: rcptTo[0].address, from: from.value[0].address, subject, text, html, attachments });
   };
@@ -16,11 +16,12 @@ export const startMailServer = async (outbox) => {
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    closeTimeout: 1,
     onRcptTo: ({ address }, _session, done) =>
       done(address === UNKNOWN_MAILBOX ? new Error(`<${address}>: no such mailbox`) : null),
-    onData: (stream, { envelope }, done) => keep(stream, envelope).then(() => done(), done),
+    onData: (stream, { envelope }, done) => storeMail(stream, envelope).then(() => done(), done),
   });
-  const listener = smtp.listen(0, "127.0.0.1");
+  const listener = smtp.listen(port, "127.0.0.1");
   await once(listener, "listening");
 
   return {
