@@ -60,3 +60,16 @@ test("a Windows list that the owner says is from a Mac gets warnings", async () 
     [2, 3, 4, 5],
   );
 });
+
+test("a Windows-1252 list that the decoder throws on is refused as garbled_text", async () => {
+  await assert.rejects(namesIn(fileOf(["In\xe8s Pe\xf1a", "Jos\xe9 D\x92Angelo"], "latin1")), { code: "garbled_text" });
+});
+
+test("Mac accents that decode to ordinary Windows characters get warnings", async () => {
+  const bytes = fileOf(["Ana Garc\x92a", "Ra\x9cl Gil", "Luis L\x97pez"], "latin1");
+  const { warnings } = await readList({ bytes, country: "ES", encoding: "windows-1252" });
+  assert.deepEqual(
+    warnings.map(({ row }) => row),
+    [2, 3, 4],
+  );
+});

@@ -91,6 +91,7 @@ const WAYS = {
   "empty rows": `${WITH_SEMICOLONS.replaceAll("\n", "\n\n")};;;`,
   "all of those": `\ufeffsep=;\r\nClients;;\r\n${WITH_SEMICOLONS};;;\r\n`,
   "its headings repeated, and a total": `${CLEAN}Name,Phone,E-mail\nTotal,2,`,
+  "a total that sums the phone column": `${CLEAN}Total,612345678,`,
   tabs: CLEAN.replaceAll(",", "\t"),
   "spaces around its cells": CLEAN.replaceAll(",", " , "),
   "every cell quoted": CLEAN.replace(/[^,\n]+/g, '"$&"'),

@@ -1,22 +1,32 @@
 import { problemInRow } from "./table.js";
 
-// What text looks like when it was read in the wrong encoding: "Lef�vre", "Muсoz" with a Cyrillic letter, "JosŽ".
-const ALIEN = String.raw`[\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Hebrew}\p{sc=Thai}]`;
-const IN_ANY_TEXT = new RegExp(String.raw`[\ufffd\x80-\x9f]|[A-Za-z]{2}${ALIEN}|${ALIEN}[a-z]{2}`, "u");
-const IN_A_NAME = new RegExp(
-  String.raw`[A-Za-z](?:${ALIEN}|[\p{sc=Han}\p{sc=Hangul}–•™‚¤¢¡£][a-z])|[a-z][ŽŸŠ‡ˆ‰˜]|ƒ[a-z]`,
+// These validate text that is already decoded. They never choose an encoding.
+
+const NON_LATIN_LETTER = String.raw`[\p{sc=Cyrillic}\p{sc=Greek}\p{sc=Hebrew}\p{sc=Thai}]`;
+
+// An undecodable byte ("Lef�vre"), or two alphabets in one word ("Muсoz", with a Cyrillic letter).
+const INVALID_TEXT = new RegExp(
+  String.raw`[\ufffd\x80-\x9f]|[A-Za-z]{2}${NON_LATIN_LETTER}|${NON_LATIN_LETTER}[a-z]{2}`,
   "u",
 );
 
-/** One such word casts doubt on every accent in the file, so none of it is taken. */
+// A symbol, another script or a capital in place of an accented letter: "Mu–oz", "JosŽ".
+const INVALID_NAME = new RegExp(
+  String.raw`[A-Za-z](?:${NON_LATIN_LETTER}|[‡ˆ‰˜‚]|[\p{sc=Han}\p{sc=Hangul}ŽŸ–•™‹¤¢¡£][a-z])|[a-z][ŽŸŠ]|[ƒµ][a-z]`,
+  "u",
+);
+
+// Unlikely in a name, but possibly as the source system stored it: "InÃ¨s", "In?s", "MuÑoz", "Garc’a", "Raœl".
+const SUSPICIOUS_NAME =
+  /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|[√˙¸¦]|\?[\p{L}?]|\p{L}\?|[a-z][À-Þ]|[A-Z][À-Þ]+[A-Z]?[a-z]|[^lL ]·|[a-z]{2}’|\p{L}—\p{L}|œ[^u]|^î|M»/u;
+
+/** Refuses the whole file, since one invalid word means that any accent in it may be wrong. */
 export const refuseGarbled = (row, valuesOf) => {
   const name = [...valuesOf("name"), ...valuesOf("lastName")].join(" ");
-  if (IN_A_NAME.test(name) || [name, ...valuesOf("notes")].some((text) => IN_ANY_TEXT.test(text))) {
+  if (INVALID_NAME.test(name) || [name, ...valuesOf("notes")].some((text) => INVALID_TEXT.test(text))) {
     throw problemInRow("garbled_text", row);
   }
 };
 
-// Odd, but perhaps just as the old system held it: "InÃ¨s", "In?s", "MuÑoz", "Fern·ndez".
-const ODD = /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|[√˙¸]|\?\p{L}|\p{L}\?|\?\?|[a-z][À-Þ]|[A-Z][À-Þ][a-z]|[^lL ]·/u;
-
-export const looksDamaged = (name) => [IN_ANY_TEXT, IN_A_NAME, ODD].some((pattern) => pattern.test(name));
+export const looksDamaged = (name) =>
+  [INVALID_TEXT, INVALID_NAME, SUSPICIOUS_NAME].some((pattern) => pattern.test(name));

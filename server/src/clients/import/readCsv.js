@@ -12,8 +12,12 @@ const SEPARATOR_LINE = /^"?sep=(.).*\n/i;
 const OTHER_FORMAT = /^\s*(?:%PDF|BEGIN:VCARD|\{\\rtf|<[!?a-z]|[[{]\s*["{])|\0/i;
 
 // The library rates UTF-8 at 0.99 and a byte-order mark at 1. Its weaker guesses turn Western names into Cyrillic.
-const decode = (bytes, chosen) =>
-  collect(new Decoder({ defaultEncoding: chosen ?? "windows-1252", minConfidence: chosen ? 1 : 0.99 }).end(bytes));
+const decodeText = (bytes, encoding) =>
+  collect(new Decoder({ defaultEncoding: encoding ?? "windows-1252", minConfidence: encoding ? 1 : 0.99 }).end(bytes));
+
+const refuseUndecodable = (cause) => {
+  throw new Problem("garbled_text", { cause });
+};
 
 const parse = (text, delimiter, mostRows) => {
   const rows = [];
@@ -42,7 +46,7 @@ const separatorOf = (text) => {
 
 /** Rows are numbered as a spreadsheet would show them. `encoding` is the owner's own choice, if they made one. */
 export const readCsv = async (bytes, encoding) => {
-  const whole = (await decode(bytes, encoding)).replace(/\r\r?\n|\r/g, "\n");
+  const whole = (await decodeText(bytes, encoding).catch(refuseUndecodable)).replace(/\r\r?\n|\r/g, "\n");
   if (OTHER_FORMAT.test(whole)) throw new Problem("not_a_list");
 
   const text = whole.replace(SEPARATOR_LINE, "");

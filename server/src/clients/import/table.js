@@ -8,7 +8,8 @@ import { kindOf } from "./headings.js";
 export const TOP_ROWS = 30;
 
 const CONTACT = /\S@\S|(?:\d[ .-]?){7}/;
-const TOTAL = /^(?:sub|grand )?total(?:es|s)?[\s:]*(?:\d|(?:de |des )?clien|$)/i;
+const TOTAL = /^(?:sub|grand )?total(?:es|s)?[\s:]*(?:\d|(?:de |des )?clien)/i;
+const TOTAL_LABEL_ONLY = /^(?:sub|grand )?total(?:es|s)?[\s:]*$/i;
 
 export const problemInRow = (code, row) => new Problem(code, { fields: { file: `see_row:${row}` } });
 
@@ -40,12 +41,18 @@ const findHeader = (top) => {
   return top.some(holdsContact) && !holdsContact(fullest) ? fullest : undefined;
 };
 
+// A summed phone column looks like a phone number, so a bare "Total" label decides regardless of the other cells.
+const isTotalRow = (row) => {
+  const label = row.cells.find(Boolean);
+  return TOTAL_LABEL_ONLY.test(label) || (TOTAL.test(label) && !holdsContact(row));
+};
+
 /** Parts the headings from the rows about people. `score` counts the headings that we know. */
 export const tableOf = (allRows) => {
   const header = findHeader(allRows.slice(0, TOP_ROWS)) ?? { row: 0, cells: [] };
   const headingLine = header.cells.join();
   const rows = allRows.filter(({ row, cells }) => row > header.row && cells.join() !== headingLine);
   const last = rows.at(-1);
-  if (last && TOTAL.test(last.cells.find(Boolean)) && !holdsContact(last)) rows.pop();
+  if (last && isTotalRow(last)) rows.pop();
   return { headings: header.cells, rows, score: knownCount(header) };
 };
