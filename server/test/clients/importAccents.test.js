@@ -62,7 +62,9 @@ test("a Windows list that the owner says is from a Mac gets warnings", async () 
 });
 
 test("a Windows-1252 list that the decoder throws on is refused as garbled_text", async () => {
-  await assert.rejects(namesIn(fileOf(["In\xe8s Pe\xf1a", "Jos\xe9 D\x92Angelo"], "latin1")), { code: "garbled_text" });
+  await assert.rejects(namesIn(fileOf(["Ra\xfal Ib\xe1\xf1ez", "Mar\xeda Leb\x9cuf"], "latin1")), {
+    code: "garbled_text",
+  });
 });
 
 test("Mac accents that decode to ordinary Windows characters get warnings", async () => {
