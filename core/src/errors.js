@@ -16,6 +16,7 @@ export const ERRORS = {
   // Accounts
   sms_unavailable: [400, "This server sends no text messages. Use an e-mail address."],
   wrong_code: [401, "The code is wrong or has expired."],
+  contact_taken: [409, "That e-mail address or phone number belongs to another account."],
   code_just_sent: [429, "A code was just sent. Wait 30 seconds before asking for another."],
   too_many_codes: [429, "The limit is 5 unused codes an hour for an address, and 60 for a network."],
   sms_cap_reached: [429, "The daily cap on text messages has been reached. Use an e-mail address."],

@@ -7,6 +7,7 @@ import { bookingRoutes } from "./booking/routes.js";
 import { businessRoutes } from "./businesses/routes.js";
 import { cashRoutes } from "./cash/routes.js";
 import { clientRoutes } from "./clients/routes.js";
+import { deletionRoutes } from "./deletion/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
 import { exportRoutes } from "./exports/routes.js";
 import { followingRoutes } from "./following/routes.js";
@@ -47,6 +48,7 @@ export const routes = [
   ...businessRoutes,
   ...cashRoutes,
   ...clientRoutes,
+  ...deletionRoutes,
   ...discoverRoutes,
   ...exportRoutes,
   ...followingRoutes,

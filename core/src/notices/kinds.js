@@ -35,6 +35,7 @@ export const NOTICE_KINDS = {
   business_moved: toClient,
   business_cancelled: toClient,
   business_series_cancelled: toClient,
+  business_closed: toClient,
   request_lapsed: toClient,
 
   reminder_24h: reminder,
@@ -47,6 +48,8 @@ export const NOTICE_KINDS = {
   team_moved: toTeam,
   team_cancelled: toTeam,
   team_series_cancelled: toTeam,
+  team_client_deleted: toTeam,
+  team_member_deleted: toTeam,
   team_request_lapsed: toTeam,
 
   post_hidden: toAuthor,

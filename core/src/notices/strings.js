@@ -10,6 +10,10 @@ export const noticeStrings = {
     business_confirmed: { title: "Booking confirmed", body: "%{business} expects you on %{when} for %{service}." },
     business_moved: { title: "%{business} changed your booking", body: "%{service} is now on %{when}, with %{staff}." },
     business_cancelled: { title: "Booking cancelled", body: "%{business} cancelled %{service} on %{when}." },
+    business_closed: {
+      title: "Booking cancelled",
+      body: "%{business} has left Citrine, so %{service} on %{when} is cancelled.",
+    },
     request_lapsed: {
       title: "Request not answered",
       body: "%{business} did not confirm %{service} on %{when}, so it was cancelled.",
@@ -25,6 +29,14 @@ export const noticeStrings = {
     team_requested: { title: "Booking to approve", body: "%{person} asks for %{service} with %{staff}, %{when}." },
     team_moved: { title: "Booking moved", body: "%{person}: %{service} is now on %{when}, with %{staff}." },
     team_cancelled: { title: "Booking cancelled", body: "%{person}: %{service} with %{staff}, %{when}." },
+    team_client_deleted: {
+      title: "A client deleted their account",
+      body: "%{person}: %{service} on %{when} is still in the agenda.",
+    },
+    team_member_deleted: {
+      title: "A team member deleted their account",
+      body: "Their bookings need someone else, starting with %{service} on %{when}.",
+    },
     team_request_lapsed: { title: "Request lapsed", body: "Nobody answered %{person} about %{service} on %{when}." },
     business_series_booked: {
       title: "%{business} booked your regular visits",
@@ -55,6 +67,10 @@ export const noticeStrings = {
     business_confirmed: { title: "Cita confirmada", body: "%{business} te espera el %{when}: %{service}." },
     business_moved: { title: "%{business} ha cambiado tu cita", body: "%{service} pasa al %{when}, con %{staff}." },
     business_cancelled: { title: "Cita cancelada", body: "%{business} ha cancelado tu cita del %{when}: %{service}." },
+    business_closed: {
+      title: "Cita cancelada",
+      body: "%{business} ha dejado Citrine y se ha cancelado tu cita del %{when}: %{service}.",
+    },
     request_lapsed: {
       title: "Solicitud sin respuesta",
       body: "%{business} no confirmó tu cita del %{when} (%{service}) y se ha cancelado.",
@@ -70,6 +86,14 @@ export const noticeStrings = {
     team_requested: { title: "Cita por aprobar", body: "%{person} pide %{service} con %{staff}, el %{when}." },
     team_moved: { title: "Cita cambiada", body: "%{person}: %{service} pasa al %{when}, con %{staff}." },
     team_cancelled: { title: "Cita cancelada", body: "%{person}: %{service} con %{staff}, el %{when}." },
+    team_client_deleted: {
+      title: "Un cliente ha eliminado su cuenta",
+      body: "%{person}: su cita del %{when} (%{service}) sigue en la agenda.",
+    },
+    team_member_deleted: {
+      title: "Alguien del equipo ha eliminado su cuenta",
+      body: "Hay que reasignar sus citas. La primera es el %{when}: %{service}.",
+    },
     team_request_lapsed: { title: "Solicitud caducada", body: "Nadie respondió a %{person}: %{service}, el %{when}." },
     business_series_booked: {
       title: "%{business} te ha dado cita fija",
@@ -109,6 +133,10 @@ export const noticeStrings = {
       title: "Rendez-vous annulé",
       body: "%{business} a annulé votre rendez-vous du %{when} : %{service}.",
     },
+    business_closed: {
+      title: "Rendez-vous annulé",
+      body: "%{business} a quitté Citrine. Votre rendez-vous du %{when} (%{service}) est annulé.",
+    },
     request_lapsed: {
       title: "Demande restée sans réponse",
       body: "%{business} n’a pas confirmé votre rendez-vous du %{when} (%{service}) : il est annulé.",
@@ -127,6 +155,14 @@ export const noticeStrings = {
     team_requested: { title: "Rendez-vous à valider", body: "%{person} demande %{service} avec %{staff}, le %{when}." },
     team_moved: { title: "Rendez-vous déplacé", body: "%{person} : %{service}, désormais le %{when}, avec %{staff}." },
     team_cancelled: { title: "Rendez-vous annulé", body: "%{person} : %{service} avec %{staff}, le %{when}." },
+    team_client_deleted: {
+      title: "Un client a supprimé son compte",
+      body: "%{person} : son rendez-vous du %{when} (%{service}) reste dans l’agenda.",
+    },
+    team_member_deleted: {
+      title: "Un membre de l’équipe a supprimé son compte",
+      body: "Ses rendez-vous sont à réattribuer, à commencer par celui du %{when} (%{service}).",
+    },
     team_request_lapsed: {
       title: "Demande expirée",
       body: "Personne n’a répondu à %{person} : %{service}, le %{when}.",

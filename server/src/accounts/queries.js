@@ -51,6 +51,8 @@ export const findSessions = many(`
 
 export const touchSession = many(`UPDATE sessions SET last_seen_at = $now WHERE id = $sessionId`);
 export const deleteSession = many(`DELETE FROM sessions WHERE id = $sessionId`);
+export const deleteUserSessions = many(`
+  DELETE FROM sessions WHERE user_id = $userId AND id IS DISTINCT FROM $exceptSessionId RETURNING id`);
 export const deleteSessionsBefore = many(`DELETE FROM sessions WHERE last_seen_at <= $oldest RETURNING id`);
 
 // Users
@@ -88,3 +90,16 @@ export const updateUser = many(`
   SET role = $role, display_name = $displayName, avatar_id = $avatarId, locale = $locale, home_point = $homePoint,
     home_label = $homeLabel, push_token = $pushToken, notif_prefs = $notifPrefs, terms_accepted_at = $termsAcceptedAt
   WHERE id = $id`);
+
+export const lockContact = one(`
+  SELECT email, phone FROM users WHERE id = $userId AND deleted_at IS NULL FOR NO KEY UPDATE`);
+
+// A client record follows the account only where it still holds the previous value.
+export const updateContact = many(`
+  WITH records AS (
+    UPDATE client_records
+    SET email = CASE WHEN email = $previousEmail THEN $email ELSE email END,
+      phone = CASE WHEN phone = $previousPhone THEN $phone ELSE phone END
+    WHERE user_id = $userId
+  )
+  UPDATE users SET email = $email, phone = $phone WHERE id = $userId`);

@@ -43,6 +43,13 @@ export const signOut = async ({ db, user, publish }) => {
   publish(sessionEnded(user.sessionId));
 };
 
+/** Deletes every session of `userId` but `exceptSessionId`, and closes their sockets. */
+export const revokeSessions = async ({ db, publish }, { userId, exceptSessionId }) => {
+  const revoked = await queries.deleteUserSessions(db, { userId, exceptSessionId });
+  revoked.forEach(({ id }) => publish(sessionEnded(id)));
+  return { revokedCount: revoked.length };
+};
+
 export const forgetIdleSessions = async ({ db, now, publish }) => {
   const lapsed = await queries.deleteSessionsBefore(db, { oldest: later(now, -IDLE_LIMIT) });
   lapsed.forEach(({ id }) => publish(sessionEnded(id)));

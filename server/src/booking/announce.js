@@ -11,6 +11,7 @@ const NOTICES = {
   moved: { client: "business_moved", team: "team_moved" },
   cancelled: { client: "business_cancelled", team: "team_cancelled" },
   lapsed: { client: "request_lapsed", team: "team_request_lapsed" },
+  client_deleted: { team: "team_client_deleted" },
   completed: {},
   no_show: {},
 };

@@ -4,6 +4,7 @@ import { LIMITS } from "@citrine/core/limits";
 import { DAY, later } from "@citrine/core/time";
 import sharp from "sharp";
 
+import { transact } from "../db/transact.js";
 import { Problem } from "../http/problem.js";
 import { fileName, removeFiles, SIZES } from "./files.js";
 import { insertMedia } from "./queries.js";
@@ -35,16 +36,17 @@ const renderSizes = async (bytes) => {
 };
 
 export const uploadImage = async (context, bytes) => {
-  const { db, mediaStore, now, user } = context;
+  const { mediaStore, now, user } = context;
   const images = await renderSizes(bytes);
   const { width, height } = images.full.info;
   const id = randomUUID();
   try {
     for (const size of SIZES) await mediaStore.save(fileName(id, size), images[size].data);
-    await insertMedia(db, { id, ownerId: user.id, width, height, now, checkAt: later(now, KEPT_UNUSED_MS) });
+    const media = { id, ownerId: user.id, width, height, now, checkAt: later(now, KEPT_UNUSED_MS) };
+    await transact(context, ({ db }) => insertMedia(db, media));
   } catch (cause) {
     await Promise.allSettled([removeFiles(context, id)]);
-    throw new Problem("unavailable", { cause });
+    throw cause instanceof Problem ? cause : new Problem("unavailable", { cause });
   }
   return { url: mediaUrl(context, id), width, height };
 };

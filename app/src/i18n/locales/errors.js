@@ -16,6 +16,8 @@ export default {
     unavailable: "Citrine is briefly unavailable. Try again in a moment.",
     sms_unavailable: "We can’t send text messages. Use your e-mail address.",
     wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
+    contact_taken:
+      "Another Citrine account already uses it. Go back and enter a different one, or delete that account first.",
     code_just_sent: "We’ve just sent you a code. Wait 30 seconds before asking for another.",
     too_many_codes: "Too many codes were asked for. Try again in an hour.",
     sms_cap_reached: "We can’t send more text messages today. Use your e-mail address.",
@@ -80,6 +82,7 @@ export default {
     unavailable: "Citrine no está disponible ahora mismo. Inténtalo en un momento.",
     sms_unavailable: "No podemos enviar SMS. Usa tu correo electrónico.",
     wrong_code: "El código es incorrecto o ha caducado. Revísalo o pide otro.",
+    contact_taken: "Ya lo usa otra cuenta de Citrine. Vuelve atrás y escribe otro, o elimina antes esa cuenta.",
     code_just_sent: "Acabamos de enviarte un código. Espera 30 segundos para pedir otro.",
     too_many_codes: "Se han pedido demasiados códigos. Inténtalo dentro de una hora.",
     sms_cap_reached: "Hoy no podemos enviar más SMS. Usa tu correo electrónico.",
@@ -144,6 +147,8 @@ export default {
     unavailable: "Citrine est momentanément indisponible. Réessayez dans un instant.",
     sms_unavailable: "Nous ne pouvons pas envoyer de SMS. Utilisez votre adresse e-mail.",
     wrong_code: "Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un autre.",
+    contact_taken:
+      "Un autre compte Citrine l’utilise déjà. Modifiez votre saisie, ou supprimez d’abord cet autre compte.",
     code_just_sent: "Un code vient de vous être envoyé. Attendez 30 secondes pour en demander un autre.",
     too_many_codes: "Trop de codes ont été demandés. Réessayez dans une heure.",
     sms_cap_reached: "Nous ne pouvons plus envoyer de SMS aujourd’hui. Utilisez votre adresse e-mail.",
