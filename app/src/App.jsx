@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
@@ -13,16 +14,18 @@ const App = ({ gateways }) => {
   useEffect(() => start(), [start]);
 
   return (
-    <GatewaysContext value={gateways}>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <StatusBar style="light" />
-          <CrashBoundary>
-            <Navigation />
-          </CrashBoundary>
-        </SafeAreaProvider>
-      </Provider>
-    </GatewaysContext>
+    <GestureHandlerRootView>
+      <GatewaysContext value={gateways}>
+        <Provider store={store}>
+          <SafeAreaProvider>
+            <StatusBar style="light" />
+            <CrashBoundary>
+              <Navigation />
+            </CrashBoundary>
+          </SafeAreaProvider>
+        </Provider>
+      </GatewaysContext>
+    </GestureHandlerRootView>
   );
 };
 

@@ -76,7 +76,8 @@ tour("a full day in the agenda", async ({ server, openPhone, look, named, t }) =
   await tap(page, t("common.back"));
   await tap(page, t("common.back"));
 
-  await tap(page, t("agenda.showList"));
+  await tap(page, t("agenda.changeView"));
+  await radio(page, t("agenda.showList")).click();
   await expect(button(page, /^Teo Vidal/)).toContainText(t("common.status.cancelled"));
   await look(page, "Agenda-list");
 

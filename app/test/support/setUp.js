@@ -1,3 +1,5 @@
+import "react-native-gesture-handler/jestSetup";
+
 // Mocks that these libraries publish for their native modules. jest-expo brings those of Expo's own.
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

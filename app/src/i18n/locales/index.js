@@ -42,3 +42,5 @@ export { default as legal } from "./legal";
 export { default as share } from "./share";
 export { default as dataExport } from "./dataExport";
 export { default as insights } from "./insights";
+export { default as agendaWeek } from "./agendaWeek";
+export { default as series } from "./series";

@@ -13,6 +13,8 @@ export { default as CloseCashDay } from "../../screens/business/CloseCashDay";
 export { default as PastCashDays } from "../../screens/business/PastCashDays";
 export { default as Appointment } from "../../screens/business/Appointment";
 export { default as MoveAppointment } from "../../screens/business/MoveAppointment";
+export { default as RepeatAppointment } from "../../screens/business/RepeatAppointment";
+export { default as AgendaWeek } from "../../screens/business/AgendaWeek";
 export { default as Requests } from "../../screens/business/Requests";
 export { default as Book } from "../../screens/client/Book";
 export { default as BookingDetail } from "../../screens/client/BookingDetail";

@@ -1,19 +1,18 @@
 import { calendarsOf } from "@citrine/core/agenda";
-import { toIso } from "@citrine/core/time";
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 
 import { useI18n, useNow, useWorkplace } from "../../../hooks";
 import { columnOf, openingInstant } from "./dayPlan";
 import TimeGrid from "./grid/TimeGrid";
 import MemberHeading from "./MemberHeading";
+import { useGridActions } from "./useGridActions";
 
 /** One day, with a column for each member of the team. */
-const DayGrid = ({ agenda, span, loading, onOpen }) => {
+const DayGrid = ({ agenda, span, loading, onOpenWeek }) => {
   const { t } = useI18n();
-  const navigation = useNavigation();
   const { isOwner, timezone } = useWorkplace();
   const now = useNow();
+  const actions = useGridActions();
 
   const columns = useMemo(
     () =>
@@ -27,11 +26,6 @@ const DayGrid = ({ agenda, span, loading, onOpen }) => {
     [agenda, isOwner, span, t, timezone],
   );
 
-  const book = useCallback(
-    ({ member }, start) => navigation.navigate("ManualBooking", { staffId: member.id, start: toIso(start) }),
-    [navigation],
-  );
-
   return (
     <TimeGrid
       span={span}
@@ -40,9 +34,10 @@ const DayGrid = ({ agenda, span, loading, onOpen }) => {
       columns={columns}
       opensAt={openingInstant({ agenda, timezone, span }, now)}
       loading={loading}
-      renderHeading={({ title, member }) => <MemberHeading title={title} member={member} />}
-      onOpen={onOpen}
-      onPickTime={book}
+      renderHeading={({ title, member }) => (
+        <MemberHeading title={title} member={member} onPress={() => onOpenWeek(member.id)} />
+      )}
+      {...actions}
     />
   );
 };

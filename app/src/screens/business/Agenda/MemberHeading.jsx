@@ -1,11 +1,11 @@
-import { Avatar, Column, Row, Text } from "../../../components";
+import { Avatar, Column, Text, Touchable } from "../../../components";
 import { useI18n } from "../../../hooks";
-import { space } from "../../../theme";
+import { styles } from "./styles";
 
-const MemberHeading = ({ title, member }) => {
+const MemberHeading = ({ title, member, onPress }) => {
   const { t } = useI18n();
   return (
-    <Row gap={space.tight}>
+    <Touchable label={t("agendaWeek.open", { name: title })} onPress={onPress} style={styles.member}>
       <Avatar name={member.name} url={member.avatarUrl} size={28} />
       <Column fill gap={0}>
         <Text variant="strong" lines={1} maxFontSizeMultiplier={1.2}>
@@ -17,7 +17,7 @@ const MemberHeading = ({ title, member }) => {
           </Text>
         ) : null}
       </Column>
-    </Row>
+    </Touchable>
   );
 };
 

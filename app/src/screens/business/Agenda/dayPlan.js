@@ -5,7 +5,7 @@ import { HOUR, toIso } from "@citrine/core/time";
 
 // A day here is `{agenda, timezone, span}`.
 
-const USUAL_OPENING = 9 * HOUR;
+export const USUAL_OPENING = 9 * HOUR;
 const RECENT_PAST = 2 * HOUR;
 const SHORT_VISIT = { durationMin: SLOT_STEP_MIN, bufferMin: 0 };
 
@@ -16,18 +16,23 @@ export const columnOf = (calendar, timezone, span) => {
   const shifts = workingSpans({ ...calendar, timeOff: [] }, timezone, span);
   return {
     span,
+    origin: span[0],
     closed: subtractSpans([span], shifts),
     timeOff: subtractSpans(shifts, workingSpans(calendar, timezone, span)),
     appointments: calendar.appointments,
   };
 };
 
+/** The first instant of `span` with a shift or a visit in `calendars`, or undefined. */
+export const findFirstActivity = (calendars, timezone, span) => {
+  const visitSpans = calendars.flatMap(({ appointments }) => appointments.map(heldSpanOf));
+  const [firstSpan] = mergeSpans([...openSpans(calendars, timezone, span), ...visitSpans]);
+  return firstSpan && Math.max(firstSpan[0], span[0]);
+};
+
 /** Where the grid opens: at the day's first shift or visit, and today with the present in sight. */
 export const openingInstant = ({ agenda, timezone, span }, now) => {
-  const calendars = calendarsOf(agenda);
-  const visits = calendars.flatMap(({ appointments }) => appointments.map(heldSpanOf));
-  const [first] = mergeSpans([...openSpans(calendars, timezone, span), ...visits]);
-  const opening = first ? Math.max(first[0], span[0]) : span[0] + USUAL_OPENING;
+  const opening = findFirstActivity(calendarsOf(agenda), timezone, span) ?? span[0] + USUAL_OPENING;
   return isWithin(span, now) ? Math.max(opening, now - RECENT_PAST) : opening;
 };
 

@@ -1,62 +1,51 @@
 import { spanOfDates } from "@citrine/core/time";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useAgendaQuery } from "../../../api/agenda";
 import { Column, IconButton, Loaded, NotificationsButton, Screen, SetupChecklist, ZoneNote } from "../../../components";
 import { useI18n, useNow, useToday, useWorkplace } from "../../../hooks";
-import { joinDetails } from "../../../utils/joinDetails";
+import DateStepper from "./DateStepper";
 import DayGrid from "./DayGrid";
 import DayList from "./DayList";
 import { proposedPlace } from "./dayPlan";
-import DayStepper from "./DayStepper";
+import { summarizeAgenda } from "./summarizeAgenda";
+import { useOpenAppointment } from "./useGridActions";
+import ViewButton from "./ViewButton";
 import WaitingBanners from "./WaitingBanners";
 
-const summaryOf = (t, { items }) => {
-  const cancelled = items.filter(({ status }) => status === "cancelled").length;
-  return joinDetails(
-    t("agenda.appointmentCount", { count: items.length - cancelled }),
-    cancelled > 0 && t("agenda.cancelledCount", { count: cancelled }),
-  );
-};
-
-const Agenda = ({ navigation }) => {
+const Agenda = ({ navigation, route }) => {
   const { t } = useI18n();
-  const { businessId, isOwner, name, timezone } = useWorkplace();
+  const { businessId, isOwner, name, timezone, staffId: ownStaffId } = useWorkplace();
   const now = useNow();
   const today = useToday(timezone);
-  const [isList, setIsList] = useState(false);
-  // Null stands for today, so an agenda left open overnight turns the page by itself.
-  const [otherDate, setOtherDate] = useState(null);
-  const date = otherDate ?? today;
+  const [view, setView] = useState("grid");
+  // A null `date` means today, so an agenda left open overnight advances at midnight.
+  const date = route.params?.date ?? today;
+  const changeDate = (nextDate) => navigation.setParams({ date: nextDate === today ? null : nextDate });
   const span = useMemo(() => spanOfDates(timezone, date), [timezone, date]);
 
   const query = useAgendaQuery({ businessId, date });
   // While a day loads, the last one's columns stay in place, empty.
   const agenda = query.currentData ?? { team: query.data?.team ?? [], items: [], carriedOver: [] };
 
-  const open = useCallback(({ id }) => navigation.navigate("Appointment", { appointmentId: id }), [navigation]);
+  const openAppointment = useOpenAppointment();
+  const openWeek = (staffId) => navigation.navigate("AgendaWeek", { staffId, date });
+  const changeView = (nextView) => (nextView === "week" ? openWeek(ownStaffId) : setView(nextView));
   const add = () => navigation.navigate("ManualBooking", proposedPlace({ agenda, timezone, span }, now));
-  const grid = <DayGrid agenda={agenda} span={span} loading={!query.currentData} onOpen={open} />;
+  const grid = <DayGrid agenda={agenda} span={span} loading={!query.currentData} onOpenWeek={openWeek} />;
 
   return (
     <Screen
       title={t("tabs.Agenda")}
-      subtitle={query.currentData ? summaryOf(t, agenda) : name}
+      subtitle={query.currentData ? summarizeAgenda(t, agenda) : name}
       actions={
         <>
-          <IconButton
-            onDark
-            icon={isList ? "grid-outline" : "list"}
-            label={t(isList ? "agenda.showGrid" : "agenda.showList")}
-            onPress={() => setIsList(!isList)}
-          />
+          <ViewButton view={view} onChange={changeView} />
           {isOwner ? <NotificationsButton /> : null}
           {isOwner ? <IconButton onDark icon="add" label={t("agenda.add")} onPress={add} /> : null}
         </>
       }
-      belowTitle={
-        <DayStepper date={date} today={today} onChange={(next) => setOtherDate(next === today ? null : next)} />
-      }
+      belowTitle={<DateStepper unit="day" date={date} today={today} onChange={changeDate} />}
       scroll={false}
     >
       <SetupChecklist inset />
@@ -64,8 +53,8 @@ const Agenda = ({ navigation }) => {
       <Column centered>
         <ZoneNote timezone={timezone} />
       </Column>
-      {isList ? (
-        <DayList query={query} onOpen={open} onAdd={isOwner ? add : undefined} />
+      {view === "list" ? (
+        <DayList query={query} onOpen={openAppointment} onAdd={isOwner ? add : undefined} />
       ) : (
         <Loaded query={query} placeholder={grid}>
           {() => grid}

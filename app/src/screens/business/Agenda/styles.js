@@ -11,5 +11,12 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.tight,
   },
+  member: {
+    minHeight: sizes.touch,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.tight,
+    paddingLeft: space.hair,
+  },
   waiting: { padding: space.tight, backgroundColor: colors.card },
 });

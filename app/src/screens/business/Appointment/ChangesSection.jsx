@@ -1,22 +1,35 @@
+import { isLive } from "@citrine/core/appointments";
+import { hasFollowingVisits, hasRepeatableStatus } from "@citrine/core/series";
 import { useNavigation } from "@react-navigation/native";
 
 import { ListRow, Section } from "../../../components";
 import { useI18n } from "../../../hooks";
-import { useStatusChange } from "./useStatusChange";
+import { useCancellation } from "./useCancellation";
 
 const ChangesSection = ({ appointment }) => {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const { disabled, onPress: cancel } = useStatusChange(appointment)("cancelled");
+  const { disabled, onPress: cancelAppointment } = useCancellation(appointment);
+  const canRepeat = hasRepeatableStatus(appointment) && !hasFollowingVisits(appointment) && !appointment.clientDeleted;
 
   return (
     <Section>
-      <ListRow
-        icon="swap-horizontal"
-        title={t("appointment.move")}
-        disabled={disabled}
-        onPress={() => navigation.navigate("MoveAppointment", { appointmentId: appointment.id })}
-      />
+      {isLive(appointment) ? (
+        <ListRow
+          icon="swap-horizontal"
+          title={t("appointment.move")}
+          disabled={disabled}
+          onPress={() => navigation.navigate("MoveAppointment", { appointmentId: appointment.id })}
+        />
+      ) : null}
+      {canRepeat ? (
+        <ListRow
+          icon="repeat"
+          title={t(appointment.series ? "series.extend" : "series.repeatAppointment")}
+          disabled={disabled}
+          onPress={() => navigation.navigate("RepeatAppointment", { appointmentId: appointment.id })}
+        />
+      ) : null}
       {appointment.status === "confirmed" ? (
         <ListRow
           icon="ban"
@@ -24,7 +37,7 @@ const ChangesSection = ({ appointment }) => {
           title={t("appointment.cancel")}
           chevron={false}
           disabled={disabled}
-          onPress={cancel}
+          onPress={cancelAppointment}
         />
       ) : null}
     </Section>

@@ -13,9 +13,14 @@ const Fact = ({ icon, children }) => (
   </Row>
 );
 
+const describeSeries = (t, { status, series: { intervalWeeks, followingCount } }) => {
+  const position = followingCount > 0 ? t("series.following", { count: followingCount }) : t("series.last");
+  return joinDetails(t("series.interval", { count: intervalWeeks }), status !== "cancelled" && position);
+};
+
 const WhenCard = ({ appointment }) => {
   const { t, format } = useI18n();
-  const { start, timezone, status, staffName, cancelledBy } = appointment;
+  const { start, timezone, status, staffName, cancelledBy, series } = appointment;
   const { durationMin, bufferMin } = lengthOf(appointment);
   const cleanUp = bufferMin > 0 && t("appointment.thenCleanUp", { duration: format.duration(bufferMin) });
 
@@ -30,6 +35,7 @@ const WhenCard = ({ appointment }) => {
       </Fact>
       <Fact icon="time-outline">{joinDetails(format.duration(durationMin), cleanUp)}</Fact>
       <Fact icon="people-outline">{t("bookings.with", { name: staffName || t("common.deletedUser") })}</Fact>
+      {series ? <Fact icon="repeat">{describeSeries(t, appointment)}</Fact> : null}
       {cancelledBy ? <Fact icon="ban">{t(`appointment.cancelledBy.${cancelledBy}`)}</Fact> : null}
       <ZoneNote timezone={timezone} />
     </Card>

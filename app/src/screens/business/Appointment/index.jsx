@@ -1,4 +1,4 @@
-import { canTransition, isLive, partiesOf, partyMaySet } from "@citrine/core/appointments";
+import { canTransition, partiesOf, partyMaySet } from "@citrine/core/appointments";
 
 import { Banner, Loaded, LookCard, Screen, VisitLines } from "../../../components";
 import { useCachedAppointment, useI18n, useUser } from "../../../hooks";
@@ -42,7 +42,7 @@ const Appointment = ({ route }) => {
             <ClientSection appointment={appointment} isOwner={isOwner} />
             {appointment.lookPhotoUrl ? <LookCard url={appointment.lookPhotoUrl} isForTeam /> : null}
             <VisitLines {...appointment} />
-            {isOwner && isLive(appointment) ? <ChangesSection appointment={appointment} /> : null}
+            {isOwner ? <ChangesSection appointment={appointment} /> : null}
           </>
         )}
       </Loaded>

@@ -5,26 +5,25 @@ import { useNavigation } from "@react-navigation/native";
 import { useSetStatusMutation } from "../../../api/appointments";
 import { useAction, useGateways, useI18n, useIsOnline, useNow, useOverlays, useUser } from "../../../hooks";
 import { STATUS_LOOKS } from "../../../theme/looks";
+import { joinSentences } from "../../../utils/joinSentences";
+import { describeClientNotice } from "./describeClientNotice";
 
-const sentences = (...parts) => parts.filter(Boolean).join(" ");
-
-const cancelQuestion = ({ t }, { status, clientId, clientName }) => {
-  const kind = status === "pending" ? "declined" : "cancelled";
-  const news = clientName && t(clientId ? "appointment.willBeTold" : "appointment.wontBeTold", { name: clientName });
+const buildCancelDialog = ({ t }, appointment) => {
+  const kind = appointment.status === "pending" ? "declined" : "cancelled";
   return {
     title: t(`appointment.ask.${kind}.title`),
-    message: sentences(news, t("appointment.isFinal")),
+    message: joinSentences(describeClientNotice(t, appointment), t("appointment.isFinal")),
     yes: t(`appointment.ask.${kind}.yes`),
     no: t("appointment.keep"),
   };
 };
 
-const endQuestion = ({ t, format }, appointment, status, now) => {
+const buildOutcomeDialog = ({ t, format }, appointment, status, now) => {
   const { start, end, timezone } = appointment;
   const freeFrom = earlyEnd(appointment, now);
   return {
     title: t(`appointment.ask.${status}.title`),
-    message: sentences(now < toMs(start) && t("appointment.notStarted"), t("appointment.isFinal")),
+    message: joinSentences(now < toMs(start) && t("appointment.notStarted"), t("appointment.isFinal")),
     option: freeFrom && {
       title: t("appointment.freeRemaining"),
       detail: format.timeRange({ start: freeFrom, end }, timezone),
@@ -48,7 +47,9 @@ export const useStatusChange = (appointment) => {
   const ask = (status) =>
     confirm({
       ...STATUS_LOOKS[status],
-      ...(status === "cancelled" ? cancelQuestion(i18n, appointment) : endQuestion(i18n, appointment, status, now)),
+      ...(status === "cancelled"
+        ? buildCancelDialog(i18n, appointment)
+        : buildOutcomeDialog(i18n, appointment, status, now)),
     });
 
   const [change] = useAction(async (status) => {

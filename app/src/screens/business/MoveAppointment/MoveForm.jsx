@@ -1,18 +1,18 @@
-import { lengthOf, visitName } from "@citrine/core/appointments";
+import { lengthOf } from "@citrine/core/appointments";
 import { move } from "@citrine/core/schemas/booking";
 
 import { useRescheduleMutation } from "../../../api/appointments";
-import { Avatar, FormScreen, ListCard, Text } from "../../../components";
+import { FormScreen } from "../../../components";
 import { useI18n, useSchemaForm } from "../../../hooks";
-import { joinDetails } from "../../../utils/joinDetails";
 import PlacementFields from "../Agenda/placement/PlacementFields";
 import PlacementSubmit from "../Agenda/placement/PlacementSubmit";
 import { useAfterPlacing } from "../Agenda/placement/useAfterPlacing";
 import { usePlacement } from "../Agenda/placement/usePlacement";
+import SummaryCard from "../Appointment/SummaryCard";
 
 const MoveForm = ({ appointment, team }) => {
-  const { t, format, wordClient } = useI18n();
-  const { id, businessId, timezone, staffId, staffName, start, lines } = appointment;
+  const { t } = useI18n();
+  const { id, businessId, timezone, staffId, start, lines } = appointment;
   const [reschedule] = useRescheduleMutation();
   const afterPlacing = useAfterPlacing("appointment.moved");
   const usual = lengthOf(appointment);
@@ -31,13 +31,7 @@ const MoveForm = ({ appointment, team }) => {
       title={t("appointment.move")}
       footer={<PlacementSubmit form={form} placement={placement} />}
     >
-      <ListCard
-        leading={<Avatar name={appointment.clientName} />}
-        title={wordClient(appointment)}
-        detail={visitName(lines)}
-      >
-        <Text variant="small">{joinDetails(format.moment(start, timezone), staffName)}</Text>
-      </ListCard>
+      <SummaryCard appointment={appointment} />
       <PlacementFields form={form} placement={placement} serviceIds={lines.map(({ serviceId }) => serviceId)} />
     </FormScreen>
   );

@@ -4,60 +4,64 @@ import { spanOf } from "@citrine/core/hours";
 import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { Icon, Row, Text, Touchable } from "../../../../components";
+import { Touchable } from "../../../../components";
 import { useI18n } from "../../../../hooks";
 import { tones } from "../../../../theme";
 import { STATUS_LOOKS } from "../../../../theme/looks";
+import Draggable from "../drag/Draggable";
+import BlockContent from "./BlockContent";
+import BlockLine from "./BlockLine";
 import { frameOf } from "./geometry";
-import { BLOCK_PADDING, LINE_HEIGHT, styles } from "./styles";
+import { BLOCK_PADDING, LINE_HEIGHT, MAX_FONT_SCALE, styles } from "./styles";
 
-const LARGEST_TEXT = 1.3;
-const NEEDS_A_WORD = { pending: "agenda.toApprove", no_show: "common.status.no_show" };
-
-const Line = (props) => <Text variant="small" lines={1} maxFontSizeMultiplier={LARGEST_TEXT} {...props} />;
-
-/** A visit with as many lines as its height holds, and its clean-up time under it. */
-const AppointmentBlock = ({ appointment, origin, onOpen }) => {
+/** A visit and its clean-up time. With `dragHandlers`, it can be dragged. */
+const AppointmentBlock = ({ appointment, origin, columnIndex, isCompact, isDragged, dragHandlers, onOpen }) => {
   const { t, format, wordClient } = useI18n();
-  const lineHeight = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const { status, lines, note, timezone } = appointment;
-  const { tone, icon } = STATUS_LOOKS[status];
-  const { ink, ground } = tones[tone];
+  const lineHeight = LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { status, lines, timezone } = appointment;
+  const { ink, ground } = tones[STATUS_LOOKS[status].tone];
 
   const held = frameOf(heldSpanOf(appointment), origin);
   const height = Math.max(frameOf(spanOf(appointment), origin).height, lineHeight + 2 * BLOCK_PADDING);
   const cleanUpHeight = held.height - height;
+  const lineCount = Math.max(Math.floor((height - 2 * BLOCK_PADDING) / lineHeight), 1);
+  const time = format.timeRange(appointment, timezone);
 
-  const [client, service, time] = [wordClient(appointment), visitName(lines), format.timeRange(appointment, timezone)];
-  const details = [NEEDS_A_WORD[status] && t(NEEDS_A_WORD[status]), service, time].filter(Boolean);
-  const roomForDetails = Math.max(Math.floor((height - 2 * BLOCK_PADDING) / lineHeight) - 1, 0);
-
-  return (
+  const block = (
     <Touchable
-      label={[client, service, time, t(`common.status.${status}`)].join(", ")}
+      label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
+      disabled={isDragged}
       onPress={() => onOpen(appointment)}
-      style={[styles.block, { top: held.top }]}
     >
-      <View style={[styles.visit, { height: height - 1, backgroundColor: ground, borderLeftColor: ink }]}>
-        <Row gap={3}>
-          <Icon name={icon} size={12} color={ink} />
-          <Line variant="label" color={ink}>
-            {client}
-          </Line>
-          {note ? <Icon name="chatbox-ellipses-outline" size={12} color={ink} /> : null}
-        </Row>
-        {details.slice(0, roomForDetails).map((detail, index) => (
-          <Line key={index} color={ink}>
-            {detail}
-          </Line>
-        ))}
+      <View
+        style={[
+          styles.visit,
+          isCompact && styles.compactVisit,
+          { height: height - 1, backgroundColor: ground, borderLeftColor: ink },
+        ]}
+      >
+        <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
       </View>
       {cleanUpHeight > 0 ? (
         <View style={[styles.cleanUp, { height: cleanUpHeight }]}>
-          {cleanUpHeight >= lineHeight - 1 ? <Line>{t("agenda.cleanUp")}</Line> : null}
+          {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
         </View>
       ) : null}
     </Touchable>
+  );
+
+  // In the week view, the first hour of a 25-hour day precedes `origin`. Its visits are pinned to the top.
+  const top = Math.max(held.top, lineHeight - height);
+  return (
+    <View style={[styles.block, { top }]}>
+      {dragHandlers ? (
+        <Draggable appointment={appointment} columnIndex={columnIndex} handlers={dragHandlers}>
+          {block}
+        </Draggable>
+      ) : (
+        block
+      )}
+    </View>
   );
 };
 

@@ -1,25 +1,40 @@
 import { heldSpanOf } from "@citrine/core/agenda";
+import { isLive } from "@citrine/core/appointments";
 import { spansOverlap } from "@citrine/core/hours";
+import { toMs } from "@citrine/core/time";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 
 import { useI18n } from "../../../../hooks";
 import AppointmentBlock from "./AppointmentBlock";
-import { frameOf, freeCells, hoursOf, offsetOf, sliceOfSpan } from "./geometry";
+import { frameOf, freeCells, hoursOf, MIN_DETAILED_COLUMN_WIDTH, offsetOf, sliceOfSpan } from "./geometry";
 import Shading from "./Shading";
 import { styles } from "./styles";
 
-const GridColumn = ({ column, left, width, firstHour, lastHour, timezone, now, onOpen, onPickTime }) => {
+const GridColumn = ({
+  column,
+  index,
+  width,
+  firstHour,
+  lastHour,
+  timezone,
+  now,
+  draggedId,
+  dragHandlers,
+  onOpen,
+  onPickTime,
+}) => {
   const { t, format } = useI18n();
-  const { title, span, closed, timeOff, appointments, bookable } = column;
-  const [origin, end] = span;
+  const { title, span, origin, closed, timeOff, appointments, bookable } = column;
+  const [start, end] = span;
   const drawn = sliceOfSpan(span, firstHour, lastHour);
   const isDrawn = (part) => spansOverlap(part, drawn);
-  const visits = appointments.filter((appointment) => isDrawn(heldSpanOf(appointment)));
+  const visits = appointments.filter((visit) => visit.id === draggedId || isDrawn(heldSpanOf(visit)));
+  const isDraggable = (visit) => bookable && isLive(visit) && toMs(visit.start) >= start;
   const cells = bookable ? freeCells(drawn, visits.map(heldSpanOf)) : [];
 
   return (
-    <View role="group" aria-label={title} style={[styles.column, { left, width }]}>
+    <View role="group" aria-label={title} style={[styles.column, { left: index * width, width }]}>
       {closed.filter(isDrawn).map((part) => (
         <Shading key={part[0]} frame={frameOf(part, origin)} />
       ))}
@@ -39,9 +54,18 @@ const GridColumn = ({ column, left, width, firstHour, lastHour, timezone, now, o
         />
       ))}
       {visits.map((visit) => (
-        <AppointmentBlock key={visit.id} appointment={visit} origin={origin} onOpen={onOpen} />
+        <AppointmentBlock
+          key={visit.id}
+          appointment={visit}
+          origin={origin}
+          columnIndex={index}
+          isCompact={width < MIN_DETAILED_COLUMN_WIDTH}
+          isDragged={visit.id === draggedId}
+          dragHandlers={isDraggable(visit) ? dragHandlers : undefined}
+          onOpen={onOpen}
+        />
       ))}
-      {origin <= now && now < end ? <View style={[styles.nowLine, { top: offsetOf(now, origin) }]} /> : null}
+      {start <= now && now < end ? <View style={[styles.nowLine, { top: offsetOf(now, origin) }]} /> : null}
     </View>
   );
 };

@@ -2,10 +2,14 @@ import { View } from "react-native";
 
 import { Text } from "../../../../components";
 import { useI18n } from "../../../../hooks";
+import { colors } from "../../../../theme";
 import { hoursOf, offsetOf } from "./geometry";
 import { LINE_HEIGHT, styles } from "./styles";
 
-const HourRuler = ({ span, timezone }) => {
+const getLabelTop = (instant, origin) => Math.max(offsetOf(instant, origin) - LINE_HEIGHT / 2, 0);
+
+/** The hours of `span`. During a drag it also shows the start of `dropTarget`, which the finger may cover. */
+const HourRuler = ({ span, timezone, dropTarget }) => {
   const { format } = useI18n();
   return (
     <View style={styles.ruler}>
@@ -15,11 +19,18 @@ const HourRuler = ({ span, timezone }) => {
           variant="small"
           centered
           maxFontSizeMultiplier={1.2}
-          style={[styles.across, { top: Math.max(offsetOf(hour, span[0]) - LINE_HEIGHT / 2, 0) }]}
+          style={[styles.across, { top: getLabelTop(hour, span[0]) }]}
         >
           {format.time(hour, timezone)}
         </Text>
       ))}
+      {dropTarget ? (
+        <View style={[styles.dropTime, { top: getLabelTop(dropTarget.start, dropTarget.origin) }]}>
+          <Text variant="label" color={colors.inverse} centered maxFontSizeMultiplier={1.2}>
+            {format.time(dropTarget.start, timezone)}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 };

@@ -7,7 +7,9 @@ import { HOUR, MINUTE, toMs } from "@citrine/core/time";
 export const HOUR_HEIGHT = 96;
 export const RULER_WIDTH = 46;
 
-const NARROWEST_COLUMN = 94;
+/** A narrower column draws its appointments in compact form. */
+export const MIN_DETAILED_COLUMN_WIDTH = 94;
+
 const CELL = 30 * MINUTE;
 
 export const offsetOf = (instant, origin) => ((toMs(instant) - origin) / HOUR) * HOUR_HEIGHT;
@@ -15,10 +17,10 @@ export const offsetOf = (instant, origin) => ((toMs(instant) - origin) / HOUR) *
 export const frameOf = ([start, end], origin) => ({ top: offsetOf(start, origin), height: offsetOf(end, start) });
 
 /** Columns share the width. When they don't all fit, the last on screen is cut in half to show that there are more. */
-export const columnWidthFor = (gridWidth, columnCount) => {
-  const room = gridWidth - RULER_WIDTH;
-  const fitting = room / NARROWEST_COLUMN;
-  return room / (columnCount <= fitting ? columnCount : Math.floor(fitting - 0.5) + 0.5);
+export const getColumnWidth = (gridWidth, columnCount, minWidth = MIN_DETAILED_COLUMN_WIDTH) => {
+  const availableWidth = gridWidth - RULER_WIDTH;
+  const maxCount = availableWidth / minWidth;
+  return availableWidth / (columnCount <= maxCount ? Math.max(columnCount, 1) : Math.floor(maxCount - 0.5) + 0.5);
 };
 
 const stepsThrough = ([from, to], step) =>

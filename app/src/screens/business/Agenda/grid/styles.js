@@ -1,11 +1,13 @@
 import { StyleSheet } from "react-native";
 
-import { colors, sizes, space } from "../../../../theme";
+import { colors, shadows, sizes, space } from "../../../../theme";
 import { RULER_WIDTH } from "./geometry";
 
 /** Of small text. */
 export const LINE_HEIGHT = 17;
 export const BLOCK_PADDING = 3;
+export const MAX_FONT_SCALE = 1.3;
+export const HEADING_HEIGHT = sizes.control;
 
 const BLOCK_RADIUS = 8;
 const across = { position: "absolute", left: 0, right: 0 };
@@ -18,8 +20,8 @@ export const styles = StyleSheet.create({
 
   headings: { paddingLeft: RULER_WIDTH, borderBottomWidth: 1, borderBottomColor: colors.rule },
   headingsWindow: { overflow: "hidden" },
-  headingsTrack: { height: sizes.control },
-  heading: { ...down, justifyContent: "center", paddingHorizontal: 4 },
+  headingsTrack: { height: HEADING_HEIGHT },
+  heading: { ...down, justifyContent: "center", paddingHorizontal: space.hair },
 
   hours: { flexDirection: "row" },
   ruler: { width: RULER_WIDTH },
@@ -38,6 +40,16 @@ export const styles = StyleSheet.create({
     borderRadius: BLOCK_RADIUS,
     overflow: "hidden",
   },
+  compactVisit: { paddingLeft: space.hair, paddingRight: 0, borderLeftWidth: 2, borderRadius: 5 },
+  dropPreview: {
+    position: "absolute",
+    minHeight: LINE_HEIGHT + 2 * BLOCK_PADDING,
+    borderRadius: BLOCK_RADIUS,
+    pointerEvents: "none",
+    ...shadows.raised,
+  },
+  dropPreviewContent: { flex: 1, paddingVertical: BLOCK_PADDING, paddingHorizontal: space.tight, overflow: "hidden" },
+  dropTime: { ...across, borderRadius: BLOCK_RADIUS, backgroundColor: colors.night },
   cleanUp: {
     flexDirection: "row",
     alignItems: "center",

@@ -12,32 +12,37 @@ const coarse = (offset) => Math.round(offset / REDRAW_EVERY) * REDRAW_EVERY;
 // A scroll that ends after its screen was covered can report no size and no offset.
 const isOnShow = ({ layoutMeasurement }) => layoutMeasurement.width > 0;
 
-const trackAcross = (onMove) => {
+const createScrollTracker = (setX, setY) => {
   const scrollX = new Animated.Value(0);
-  let lastX = 0;
+  const offset = { x: 0, y: 0 };
   const listener = ({ nativeEvent }) => {
-    if (!isOnShow(nativeEvent)) return scrollX.setValue(lastX);
-    lastX = nativeEvent.contentOffset.x;
-    onMove(coarse(lastX));
+    if (!isOnShow(nativeEvent)) return scrollX.setValue(offset.x);
+    offset.x = nativeEvent.contentOffset.x;
+    setX(coarse(offset.x));
   };
   return {
+    getScrollOffset: () => ({ ...offset }),
     followAcross: { transform: [{ translateX: Animated.multiply(scrollX, -1) }] },
     onScrollAcross: Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
       useNativeDriver: true,
       listener,
     }),
+    onScrollDown: ({ nativeEvent }) => {
+      if (!isOnShow(nativeEvent)) return;
+      offset.y = nativeEvent.contentOffset.y;
+      setY(coarse(offset.y));
+    },
   };
 };
 
-/** Follows both scrolls, and says which `columns` and `hours` are near the screen. */
+/** Tracks both scroll offsets, and returns the index ranges of the `columns` and `hours` near the viewport. */
 export const useViewport = ({ width, height }, columnWidth) => {
   const [x, setX] = useState(0);
   const [y, setY] = useState(0);
-  const [across] = useState(() => trackAcross(setX));
+  const [tracker] = useState(() => createScrollTracker(setX, setY));
 
   return {
-    ...across,
-    onScrollDown: ({ nativeEvent }) => isOnShow(nativeEvent) && setY(coarse(nativeEvent.contentOffset.y)),
+    ...tracker,
     columns: partsNear({ offset: x, screenSize: width, partSize: columnWidth, spare: SPARE_COLUMNS }),
     hours: partsNear({ offset: y, screenSize: height, partSize: HOUR_HEIGHT, spare: SPARE_HOURS }),
   };

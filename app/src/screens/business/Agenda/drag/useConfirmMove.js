@@ -1,0 +1,48 @@
+import { toIso } from "@citrine/core/time";
+
+import { useRescheduleMutation } from "../../../../api/appointments";
+import { useAction, useGateways, useI18n, useIsOnline, useOverlays } from "../../../../hooks";
+import { joinSentences } from "../../../../utils/joinSentences";
+import { describeClientNotice } from "../../Appointment/describeClientNotice";
+import { describeClash } from "../placement/describeClash";
+
+/** Returns the handler of a drop: it asks for confirmation, then moves `appointment` to `target`. */
+export const useConfirmMove = () => {
+  const i18n = useI18n();
+  const { t, format, wordClient } = i18n;
+  const { confirm, toast } = useOverlays();
+  const { haptics } = useGateways();
+  const isOnline = useIsOnline();
+  const [reschedule] = useRescheduleMutation();
+
+  const refuseMove = (message) => {
+    haptics.warning();
+    toast(message, "danger");
+  };
+
+  const [confirmMove] = useAction(async (appointment, { member, start, clash, standing }) => {
+    const { id: appointmentId, timezone } = appointment;
+    if (!isOnline) return refuseMove(t("common.needsNetwork"));
+    if (clash) return refuseMove(describeClash(i18n, clash));
+
+    const when = format.moment(start, timezone);
+    const isConfirmed = await confirm({
+      icon: "swap-horizontal",
+      tone: standing === "off" ? "warning" : "info",
+      title: t("agenda.confirmMove.title"),
+      message: joinSentences(
+        t("agenda.confirmMove.message", { client: wordClient(appointment), when, member: member.name }),
+        standing === "off" && t("placement.outsideHours"),
+        describeClientNotice(t, appointment),
+      ),
+      yes: t("agenda.confirmMove.yes"),
+      no: t("agenda.confirmMove.no"),
+    });
+    if (!isConfirmed) return;
+
+    await reschedule({ appointmentId, staffId: member.id, start: toIso(start) }).unwrap();
+    haptics.success();
+    toast(t("appointment.moved", { when }));
+  });
+  return confirmMove;
+};
