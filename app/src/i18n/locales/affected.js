@@ -23,7 +23,6 @@ export default {
     cancel: "Cancel the booking",
     none: "Nothing left to rearrange",
     noneHint: "Bookings show here when time off, new hours or a leaver affects them.",
-    done: "Done",
     shareOut: {
       action: "Share out among the team",
       title: "Share these bookings out?",
@@ -61,7 +60,6 @@ export default {
     cancel: "Cancelar la cita",
     none: "No queda nada por recolocar",
     noneHint: "Aquí aparecen las citas afectadas por una ausencia, un cambio de horario o una salida del equipo.",
-    done: "Listo",
     shareOut: {
       action: "Repartir entre el equipo",
       title: "¿Repartir estas citas?",
@@ -99,7 +97,6 @@ export default {
     cancel: "Annuler le rendez-vous",
     none: "Plus rien à replacer",
     noneHint: "Les rendez-vous touchés par une absence, de nouveaux horaires ou un départ s’affichent ici.",
-    done: "Terminer",
     shareOut: {
       action: "Répartir dans l’équipe",
       title: "Répartir ces rendez-vous ?",

@@ -17,7 +17,7 @@ const AffectedBookings = ({ navigation }) => {
       tone="success"
       title={t("affected.none")}
       message={t("affected.noneHint")}
-      action={{ title: t("affected.done"), onPress: navigation.goBack }}
+      action={{ title: t("agenda.backToAgenda"), onPress: () => navigation.popTo("Home", { screen: "Agenda" }) }}
     />
   );
 

@@ -1,12 +1,12 @@
 import { minutesBetween } from "@citrine/core/time";
 
-import { Avatar, Card, Column, Row, StatusPill, Text, ZoneNote } from "../../../components";
+import { Avatar, Card, Column, Pill, Row, StatusPill, Text, ZoneNote } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
 
 /** When, where and with whom. A visit that is not booked yet has no `status`, and perhaps no `staffName`. */
-const VisitSummary = ({ start, end, timezone, status, business, staffName }) => {
+const VisitSummary = ({ start, end, timezone, status, business, staffName, series }) => {
   const { t, format } = useI18n();
   const who =
     staffName === undefined ? t("book.anyone") : t("bookings.with", { name: staffName || t("common.deletedUser") });
@@ -21,6 +21,7 @@ const VisitSummary = ({ start, end, timezone, status, business, staffName }) => 
         <Text variant="muted">
           {joinDetails(format.timeRange({ start, end }, timezone), format.duration(minutesBetween(start, end)))}
         </Text>
+        {series ? <Pill icon="repeat" title={t("series.interval", { count: series.intervalWeeks })} /> : null}
         <ZoneNote timezone={timezone} />
       </Column>
       <Row>
