@@ -15,9 +15,11 @@ const CANCELLED = { icon: "close-circle-outline", tone: "danger" };
 const ICON_BY_KIND = {
   business_confirmed: CONFIRMED,
   business_cancelled: CANCELLED,
+  business_series_cancelled: CANCELLED,
   request_lapsed: CANCELLED,
   team_requested: { icon: "hourglass-outline", tone: "warning" },
   team_cancelled: CANCELLED,
+  team_series_cancelled: CANCELLED,
   team_request_lapsed: CANCELLED,
 };
 
