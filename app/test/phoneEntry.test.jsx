@@ -16,6 +16,7 @@ jest.mock("expo-constants", () => {
   process.env.CITRINE_API_URL = "https://api.citrine.test/";
   return { expoConfig: require("../app.config")({ projectRoot: process.cwd() }) };
 });
+jest.mock("expo-notifications", () => require("./support/mockNotifications"));
 jest.mock("expo-secure-store");
 jest.mock("expo-splash-screen");
 jest.mock("react-native-maps", () => require("./support/mockMaps"));

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { createNotifier } from "../../src/gateways/notifier";
 
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => require("../support/mockNotifications"));
 
 const NOTIFICATION = {
   id: "notice-1",
