@@ -1,5 +1,7 @@
 import { Logger, run } from "graphile-worker";
 
+import { superviseRunner } from "./superviseRunner.js";
+
 export const queueLogger = (log) =>
   new Logger(() => (level, message) => log[level === "error" ? "error" : "debug"]({ err: message }, "job queue"));
 
@@ -18,13 +20,16 @@ const startRunner = (tasks, newContext, options) => {
       await task(newContext(), payload, job);
     },
   ]);
-  return run({
+  const runnerOptions = {
     pgPool: db,
     logger: queueLogger(log),
     noHandleSignals: true,
     taskList: Object.fromEntries(taskEntries),
+    // Without batching, a failure to record a job's result is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     ...options,
-  });
+  };
+  return superviseRunner(() => run(runnerOptions), log);
 };
 
 /** Runs `tasks` and `sweeps` on shared workers, and each of `deliveryTasks` on workers of its own. */
