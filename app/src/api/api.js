@@ -17,6 +17,7 @@ export const TAGS = [
   "Services",
   "Slots",
   "Team",
+  "Waitlist",
 ];
 
 /** Each resource's file adds its endpoints to this. What is cached shows at once, and is refreshed behind it. */

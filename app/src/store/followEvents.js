@@ -11,6 +11,7 @@ const STALE_AFTER = {
   cash_changed: ["Cash", "Appointments"],
   follow_changed: ["Business", "Follows", "Posts", "Notices"],
   slot_taken: ["Slots"],
+  waitlist_changed: ["Waitlist", "Slots"],
 };
 
 /** Holds the socket open while someone is signed in, and refetches what its events change. */

@@ -1,4 +1,4 @@
-const OFFLINE_ENDPOINT_NAMES = ["agenda", "bookings", "feed", "stories"];
+const OFFLINE_ENDPOINT_NAMES = ["agenda", "bookings", "feed", "stories", "waitlist"];
 const CONNECTIVITY_ERROR_CODES = ["unreachable", "unavailable"];
 
 const MAX_ENTRY_COUNT = 20;

@@ -44,3 +44,4 @@ export { default as dataExport } from "./dataExport";
 export { default as insights } from "./insights";
 export { default as agendaWeek } from "./agendaWeek";
 export { default as series } from "./series";
+export { default as waitlist } from "./waitlist";

@@ -6,7 +6,8 @@ import ContinueBar from "./ContinueBar";
 import DayStrip from "./DayStrip";
 import NoTimes from "./NoTimes";
 import TimeGrid from "./TimeGrid";
-import { useFreeTimes } from "./useFreeTimes";
+import { hasSlots, useFreeTimes } from "./useFreeTimes";
+import WaitlistBar from "./WaitlistBar";
 
 /** Picks a day, then a time, for a new booking or a move. `children` go above the days. */
 const TimeStep = ({ header, search, timezone, phone, preferredDate, chosenStart, onPick, children }) => {
@@ -14,7 +15,9 @@ const TimeStep = ({ header, search, timezone, phone, preferredDate, chosenStart,
   const { days, slots, date, setDate } = useFreeTimes(search, timezone, preferredDate);
 
   const chosen = slots.currentData?.items.find(({ start }) => start === chosenStart);
-  const footer = chosen && (
+  const day = days.currentData?.items.find((candidate) => candidate.date === date);
+  const offersWaitlist = !search.moving && day?.open && !hasSlots(day);
+  const continueBar = chosen && (
     <ContinueBar
       title={capitalise(format.shortDay(date))}
       detail={format.timeRange(chosen, timezone)}
@@ -23,7 +26,7 @@ const TimeStep = ({ header, search, timezone, phone, preferredDate, chosenStart,
   );
 
   return (
-    <Screen {...header} footer={footer}>
+    <Screen {...header} footer={offersWaitlist ? <WaitlistBar search={{ ...search, date }} /> : continueBar}>
       {children}
       <Loaded query={days}>
         {({ items: allDays }) => (

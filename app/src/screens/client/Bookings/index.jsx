@@ -1,19 +1,30 @@
 import { useState } from "react";
 
 import { useBookingsInfiniteQuery } from "../../../api/appointments";
-import { EmptyState, PagedList, Screen, Segments } from "../../../components";
+import { useWaitlistQuery } from "../../../api/waitlist";
+import { EmptyState, PagedList, Screen, Section, Segments } from "../../../components";
 import { useI18n } from "../../../hooks";
 import BookingCard from "./BookingCard";
+import WaitlistRow from "./WaitlistRow";
 
 const Bookings = ({ navigation }) => {
   const { t } = useI18n();
   const [when, setWhen] = useState("upcoming");
   const bookings = useBookingsInfiniteQuery(when);
+  const waitlistEntries = useWaitlistQuery().data?.items ?? [];
 
   const lists = [
     { value: "upcoming", title: t("bookings.upcoming") },
     { value: "past", title: t("bookings.past") },
   ];
+
+  const waitlist = when === "upcoming" && waitlistEntries.length > 0 && (
+    <Section title={t("waitlist.title")}>
+      {waitlistEntries.map((entry) => (
+        <WaitlistRow key={entry.id} entry={entry} />
+      ))}
+    </Section>
+  );
 
   return (
     <Screen
@@ -23,6 +34,7 @@ const Bookings = ({ navigation }) => {
     >
       <PagedList
         query={bookings}
+        header={waitlist}
         renderItem={(booking) => (
           <BookingCard
             booking={booking}
