@@ -1,26 +1,27 @@
 import Constants from "expo-constants";
 
-// What an error's message may quote: e-mail addresses, query strings, tokens, and phone numbers, codes or coordinates.
-const PERSONAL = /\S+@\S+|\?\S+|Bearer \S+|\+?\d[\d .-]{4,}\d/g;
-
-const withoutPersonalData = (error) => {
-  // Anything else that is thrown could be a whole record.
-  if (!(error instanceof Error)) return new Error(`A value of type ${typeof error} was thrown.`);
-
-  const message = error.message.replace(PERSONAL, "[removed]");
-  return Object.assign(new Error(message), { stack: error.stack?.replace(error.message, () => message) });
-};
+import { redactError } from "./redactError";
 
 const startCrashlytics = () => {
   // Importing Firebase throws in a build made without its files, so it can't be a static import.
   const { getCrashlytics, recordError } = require("@react-native-firebase/crashlytics");
-  // From here on, Crashlytics also reports uncaught errors and unhandled rejections.
   const crashlytics = getCrashlytics();
-  return (error) => recordError(crashlytics, withoutPersonalData(error));
+  const sendError = (error) => recordError(crashlytics, redactError(error));
+
+  // `getCrashlytics` has installed a global handler, which would report uncaught errors unredacted.
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+
+  // Crashlytics tracks rejections only in the `promise` polyfill, which React Native does not use on Hermes.
+  globalThis.HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => sendError(error),
+  });
+  return sendError;
 };
 
-// A failure to report has nowhere to be reported, and must not take the app down.
-const quietly = (action) => {
+// A failure to report has nowhere to be reported, and must not crash the app.
+const ignoreErrors = (action) => {
   try {
     return action();
   } catch {
@@ -30,6 +31,6 @@ const quietly = (action) => {
 
 /** record(error) sends a non-fatal error's message and stack, and never throws. Without Firebase it does nothing. */
 export const createCrashReports = () => {
-  const send = Constants.expoConfig.extra.hasFirebase ? quietly(startCrashlytics) : undefined;
-  return { record: (error) => quietly(() => send?.(error)) };
+  const sendError = Constants.expoConfig.extra.hasFirebase ? ignoreErrors(startCrashlytics) : undefined;
+  return { record: (error) => ignoreErrors(() => sendError?.(error)) };
 };

@@ -3,13 +3,16 @@ import { useCallback } from "react";
 import { useGateways } from "../gateways/context";
 import { useI18n } from "./useI18n";
 
-/** Gives a failure's words for the user. One that is no refusal but a fault of ours also goes to crash reports. */
+// The API and the gateways refuse with lower-case codes. Native modules fail with codes such as ERR_FILE_SYSTEM.
+const isRefusal = (error) => /^[a-z_]+$/.test(error?.code ?? "");
+
+/** Returns `reportError(error)`, which gives the user's message and sends any error but a refusal to crash reports. */
 export const useReportError = () => {
   const { crashReports, haptics } = useGateways();
   const { wordError } = useI18n();
   return useCallback(
     (error) => {
-      if (!error?.code) crashReports.record(error);
+      if (!isRefusal(error)) crashReports.record(error);
       haptics.warning();
       return wordError(error);
     },

@@ -11,7 +11,11 @@ const sentFor = (error) => {
   return recordError.mock.lastCall[1];
 };
 
+const crashlyticsHandler = jest.fn();
+
 beforeEach(() => {
+  globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+  getCrashlytics.mockImplementation(() => ErrorUtils.setGlobalHandler(crashlyticsHandler));
   Constants.expoConfig.extra.hasFirebase = true;
 });
 
@@ -26,14 +30,44 @@ test("sends an error's message and stack, and nothing attached to it", () => {
   expect([sent.message, sent.stack, sent.config]).toEqual([error.message, error.stack, undefined]);
 });
 
-test.each(["ana@example.com", "+34 612 34 56 78", "06.12.34.56.78", "?lat=40.4&lng=-3.7", "40.41678", "Bearer x1-Y"])(
-  "%s is removed from a report",
-  (personal) => {
-    const { message, stack } = sentFor(new Error(`Refused ${personal} twice`));
-    expect(message).toBe("Refused [removed] twice");
-    expect(stack).not.toContain(personal);
-  },
-);
+test.each([
+  "ana@example.com",
+  "+34 612 34 56 78",
+  "06.12.34.56.78",
+  "?lat=40.4&lng=-3.7",
+  "40.41678",
+  "Bearer x1-Y",
+  "3f2b8c1e-9a4d-4e6f-b7c8-0d1e2f3a4b5c",
+  '{"name":"Ana García"}',
+  '"Ana García"',
+])("%s is removed from a report", (personal) => {
+  const { message, stack } = sentFor(new Error(`Refused ${personal} twice`));
+  expect(message).toBe("Refused [removed] twice");
+  expect(stack).not.toContain(personal);
+});
+
+test("a file name with spaces is removed from a report", () => {
+  const error = new Error("Cannot read 'file:///cache/Clients of Ana García.csv' twice");
+  expect(sentFor(error).message).toBe("Cannot read '[removed]' twice");
+});
+
+test("an error serialised by RTK Query keeps its message and stack", () => {
+  const { message, stack } = new TypeError("Cannot read property 'name' of undefined");
+  expect(sentFor({ message, stack })).toMatchObject({ message, stack });
+});
+
+test("an uncaught error reaches Crashlytics redacted and still fatal", () => {
+  createCrashReports();
+  ErrorUtils.reportFatalError(new Error("No user ana@example.com"));
+  expect(crashlyticsHandler).toHaveBeenCalledWith(new Error("No user [removed]"), true);
+});
+
+test("an unhandled rejection is recorded, redacted", () => {
+  createCrashReports();
+  const [{ onUnhandled }] = globalThis.HermesInternal.enablePromiseRejectionTracker.mock.lastCall;
+  onUnhandled(0, new Error("No user ana@example.com"));
+  expect(recordError.mock.lastCall[1].message).toBe("No user [removed]");
+});
 
 test("a thrown record is reported by its type alone", () => {
   expect(sentFor({ message: "Ana García" }).message).toBe("A value of type object was thrown.");
