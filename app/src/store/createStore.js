@@ -4,6 +4,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from "@reduxj
 import { api } from "../api/api";
 import { createHttp } from "../api/http";
 import { createSocket } from "../api/socket";
+import accountDeletion from "./accountDeletion";
 import connection from "./connection";
 import drafts from "./drafts";
 import { followEvents } from "./followEvents";
@@ -18,7 +19,7 @@ import { resumeOpening } from "./resumeOpening";
 import session from "./session";
 import { watchConnection } from "./watchConnection";
 
-const SLICES = [api, connection, drafts, leftTeam, notificationPermission, session];
+const SLICES = [accountDeletion, api, connection, drafts, leftTeam, notificationPermission, session];
 
 // Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket, push}` and may return its clean-up.
 const BACKGROUND_WORK = [

@@ -1,3 +1,4 @@
+export { default as account } from "./account";
 export { default as affected } from "./affected";
 export { default as agenda } from "./agenda";
 export { default as appointment } from "./appointment";
@@ -8,6 +9,7 @@ export { default as cashEntry } from "./cashEntry";
 export { default as categories } from "./categories";
 export { default as clients } from "./clients";
 export { default as common } from "./common";
+export { default as deleteAccount } from "./deleteAccount";
 export { default as details } from "./details";
 export { default as errors } from "./errors";
 export { default as fieldErrors } from "./fieldErrors";

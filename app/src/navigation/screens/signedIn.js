@@ -1,4 +1,8 @@
 // The screens that open over the tabs, by route name. Their parameters are ids, never records.
+export { default as Account } from "../../screens/account/Account";
+export { default as ChangeContact } from "../../screens/account/ChangeContact";
+export { default as ConfirmContact } from "../../screens/account/ConfirmContact";
+export { default as DeleteAccount } from "../../screens/account/DeleteAccount";
 export { default as EditProfile } from "../../screens/account/EditProfile";
 export { default as Settings } from "../../screens/account/Profile";
 export { default as Services } from "../../screens/business/Services";

@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { useSignOutMutation } from "../../../api/account";
 import { ListRow, Section } from "../../../components";
 import { useI18n, useOverlays } from "../../../hooks";
 
 const AccountSection = () => {
   const { t } = useI18n();
+  const navigation = useNavigation();
   const { confirm } = useOverlays();
   const [signOut] = useSignOutMutation();
 
@@ -20,7 +23,19 @@ const AccountSection = () => {
 
   return (
     <Section title={t("profile.account")}>
+      <ListRow
+        icon="key-outline"
+        title={t("account.title")}
+        detail={t("account.rowHint")}
+        onPress={() => navigation.navigate("Account")}
+      />
       <ListRow icon="log-out-outline" title={t("profile.signOut")} onPress={askToSignOut} />
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title={t("deleteAccount.title")}
+        onPress={() => navigation.navigate("DeleteAccount")}
+      />
     </Section>
   );
 };

@@ -1,15 +1,13 @@
 import { isEmail } from "@citrine/core/contact";
 import { SIGN_IN_CODE } from "@citrine/core/limits";
 
-import { useRequestCodeMutation } from "../../../api/account";
 import { Button, Column, Text } from "../../../components";
 import { useAction, useI18n, useOverlays } from "../../../hooks";
 import { useCountdown } from "./useCountdown";
 
-const Resend = ({ identifier, onSent }) => {
+const Resend = ({ identifier, requestCode, onSent }) => {
   const { t, locale } = useI18n();
   const { toast } = useOverlays();
-  const [requestCode] = useRequestCodeMutation();
   const [seconds, restart] = useCountdown(SIGN_IN_CODE.resendSeconds);
 
   const [resend, busy] = useAction(async () => {

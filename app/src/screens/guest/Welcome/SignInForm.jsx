@@ -1,35 +1,22 @@
-import { codeRequest } from "@citrine/core/schemas/accounts";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useRequestCodeMutation, useSignInMethodsQuery } from "../../../api/account";
-import { Column, CountryField, FormSubmit, Row, Text, TextField, Tile } from "../../../components";
-import { useDeviceCountry, useI18n, useSchemaForm } from "../../../hooks";
+import { Column, FormSubmit, Row, Text, Tile } from "../../../components";
+import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
+import IdentifierFields, { INPUTS } from "./IdentifierFields";
 import { styles } from "./styles";
-
-const INPUTS = {
-  email: { icon: "mail-outline", inputMode: "email", autoComplete: "email", autoCapitalize: "none" },
-  phone: { icon: "phone-portrait-outline", inputMode: "tel", autoComplete: "tel" },
-};
+import { useCodeRequestForm } from "./useCodeRequestForm";
 
 const SignInForm = () => {
-  const { t, locale } = useI18n();
+  const { t } = useI18n();
   const navigation = useNavigation();
   const { data: methods } = useSignInMethodsQuery();
   const [requestCode] = useRequestCodeMutation();
   const [method, setMethod] = useState("email");
 
-  const form = useSchemaForm({
-    schema: codeRequest,
-    defaultValues: { identifier: "", country: useDeviceCountry() },
-    save: async ({ identifier }) => {
-      const { error } = await requestCode({ identifier, locale });
-      // Someone who stepped back and asked again can still use the code that they have just been sent.
-      if (error && error.code !== "code_just_sent") throw error;
-      navigation.navigate("EnterCode", { identifier });
-    },
-  });
+  const form = useCodeRequestForm(requestCode, (identifier) => navigation.navigate("EnterCode", { identifier }));
 
   const switchTo = (chosen) => {
     if (chosen !== method) form.reset({ ...form.getValues(), identifier: "" });
@@ -58,19 +45,7 @@ const SignInForm = () => {
           ))}
         </Row>
       ) : null}
-      {method === "phone" ? <CountryField form={form} name="country" withCallingCode /> : null}
-      <TextField
-        // An open keyboard keeps its keys until its field is replaced.
-        key={method}
-        form={form}
-        name="identifier"
-        label={t(`signIn.${method}.label`)}
-        placeholder={t(`signIn.${method}.placeholder`)}
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-        {...INPUTS[method]}
-      />
+      <IdentifierFields form={form} method={method} />
       <FormSubmit form={form} title={t("signIn.send")} />
     </Column>
   );

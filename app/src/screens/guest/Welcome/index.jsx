@@ -9,11 +9,13 @@ import Hero from "./Hero";
 import LanguageButton from "./LanguageButton";
 import SignInForm from "./SignInForm";
 import { styles } from "./styles";
+import { useDeletionNotice } from "./useDeletionNotice";
 
 const Welcome = () => {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const page = useRef(null);
+  useDeletionNotice();
 
   // The form ends the page, so this keeps its button above the keyboard.
   useEffect(() => {

@@ -1,0 +1,172 @@
+export default {
+  en: {
+    title: "Delete account",
+    warning: "This can’t be undone",
+    warningHint: "Here’s what will happen. We’ll ask you once more before deleting anything.",
+    backup: "First, keep a copy",
+    clientList: "Download the client list",
+    clientListHint: "%{business}, as a spreadsheet",
+    personal: "Your account",
+    effects: {
+      business: {
+        title: "The business is erased",
+        detail:
+          "With its address, services, clients, cash book and photos. Clients keep only its name on their bookings.",
+      },
+      cancelled: {
+        title: {
+          one: "%{count} upcoming appointment is cancelled",
+          other: "%{count} upcoming appointments are cancelled",
+        },
+        detail: "We tell the clients who use Citrine. Let the others know yourself first.",
+      },
+      team: {
+        title: { one: "%{count} team member loses access", other: "%{count} team members lose access" },
+        detail: "Their own accounts aren’t deleted.",
+      },
+      membership: { title: "You leave the team", detail: "Your name is removed from its agenda and history." },
+      reassigned: {
+        title: { one: "%{count} upcoming appointment needs cover", other: "%{count} upcoming appointments need cover" },
+        detail: "Nothing is cancelled. We ask the owner to find someone else.",
+      },
+      bookings: {
+        title: {
+          one: "%{count} upcoming booking isn’t cancelled",
+          other: "%{count} upcoming bookings aren’t cancelled",
+        },
+        detail: "You won’t get reminders. If you’re not going, cancel first in Bookings.",
+      },
+      profile: { title: "Your profile is erased", detail: "Name, photos, e-mail, phone, follows and muted accounts." },
+      history: {
+        title: "Businesses see “Deleted user”",
+        detail: "Your visits stay in their books, without your details or notes.",
+      },
+      sessions: {
+        title: "You’re signed out everywhere",
+        detail: "You can sign up again later, with an empty account.",
+      },
+    },
+    submit: "Delete my account",
+    question: "Delete your account for good?",
+    message: "Your data is erased now, and we can’t bring it back.",
+    ownerMessage: "Your data is erased now, along with %{businesses}. We can’t bring any of it back.",
+    yes: "Yes, delete",
+    no: "Keep it",
+    done: "Your account has been deleted",
+    doneHint: "Thank you for using Citrine. You’re welcome back any time.",
+  },
+  es: {
+    title: "Eliminar cuenta",
+    warning: "No se puede deshacer",
+    warningHint: "Esto es lo que pasará. Te lo preguntaremos una vez más antes de borrar nada.",
+    backup: "Antes, guarda una copia",
+    clientList: "Descargar la lista de clientes",
+    clientListHint: "%{business}, en una hoja de cálculo",
+    personal: "Tu cuenta",
+    effects: {
+      business: {
+        title: "Se borra el negocio",
+        detail: "Con su dirección, servicios, clientes, caja y fotos. Los clientes solo verán su nombre en sus citas.",
+      },
+      cancelled: {
+        title: { one: "Se cancela %{count} cita futura", other: "Se cancelan %{count} citas futuras" },
+        detail: "Avisamos a los clientes que usan Citrine. A los demás, avísales tú antes.",
+      },
+      team: {
+        title: {
+          one: "%{count} persona del equipo pierde el acceso",
+          other: "%{count} personas del equipo pierden el acceso",
+        },
+        detail: "Sus cuentas personales no se eliminan.",
+      },
+      membership: { title: "Sales del equipo", detail: "Tu nombre desaparece de su agenda y su historial." },
+      reassigned: {
+        title: { one: "Queda %{count} cita por reasignar", other: "Quedan %{count} citas por reasignar" },
+        detail: "No se cancela nada. Avisamos al negocio para que busque a otra persona.",
+      },
+      bookings: {
+        title: { one: "Tienes %{count} cita que no se cancela", other: "Tienes %{count} citas que no se cancelan" },
+        detail: "No recibirás recordatorios. Si no vas a ir, cancela antes desde tus citas.",
+      },
+      profile: {
+        title: "Se borra tu perfil",
+        detail: "Nombre, fotos, correo, móvil y cuentas seguidas o silenciadas.",
+      },
+      history: {
+        title: "Los negocios verán «Usuario eliminado»",
+        detail: "Tus visitas siguen en su historial, sin tus datos ni tus notas.",
+      },
+      sessions: {
+        title: "Se cierran todas tus sesiones",
+        detail: "Podrás registrarte de nuevo, con una cuenta vacía.",
+      },
+    },
+    submit: "Eliminar mi cuenta",
+    question: "¿Eliminar tu cuenta para siempre?",
+    message: "Tus datos se borrarán ahora y no podremos recuperarlos.",
+    ownerMessage: "Tus datos se borrarán ahora, junto con %{businesses}. No podremos recuperar nada.",
+    yes: "Sí, eliminar",
+    no: "Conservarla",
+    done: "Hemos eliminado tu cuenta",
+    doneHint: "Gracias por usar Citrine. Vuelve cuando quieras.",
+  },
+  fr: {
+    title: "Supprimer le compte",
+    warning: "Cette action est définitive",
+    warningHint: "Voici ce qui va se passer. Nous vous demanderons une dernière confirmation.",
+    backup: "Gardez d’abord une copie",
+    clientList: "Télécharger le fichier clients",
+    clientListHint: "%{business}, au format tableur",
+    personal: "Votre compte",
+    effects: {
+      business: {
+        title: "L’établissement est effacé",
+        detail:
+          "Avec son adresse, ses prestations, ses clients, sa caisse et ses photos. Seul son nom reste sur les rendez-vous des clients.",
+      },
+      cancelled: {
+        title: { one: "%{count} rendez-vous à venir est annulé", other: "%{count} rendez-vous à venir sont annulés" },
+        detail: "Nous prévenons les clients qui utilisent Citrine. Pensez à avertir les autres avant.",
+      },
+      team: {
+        title: {
+          one: "%{count} membre de l’équipe perd son accès",
+          other: "%{count} membres de l’équipe perdent leur accès",
+        },
+        detail: "Les comptes personnels sont conservés.",
+      },
+      membership: { title: "Vous quittez l’équipe", detail: "Votre nom disparaît de son agenda et de son historique." },
+      reassigned: {
+        title: { one: "%{count} rendez-vous reste à réattribuer", other: "%{count} rendez-vous restent à réattribuer" },
+        detail: "Rien n’est annulé. Nous invitons l’établissement à vous remplacer.",
+      },
+      bookings: {
+        title: {
+          one: "%{count} rendez-vous à venir est maintenu",
+          other: "%{count} rendez-vous à venir sont maintenus",
+        },
+        detail: "Vous ne recevrez plus de rappel. Si vous n’y allez pas, annulez d’abord depuis vos rendez-vous.",
+      },
+      profile: {
+        title: "Votre profil est effacé",
+        detail: "Nom, photos, e-mail, téléphone, abonnements et comptes en sourdine.",
+      },
+      history: {
+        title: "Les établissements voient « Utilisateur supprimé »",
+        detail: "Vos visites restent dans leur historique, sans vos coordonnées ni vos notes.",
+      },
+      sessions: {
+        title: "Tous vos appareils sont déconnectés",
+        detail: "Vous pourrez vous réinscrire, avec un compte vierge.",
+      },
+    },
+    submit: "Supprimer mon compte",
+    question: "Supprimer définitivement votre compte ?",
+    message: "Vos données seront effacées immédiatement, sans retour possible.",
+    ownerMessage: "Vos données seront effacées immédiatement, ainsi que %{businesses}, sans retour possible.",
+    yes: "Supprimer",
+    no: "Le garder",
+    done: "Votre compte a été supprimé",
+    doneHint: "Merci d’avoir utilisé Citrine. Revenez quand vous voulez.",
+  },
+};
