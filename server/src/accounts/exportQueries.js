@@ -11,6 +11,9 @@ export const PERSONAL_SECTIONS = {
       a.ends_at AS "end", b.timezone, a.status, a.cancelled_by, a.note, a.stars, a.created_at
     FROM appointments a JOIN businesses b ON b.id = a.business_id JOIN staff m ON m.id = a.staff_id
     WHERE a.client_id = $userId ORDER BY a.starts_at`),
+  waitlist: many(`
+    SELECT b.name AS business_name, w.date, ARRAY(SELECT name FROM services WHERE id = ANY(w.service_ids)) AS services
+    FROM waitlist_entries w JOIN businesses b ON b.id = w.business_id WHERE w.user_id = $userId ORDER BY w.date`),
   follows: many(`
     SELECT b.name AS business_name, f.status, f.created_at
     FROM follows f JOIN businesses b ON b.id = f.business_id WHERE f.follower_id = $userId ORDER BY f.seq`),
@@ -48,7 +51,7 @@ export const BUSINESS_SECTIONS = {
     FROM client_records WHERE ${IS_OWNED} ORDER BY folded_name`),
   appointments: many(`
     SELECT id, business_id, client_record_id, staff_id, lines, price, starts_at AS start, ends_at AS "end", status,
-      cancelled_by, note, paid, no_charge, created_at
+      cancelled_by, note, paid, no_charge, series_id, post_id, created_at
     FROM appointments WHERE ${IS_OWNED} ORDER BY starts_at`),
   cashEntries: many(`
     SELECT id, business_id, day_key, appointment_id, type, amount, method, description, created_at, voided_at, void_reason

@@ -1,6 +1,9 @@
 import { UPCOMING } from "../booking/queries.js";
 import { many } from "../db/statement.js";
 
+export const deleteWaitlistEntries = many(`
+  DELETE FROM waitlist_entries WHERE business_id = $businessId RETURNING user_id`);
+
 // Cash entries and closings cascade from their day; photos and notices from their post.
 export const deleteBusinessRows = many(`
   WITH cash_days AS (DELETE FROM cash_days WHERE business_id = $businessId),
@@ -19,7 +22,8 @@ export const deleteAppointmentsWithoutAccount = many(`
   DELETE FROM appointments WHERE business_id = $businessId AND (client_id IS NULL OR client_id = $ownerId)`);
 
 export const clearAppointmentDetails = many(`
-  UPDATE appointments SET note = '' WHERE business_id = $businessId AND note <> ''`);
+  UPDATE appointments SET note = '', look_media_id = NULL
+  WHERE business_id = $businessId AND (note <> '' OR look_media_id IS NOT NULL)`);
 
 export const deleteUnreferencedClientRecords = many(`
   DELETE FROM client_records c

@@ -5,6 +5,7 @@ import { transact } from "../db/transact.js";
 import { endFollow } from "../following/follow.js";
 import { Problem } from "../http/problem.js";
 import { removeUnusedMedia } from "../media/removeUnusedMedia.js";
+import { scrubReports } from "../moderation/scrubReports.js";
 import { anonymiseClient } from "./anonymiseClient.js";
 import { anonymiseMember } from "./anonymiseMember.js";
 import { eraseBusiness } from "./eraseBusiness.js";
@@ -24,6 +25,7 @@ const eraseUser = async (context, userId) => {
   await anonymiseClient(context, userId);
   for (const { businessId } of await queries.findFollows(db, { userId })) await endFollow(context, businessId, userId);
 
+  await scrubReports(context, userId);
   await queries.deleteUserRows(db, { userId });
   await queries.anonymiseRateLimitRows(db, {
     userHash: keyedHash(context, userId),

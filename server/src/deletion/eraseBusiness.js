@@ -1,18 +1,24 @@
 import { lockBusiness } from "../businesses/queries.js";
-import { notify } from "../notices/notify.js";
-import { appointmentChanged, teamChanged } from "../realtime/events.js";
+import { storeNotices } from "../notices/notify.js";
+import { appointmentChanged, teamChanged, waitlistChanged } from "../realtime/events.js";
 import * as queries from "./businessQueries.js";
 import { anonymiseMembers, deleteRepliesContaining, lockAllMembers } from "./teamQueries.js";
+
+const buildNotice = ({ id, clientId, businessId, staffId, start }) => ({
+  kind: "business_closed",
+  userId: clientId,
+  businessId,
+  appointmentId: id,
+  staffId,
+  facts: { start },
+});
 
 // Bypasses `changeAppointment`, which would also notify the released team, one appointment at a time.
 const cancelAppointments = async (context, businessId) => {
   const { db, now, publish } = context;
-  for (const appointment of await queries.cancelUpcomingAppointments(db, { businessId, now })) {
-    const { id: appointmentId, clientId, staffId, start } = appointment;
-    const userIds = [clientId];
-    publish(appointmentChanged(userIds, appointment));
-    await notify(context, "business_closed", { userIds, businessId, appointmentId, staffId, facts: { start } });
-  }
+  const cancelled = await queries.cancelUpcomingAppointments(db, { businessId, now });
+  cancelled.forEach((appointment) => publish(appointmentChanged([appointment.clientId], appointment)));
+  await storeNotices(context, cancelled.map(buildNotice));
 };
 
 /** Reduces a business to a stub: its name, and the appointments that clients can read in their own accounts. */
@@ -22,6 +28,10 @@ export const eraseBusiness = async (context, businessId, ownerId) => {
   const members = await lockAllMembers(db, { businessId });
   await lockBusiness(db, { businessId });
   const teamUserIds = members.map(({ userId }) => userId);
+
+  // First, or each change below would queue a waitlist check.
+  const waitlistEntries = await queries.deleteWaitlistEntries(db, { businessId });
+  waitlistEntries.forEach(({ userId }) => publish(waitlistChanged(userId)));
 
   await queries.deleteBusinessRows(db, { businessId });
   await queries.deleteTeamNotices(db, { businessId, teamUserIds });

@@ -31,7 +31,7 @@ export const deleteUserRows = many(`
     blocks AS (DELETE FROM blocks WHERE user_id = $userId),
     story_views AS (DELETE FROM story_views WHERE user_id = $userId),
     saved_replies AS (DELETE FROM saved_replies WHERE user_id = $userId),
-    reports AS (UPDATE reports SET reporter_id = NULL, text = '' WHERE reporter_id = $userId)
+    waitlist_entries AS (DELETE FROM waitlist_entries WHERE user_id = $userId)
   DELETE FROM notices WHERE user_id = $userId OR person_id = $userId`);
 
 // The rows still count against their IP address, or deleting an account would reset that limit.
