@@ -1,6 +1,9 @@
+import { ActivityIndicator } from "react-native";
+
 import { Button, Card, Column, IconDisc, Text } from "../../../components";
 import { useI18n } from "../../../hooks";
-import { styles } from "./styles";
+import { colors } from "../../../theme";
+import { INVITATION_ICON_SIZE, styles } from "./styles";
 
 /** Shown until the first photo is added. */
 const PhotoSources = ({ kind, isAdding, onChoose }) => {
@@ -8,7 +11,11 @@ const PhotoSources = ({ kind, isAdding, onChoose }) => {
   return (
     <Card>
       <Column centered style={styles.invitation}>
-        <IconDisc icon={kind === "story" ? "time-outline" : "images-outline"} size={56} />
+        {isAdding ? (
+          <ActivityIndicator aria-hidden size="large" color={colors.primary} style={styles.spinner} />
+        ) : (
+          <IconDisc icon={kind === "story" ? "time-outline" : "images-outline"} size={INVITATION_ICON_SIZE} />
+        )}
         <Text aria-live="polite" variant="muted" centered>
           {t(isAdding ? "composer.preparing" : `composer.${kind}.hint`)}
         </Text>

@@ -4,26 +4,19 @@ import { useController } from "react-hook-form";
 import { AccessibilityInfo } from "react-native";
 
 import { Card, Field } from "../../../components";
-import { useAction, useGateways, useI18n, useOverlays } from "../../../hooks";
+import { useGateways, useI18n, useOverlays } from "../../../hooks";
 import PhotoPreview from "./PhotoPreview";
 import PhotoSources from "./PhotoSources";
 import Thumbnails from "./Thumbnails";
 
 /** The form's `photos`: added from the library or the camera, reordered and removed. */
-const PhotosField = ({ form, kind }) => {
+const PhotosField = ({ form, kind, isAdding, onAdd }) => {
   const { t } = useI18n();
-  const { images, haptics } = useGateways();
+  const { haptics } = useGateways();
   const { choose } = useOverlays();
   const { field, fieldState } = useController({ control: form.control, name: "photos" });
   const [selectedIndex, setSelectedIndex] = useState(0);
   const photos = field.value;
-  const remainingCount = PHOTOS_PER_KIND[kind] - photos.length;
-
-  const [addPhotos, isAdding] = useAction(async (source) => {
-    const pickedPhotos = await images.pick({ most: remainingCount, camera: source === "camera" });
-    // Compression takes seconds, during which the list may have been edited.
-    if (pickedPhotos.length > 0) field.onChange([...form.getValues("photos"), ...pickedPhotos]);
-  });
 
   const chooseSource = async () => {
     const options = [
@@ -31,7 +24,7 @@ const PhotosField = ({ form, kind }) => {
       { value: "camera", icon: "camera-outline", title: t("common.picture.camera") },
     ];
     const source = await choose({ title: t("composer.addPhotos"), options });
-    if (source) addPhotos(source);
+    if (source) onAdd(source);
   };
 
   const moveSelected = (targetIndex) => {
@@ -54,7 +47,7 @@ const PhotosField = ({ form, kind }) => {
   return (
     <Field error={fieldState.error?.message}>
       {photos.length === 0 ? (
-        <PhotoSources kind={kind} isAdding={isAdding} onChoose={addPhotos} />
+        <PhotoSources kind={kind} isAdding={isAdding} onChoose={onAdd} />
       ) : (
         <Card flush>
           <PhotoPreview photos={photos} index={selectedIndex} onMove={moveSelected} onRemove={removeSelected} />
@@ -62,7 +55,7 @@ const PhotosField = ({ form, kind }) => {
             <Thumbnails
               photos={photos}
               selectedIndex={selectedIndex}
-              canAdd={remainingCount > 0}
+              canAdd={photos.length < PHOTOS_PER_KIND[kind]}
               isAdding={isAdding}
               onSelect={setSelectedIndex}
               onAdd={chooseSource}

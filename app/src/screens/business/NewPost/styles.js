@@ -2,8 +2,11 @@ import { StyleSheet } from "react-native";
 
 import { colors, radii, sizes, space } from "../../../theme";
 
+export const INVITATION_ICON_SIZE = 56;
+
 export const styles = StyleSheet.create({
   invitation: { paddingVertical: space.tight },
+  spinner: { height: INVITATION_ICON_SIZE },
   preview: { width: "100%", aspectRatio: 4 / 3, backgroundColor: colors.night },
   coverPill: { position: "absolute", top: space.gap, left: space.gap },
   removeButton: {
