@@ -15,8 +15,8 @@ const ROTAS = [
 const openBusiness = async (server, town, row, index) => {
   const [name, category, address, postcode, lat, lng, teamNames, settings] = row;
   const [ownerName, ...colleagues] = teamNames.split(" ");
-  const login = ownerName === LOGINS.owner.displayName ? LOGINS.owner : { displayName: ownerName, locale: town.locale };
-  const owner = await signUp(server, { role: "business", ...login });
+  const login = [LOGINS.owner, LOGINS.privateOwner].find(({ displayName }) => displayName === ownerName);
+  const owner = await signUp(server, { role: "business", displayName: ownerName, locale: town.locale, ...login });
 
   const business = await owner.post("/businesses", {
     ...{ name, category, address, postcode, country: town.country, point: { lat, lng } },
