@@ -16,7 +16,15 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
-    launchOptions: { executablePath: chromium, args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: {
+      executablePath: chromium,
+      args: [
+        "--disable-gpu",
+        "--disable-quic",
+        // Otherwise each canvas.toBlob waits seconds for an idle period, which a headless page does not get.
+        "--enable-blink-features=NoIdleEncodingForWebTests",
+      ],
+    },
     viewport: { width: 390, height: 844 },
     locale: "en-ES",
     timezoneId: "Europe/Madrid",
