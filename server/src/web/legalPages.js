@@ -2,8 +2,8 @@ import { LEGAL_PATHS } from "@citrine/core/paths";
 
 import { getPage } from "./page.js";
 
-const getOperator = ({ OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL, MAIL_FROM, PUBLIC_URL }) => ({
-  name: OPERATOR_NAME ?? new URL(PUBLIC_URL).hostname,
+const getOperator = ({ OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL, MAIL_FROM }) => ({
+  name: OPERATOR_NAME ?? "Citrine",
   address: OPERATOR_ADDRESS,
   email: OPERATOR_EMAIL ?? /[^\s<]*@[^\s>]*/.exec(MAIL_FROM)[0],
 });

@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import { formatDuration, formatsFor } from "@citrine/core/format";
 import { LANGUAGE_NAMES } from "@citrine/core/locales";
-import { LEGAL_PATHS } from "@citrine/core/paths";
+import { LEGAL_PATHS, paths } from "@citrine/core/paths";
 import { Eta } from "eta";
 
 import { getTranslator } from "./strings/index.js";
@@ -21,6 +21,6 @@ export const renderPage = (request, response, { view, status = 200, ...data }) =
   const { locale } = response.locals;
   const t = getTranslator(locale);
   const format = { ...formatsFor(locale), duration: (minutes) => formatDuration(t, minutes) };
-  const shared = { locale, t, format, legalPaths: LEGAL_PATHS, languages: listLanguageLinks(request) };
+  const shared = { locale, t, format, paths, legalPaths: LEGAL_PATHS, languages: listLanguageLinks(request) };
   response.status(status).send(templates.render(view, { ...shared, ...data }));
 };

@@ -42,6 +42,7 @@ export default {
       thisReport: "This report",
       otherReports: "Other reports on it",
       history: "History",
+      publicPage: "Open its public page",
     },
     decision: {
       title: "Decision",
@@ -97,6 +98,7 @@ export default {
       thisReport: "Esta denuncia",
       otherReports: "Otras denuncias",
       history: "Historial",
+      publicPage: "Abrir su página pública",
     },
     decision: {
       title: "Decisión",
@@ -152,6 +154,7 @@ export default {
       thisReport: "Ce signalement",
       otherReports: "Autres signalements",
       history: "Historique",
+      publicPage: "Ouvrir sa page publique",
     },
     decision: {
       title: "Décision",

@@ -25,7 +25,7 @@ export default {
     sections: {
       inApp: {
         heading: "Desde la app",
-        body: "Abre Perfil o, si tienes un negocio, sus ajustes de cuenta. Elige eliminar tu cuenta y confirma. Es inmediato y no se puede deshacer, así que descarga antes tus datos si quieres una copia.",
+        body: "Abre Perfil o, si tienes un negocio, Ajustes en Gestión. Elige eliminar tu cuenta y confirma. Es inmediato y no se puede deshacer, así que descarga antes tus datos si quieres una copia.",
       },
       byEmail: {
         heading: "Sin la app",
@@ -46,7 +46,7 @@ export default {
     sections: {
       inApp: {
         heading: "Dans l’application",
-        body: "Ouvrez Profil ou, si vous gérez un établissement, les réglages du compte. Choisissez de supprimer votre compte et confirmez. C’est immédiat et définitif, alors téléchargez d’abord vos données si vous en voulez une copie.",
+        body: "Ouvrez Profil ou, si vous gérez un établissement, Réglages dans Gestion. Choisissez de supprimer votre compte et confirmez. C’est immédiat et définitif, alors téléchargez d’abord vos données si vous en voulez une copie.",
       },
       byEmail: {
         heading: "Sans l’application",
