@@ -86,10 +86,14 @@ export const deleteClient = many(`DELETE FROM client_records WHERE id = $id`);
 export const hasUpcomingVisits = one(`
   SELECT EXISTS (SELECT FROM appointments a WHERE a.client_record_id = $id AND ${UPCOMING})`);
 
+/** The SET list that empties a client record. */
+export const ANONYMISED_RECORD = `
+  deleted = true, user_id = NULL, name = '', folded_name = '', phone = NULL, email = NULL, notes = ''`;
+
 export const scrubClient = many(`
   WITH visits AS (UPDATE appointments SET note = '' WHERE client_record_id = $id AND note <> '')
   UPDATE client_records
-  SET deleted = true, user_id = NULL, name = '', folded_name = '', phone = NULL, email = NULL, notes = ''
+  SET ${ANONYMISED_RECORD}
   WHERE id = $id`);
 
 export const forgetRepliesAbout = many(`

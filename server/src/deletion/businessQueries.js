@@ -1,4 +1,5 @@
 import { UPCOMING } from "../booking/queries.js";
+import { ANONYMISED_RECORD } from "../clients/queries.js";
 import { many } from "../db/statement.js";
 
 export const deleteWaitlistEntries = many(`
@@ -30,9 +31,7 @@ export const deleteUnreferencedClientRecords = many(`
   WHERE business_id = $businessId AND NOT EXISTS (SELECT FROM appointments WHERE client_record_id = c.id)`);
 
 export const anonymiseClientRecords = many(`
-  UPDATE client_records
-  SET deleted = true, user_id = NULL, name = '', folded_name = '', phone = NULL, email = NULL, notes = ''
-  WHERE business_id = $businessId`);
+  UPDATE client_records SET ${ANONYMISED_RECORD} WHERE business_id = $businessId`);
 
 export const deleteServices = many(`DELETE FROM services WHERE business_id = $businessId`);
 

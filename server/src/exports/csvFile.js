@@ -1,8 +1,7 @@
-import { pipeline } from "node:stream/promises";
-
 import { dateIn, minuteOfDayIn, timeOfMinute } from "@citrine/core/time";
 import Papa from "papaparse";
 
+import { streamAttachment } from "../http/streamAttachment.js";
 import { markLiteral } from "./literalText.js";
 
 // Without it, Excel reads UTF-8 as Windows-1252.
@@ -33,14 +32,10 @@ export const csvFile = ({ locale, country, timezone }, { name, columns, batches 
   const quotes = (cell, index) => columns[index].kind === "text" && /[,;\t]/.test(cell);
   const lineOf = (cells) => `${Papa.unparse([cells], { delimiter, quotes })}\r\n`;
 
-  async function* content() {
+  async function* generateLines() {
     yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));
     for await (const rows of batches) yield rows.map((row) => lineOf(cellsOf(row))).join("");
   }
 
-  return (response) =>
-    pipeline(content, response.attachment(`${name}.csv`)).catch((error) => {
-      // A download that its reader gives up is no fault of ours.
-      if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-    });
+  return streamAttachment(`${name}.csv`, generateLines());
 };
