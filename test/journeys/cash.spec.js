@@ -139,7 +139,7 @@ test("an owner on their client side completes a visit from its link, and leaves 
   const salon = await openSalon(server);
   await salon.owner.patch("/me", { role: "client" });
   const { id } = await salon.bookManually("09:00");
-  const page = await openPhone(salon.owner, { link: `/appointments/${id}` });
+  const page = await openPhone(salon.owner, { link: `citrine://appointments/${id}` });
 
   await tap(page, "Complete");
   await tap(page, "Yes, complete");

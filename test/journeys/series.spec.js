@@ -49,7 +49,7 @@ for (const [choice, expectedStatuses] of [
   test(`“${choice}” on the second visit leaves ${expectedStatuses.join(", ")}`, async ({ server, openPhone }) => {
     const salon = await openSalon(server);
     const visits = await bookSeries(salon, "10:00");
-    const page = await openPhone(salon.owner, { link: `/appointments/${visits[1].id}` });
+    const page = await openPhone(salon.owner, { link: `citrine://appointments/${visits[1].id}` });
 
     await tap(page, "Cancel appointment");
     await tap(page, new RegExp(choice));

@@ -4,7 +4,7 @@ import { api } from "../api/api";
 import { useAppointmentQuery } from "../api/appointments";
 import { selectIsOnline } from "../store/connection";
 
-const LIST_ENDPOINT_NAMES = ["agenda", "bookings"];
+const LIST_ENDPOINT_NAMES = ["agenda", "agendaWeek", "bookings"];
 
 const findInCachedLists = (state, appointmentId) =>
   Object.values(state[api.reducerPath].queries)
