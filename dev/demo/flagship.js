@@ -35,6 +35,11 @@ export const planFlagship = async (server, timeline, salon, { townsfolk, demoCli
   const days = Array.from({ length: DAYS_OF_HISTORY + DAYS_AHEAD }, (_unused, index) => index - DAYS_OF_HISTORY + 1);
   planTrade(timeline, salon, { days, perMember: 4, clients: townsfolk, records: await addRegulars(salon) });
 
+  // Only the last two days' notices are still unread.
+  for (const person of [owner, colleague, ...demoClients]) {
+    timeline.at(timeline.now - 2 * DAY, () => person.post("/notifications/read", {}));
+  }
+
   const today = dateIn(business.timezone, timeline.now);
   for (const client of demoClients) {
     timeline.at(timeline.now - 30 * DAY, async () => {

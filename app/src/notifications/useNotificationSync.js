@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { AppState } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { accountApi } from "../api/account";
@@ -53,6 +54,8 @@ export const useNotificationSync = () => {
   useEffect(() => {
     if (!unread) return;
     notifier.setBadgeCount(unread.count).catch(crashReports.record);
-    if (unread.latestAt) advanceLastAlertedAt(storage, unread.latestAt).catch(crashReports.record);
+    // In the background the user sees no badge, so those notices are left for the background task to display.
+    const isSeen = unread.latestAt && AppState.currentState === "active";
+    if (isSeen) advanceLastAlertedAt(storage, unread.latestAt).catch(crashReports.record);
   }, [crashReports, notifier, storage, unread]);
 };

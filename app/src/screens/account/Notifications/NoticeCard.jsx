@@ -6,6 +6,7 @@ import { useI18n, useNow } from "../../../hooks";
 import { hasTargetScreen, markAsRead, openNotice } from "../../../notifications/openNotice";
 import { colors } from "../../../theme";
 import { getNoticeIcon } from "./noticeIcons";
+import { styles } from "./styles";
 
 const NoticeCard = ({ notice }) => {
   const { t, format } = useI18n();
@@ -15,7 +16,7 @@ const NoticeCard = ({ notice }) => {
   const hasTarget = hasTargetScreen(notice);
 
   return (
-    <Card edge={!read} onPress={() => dispatch(hasTarget ? openNotice(notice) : markAsRead(notice))}>
+    <Card edge style={styles.card} onPress={() => dispatch(hasTarget ? openNotice(notice) : markAsRead(notice))}>
       <Row>
         <IconDisc size={44} {...getNoticeIcon(notice)} />
         <Column fill gap={3}>

@@ -43,7 +43,6 @@ const Notifications = ({ navigation }) => {
     >
       <PagedList
         query={notices}
-        columns={1}
         header={
           <>
             <PermissionBanner />

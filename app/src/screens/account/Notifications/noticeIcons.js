@@ -16,6 +16,7 @@ const ICON_BY_KIND = {
   business_confirmed: CONFIRMED,
   business_cancelled: CANCELLED,
   business_series_cancelled: CANCELLED,
+  business_closed: CANCELLED,
   request_lapsed: CANCELLED,
   team_requested: { icon: "hourglass-outline", tone: "warning" },
   team_cancelled: CANCELLED,
