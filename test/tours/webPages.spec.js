@@ -1,0 +1,74 @@
+import { uploadDrawing } from "@citrine/dev/demo/pictures.js";
+import { reportBusiness, reportPost, signInModerator } from "@citrine/dev/kit/moderation.js";
+import { signUp } from "@citrine/dev/kit/people.js";
+import { publish } from "@citrine/dev/kit/posts.js";
+import { openSalon } from "@citrine/dev/kit/salon.js";
+import { getTranslator } from "@citrine/dev/kit/webStrings.js";
+
+import { signInToConsole } from "../support/console.js";
+import { button, tab, tap, text, tour } from "../support/tour.js";
+
+const publishDrawing = async (salon, seed) =>
+  publish(salon, {
+    caption: "10 000 followers = 20 € 🔥",
+    mediaUrls: [await uploadDrawing(salon.owner, "hair", seed)],
+  });
+
+tour("sharing and suspension", async ({ server, openPhone, look, named, t }) => {
+  const { owner, business } = await openSalon(server, { business: { name: named("Estudio Alba") } });
+  const page = await openPhone(owner);
+  await tab(page, t("tabs.Manage")).click();
+  await tap(page, new RegExp(t("share.title")));
+  await look(page, "ShareBusiness");
+
+  await tap(page, t("common.back"));
+  await reportBusiness(await signUp(server), business);
+  await (await signInModerator(server)).decide(business, "actioned");
+  await text(page, t("legal.suspended")).waitFor();
+  await look(page, "Manage-suspended");
+});
+
+tour("public web pages", async ({ server, page, look, named, language }) => {
+  const salon = await openSalon(server, {
+    business: { name: named("Estudio Alba") },
+    service: { name: named("Balayage") },
+  });
+  await Promise.all([0.1, 0.4, 0.7].map((seed) => publishDrawing(salon, seed)));
+  const pathsByName = {
+    business: `/b/${salon.business.id}`,
+    poster: `/poster/${salon.business.id}`,
+    privacy: "/privacy",
+    notFound: "/b/unknown",
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await page.goto(`${server.url}${path}?lang=${language}`);
+    await look(page, `Web-${name}`);
+  }
+});
+
+tour("moderation console", async ({ server, page, look, named, language }) => {
+  const t = getTranslator(language);
+  const salon = await openSalon(server, { business: { name: named("Estudio Alba") } });
+  const [post, firstReporter, secondReporter] = await Promise.all([
+    publishDrawing(salon, 0.4),
+    signUp(server),
+    signUp(server),
+  ]);
+  await reportPost(firstReporter, post, { text: "No tiene nada que ver con su trabajo." });
+  await reportPost(secondReporter, post, { reason: "fake" });
+  await reportBusiness(secondReporter, salon.business);
+
+  await page.goto(`${server.url}/admin/sign-in?lang=${language}`);
+  await look(page, "Console-signIn");
+  await signInToConsole(server, page, t);
+  await look(page, "Console-queue");
+  await page.getByRole("link", { name: post.caption }).click();
+  const hideButton = button(page, t("admin.decision.action.post"));
+  await hideButton.waitFor();
+  await look(page, "Console-report");
+  await hideButton.click();
+  await button(page, t("admin.decision.undo")).waitFor();
+  await look(page, "Console-actioned");
+  await page.goto(`${server.url}/admin/log`);
+  await look(page, "Console-log");
+});
