@@ -35,7 +35,7 @@ test("an owner repeats a client's booking, and the client gets the visits", asyn
   await tap(page, "Repeat this booking");
   await tap(page, "How many visits: 6 visits");
   await radio(page, /^3 visits/).click();
-  await tap(page, "Book 2 visits");
+  await tap(page, "Book 2 more visits");
 
   await expect(text(page, "Every 4 weeks · 2 more after this")).toBeVisible();
   const expectedStarts = [TODAY, "2027-07-08", "2027-08-05"].map((date) => salon.at("11:00", date));

@@ -9,5 +9,10 @@ export const pressAndHold = async (block) => {
   const { x, y, width, height } = await block.boundingBox();
   await page.mouse.down();
   await expect(getDropPreview(page)).toBeVisible();
-  return (deltaX, deltaY) => page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 3 });
+  return async (deltaX, deltaY) => {
+    const destination = [x + width / 2 + deltaX, y + height / 2 + deltaY];
+    // In a browser, the gesture handler reports no update for the one event that leaves the block.
+    await page.mouse.move(destination[0] + 1, destination[1]);
+    await page.mouse.move(...destination);
+  };
 };

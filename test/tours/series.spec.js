@@ -14,7 +14,7 @@ tour("a regular client", async ({ server, openPhone, look, named, t }) => {
   await tap(page, /^Marta Lozano/);
   await tap(page, t("series.repeatAppointment"));
   await look(page, "RepeatAppointment");
-  await tap(page, t("series.book", { count: 3 }));
+  await tap(page, t("series.bookMore", { count: 3 }));
   await expect(text(page, t("series.following", { count: 3 }))).toBeVisible();
   await tap(page, t("appointment.cancel"));
   await look(page, "Appointment-series");

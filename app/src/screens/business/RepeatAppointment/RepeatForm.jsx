@@ -24,7 +24,7 @@ const RepeatForm = ({ appointment }) => {
         <>
           <SkippedDatesBanner recurrence={recurrence} />
           <SaveButton
-            title={selectedCount > 0 ? t("series.book", { count: selectedCount }) : t("manualBooking.book")}
+            title={selectedCount > 0 ? t("series.bookMore", { count: selectedCount }) : t("manualBooking.book")}
             busy={isSaving}
             disabled={selectedCount === 0}
             onPress={saveSeries}

@@ -31,6 +31,7 @@ const GridColumn = ({
   const isDrawn = (part) => spansOverlap(part, drawn);
   const visits = appointments.filter((visit) => visit.id === draggedId || isDrawn(heldSpanOf(visit)));
   const isDraggable = (visit) => bookable && isLive(visit) && toMs(visit.start) >= start;
+  const isCompact = width < MIN_DETAILED_COLUMN_WIDTH;
   const cells = bookable ? freeCells(drawn, visits.map(heldSpanOf)) : [];
 
   return (
@@ -39,7 +40,7 @@ const GridColumn = ({
         <Shading key={part[0]} frame={frameOf(part, origin)} />
       ))}
       {timeOff.filter(isDrawn).map((part) => (
-        <Shading key={part[0]} frame={frameOf(part, origin)} title={t("agenda.timeOff")} />
+        <Shading key={part[0]} frame={frameOf(part, origin)} title={t("agenda.timeOff")} isCompact={isCompact} />
       ))}
       {hoursOf(drawn).map((hour) => (
         <View key={hour} style={[styles.hourLine, { top: offsetOf(hour, origin) }]} />
@@ -59,7 +60,7 @@ const GridColumn = ({
           appointment={visit}
           origin={origin}
           columnIndex={index}
-          isCompact={width < MIN_DETAILED_COLUMN_WIDTH}
+          isCompact={isCompact}
           isDragged={visit.id === draggedId}
           dragHandlers={isDraggable(visit) ? dragHandlers : undefined}
           onOpen={onOpen}

@@ -2,12 +2,12 @@ import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 
-import { Text } from "../../../../components";
+import { Icon, Text } from "../../../../components";
 import { colors } from "../../../../theme";
 import { styles } from "./styles";
 
-/** Hatches time in which someone doesn't work. */
-const Shading = ({ frame, title }) => {
+/** Hatches non-working time. With `isCompact`, an icon replaces the visible `title`. */
+const Shading = ({ frame, title, isCompact }) => {
   const patternId = useId();
   return (
     <View style={[styles.shading, frame]}>
@@ -19,7 +19,12 @@ const Shading = ({ frame, title }) => {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
-      {title ? (
+      {title && isCompact ? (
+        <View accessible role="img" aria-label={title} style={styles.shadingIcon}>
+          <Icon name="airplane" size={16} color={colors.muted} />
+        </View>
+      ) : null}
+      {title && !isCompact ? (
         <Text variant="label" color={colors.muted} lines={1} style={styles.shadingTitle}>
           {title}
         </Text>

@@ -30,6 +30,7 @@ export const styles = StyleSheet.create({
   nowLine: { ...across, left: -1, height: 2, marginTop: -1, backgroundColor: colors.danger, pointerEvents: "none" },
   shading: { ...across, overflow: "hidden", backgroundColor: colors.page },
   shadingTitle: { padding: space.tight },
+  shadingIcon: { padding: space.tight, alignItems: "center" },
   pressedCell: { borderRadius: BLOCK_RADIUS, backgroundColor: colors.outline },
 
   block: { position: "absolute", left: space.hair, right: space.hair, paddingTop: 1 },
