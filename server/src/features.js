@@ -7,6 +7,7 @@ import { bookingRoutes } from "./booking/routes.js";
 import { businessRoutes } from "./businesses/routes.js";
 import { cashRoutes } from "./cash/routes.js";
 import { clientRoutes } from "./clients/routes.js";
+import { deleteAccount } from "./deletion/deleteAccount.js";
 import { deletionRoutes } from "./deletion/routes.js";
 import { discoverRoutes } from "./discover/routes.js";
 import { exportRoutes } from "./exports/routes.js";
@@ -70,7 +71,7 @@ export const routes = [
 export const pages = [...consolePages, ...legalPages, ...sharingPages];
 
 /** Queued work by name, each `(context, payload, job)`. A task that throws is tried again. */
-export const tasks = { announcePost, checkWaitlist };
+export const tasks = { announcePost, checkWaitlist, deleteAccount };
 
 /** Tasks that wait on a gateway. Each has its own workers, so a gateway that hangs delays nothing else. */
 export const deliveryTasks = { sendMailCopy: sendNoticeCopy, sendSmsCopy: sendNoticeCopy };

@@ -3,7 +3,6 @@ import { lockContact } from "../accounts/queries.js";
 import { revokeSessions } from "../accounts/sessions.js";
 import { transact } from "../db/transact.js";
 import { endFollow } from "../following/follow.js";
-import { Problem } from "../http/problem.js";
 import { removeUnusedMedia } from "../media/removeUnusedMedia.js";
 import { scrubReports } from "../moderation/scrubReports.js";
 import { anonymiseClient } from "./anonymiseClient.js";
@@ -17,7 +16,7 @@ const eraseUser = async (context, userId) => {
   // Every write holds its session row (see `transact`), so this waits for those in flight and blocks later ones.
   await queries.lockSessions(db, { userId });
   const contact = await lockContact(db, { userId });
-  if (!contact) throw new Problem("signed_out");
+  if (!contact) return;
   await revokeSessions(context, { userId });
 
   for (const { id } of await queries.findOwnedBusinesses(db, { userId })) await eraseBusiness(context, id, userId);
@@ -35,10 +34,11 @@ const eraseUser = async (context, userId) => {
   await queries.releaseMedia(db, { userId });
 };
 
-/** Deletes `context.user` in one transaction, then removes their media files. Call it outside a transaction. */
-export const deleteAccount = async ({ user, ...context }) => {
+/** Deletes `userId`, unless already deleted, then removes their media files. Call it outside a transaction. */
+export const deleteAccount = async (callerContext, { userId }) => {
   // Without `user`, the transaction takes no shared lock on its own session, on which two deletions would deadlock.
-  await transact(context, (transaction) => eraseUser(transaction, user.id));
+  const context = { ...callerContext, user: null };
+  await transact(context, (transaction) => eraseUser(transaction, userId));
   await removeUnusedMedia(context).catch((error) => {
     context.log.error({ err: error }, "media removal after account deletion failed; the sweep will retry");
   });

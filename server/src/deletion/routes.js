@@ -4,5 +4,5 @@ import { previewDeletion } from "./previewDeletion.js";
 
 export const deletionRoutes = [
   get("/me/deletion-preview", {}, previewDeletion),
-  del("/me", { transaction: false }, deleteAccount),
+  del("/me", { transaction: false }, (context) => deleteAccount(context, { userId: context.user.id })),
 ];

@@ -1,6 +1,8 @@
 import { UPCOMING } from "../booking/queries.js";
 import { many, one } from "../db/statement.js";
 
+export const findUserByIdentifier = one(`SELECT id FROM users WHERE email = $identifier OR phone = $identifier`);
+
 export const countUpcomingBookings = one(`
   SELECT count(*) FROM appointments a JOIN businesses b ON b.id = a.business_id
   WHERE a.client_id = $userId AND b.owner_id <> $userId AND ${UPCOMING}`);
