@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { createFakeNotifier } from "./support/fakeNotifier";
 import { createLocalPush, LOCAL_PUSH_TOKEN } from "./support/localPush";
@@ -117,7 +117,8 @@ test("signing out removes the scheduled reminders", async () => {
   await waitFor(() => expect(gateways.notifier.schedule).toHaveBeenCalled());
 
   await pressControl("tab", "Profile");
-  await pressControl("button", "Sign out");
+  // fireEventAsync would await the handler, which resolves only when the dialog is answered.
+  fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
   await screen.findByRole("button", { name: "Stay" });
   await pressControl("button", "Sign out");
   await screen.findByLabelText("E-mail address");
