@@ -8,7 +8,7 @@ import { styles } from "./styles";
 /** The photo at `index`, with buttons to move or remove it. Buttons, unlike dragging, also work with a screen reader. */
 const PhotoPreview = ({ photos, index, onMove, onRemove }) => {
   const { t } = useI18n();
-  const position = t("composer.position", { position: index + 1, total: photos.length });
+  const position = t("posts.photo", { position: index + 1, total: photos.length });
   const hasSeveral = photos.length > 1;
 
   return (

@@ -33,9 +33,7 @@ const PhotosField = ({ form, kind, isAdding, onAdd }) => {
     field.onChange(reordered);
     setSelectedIndex(targetIndex);
     haptics.tap();
-    AccessibilityInfo.announceForAccessibility(
-      t("composer.position", { position: targetIndex + 1, total: photos.length }),
-    );
+    AccessibilityInfo.announceForAccessibility(t("posts.photo", { position: targetIndex + 1, total: photos.length }));
   };
 
   const removeSelected = () => {

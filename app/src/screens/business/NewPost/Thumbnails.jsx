@@ -15,7 +15,7 @@ const Thumbnails = ({ photos, selectedIndex, canAdd, isAdding, onSelect, onAdd }
       key={uri}
       role="radio"
       aria-checked={index === selectedIndex}
-      label={t("composer.position", { position: index + 1, total: photos.length })}
+      label={t("posts.photo", { position: index + 1, total: photos.length })}
       onPress={() => onSelect(index)}
       style={[styles.thumbnail, index === selectedIndex && styles.selectedThumbnail]}
     >
