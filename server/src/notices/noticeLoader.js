@@ -1,25 +1,13 @@
-import { setImmediate as waitForNextTurn } from "node:timers/promises";
+import DataLoader from "dataloader";
 
 import { readNotices } from "./readNotices.js";
 
-/**
- * Gives `loadNotice(noticeId)`. Calls in one turn of the event loop share a query, so a burst of notices does not
- * exhaust the connection pool.
- */
+/** Gives `loadNotice(noticeId)`. Concurrent calls share a query, so a burst of notices cannot exhaust the pool. */
 export const createNoticeLoader = (newContext) => {
-  const pendingIds = [];
-  let pendingBatch = null;
-
-  const loadBatch = async () => {
-    await waitForNextTurn();
-    pendingBatch = null;
-    const notices = await readNotices(newContext(), pendingIds.splice(0));
-    return new Map(notices.map((notice) => [notice.id, notice]));
+  const loadBatch = async (noticeIds) => {
+    const notices = new Map((await readNotices(newContext(), noticeIds)).map((notice) => [notice.id, notice]));
+    return noticeIds.map((noticeId) => notices.get(noticeId));
   };
-
-  return async (noticeId) => {
-    pendingIds.push(noticeId);
-    pendingBatch ??= loadBatch();
-    return (await pendingBatch).get(noticeId);
-  };
+  const loader = new DataLoader(loadBatch, { cache: false });
+  return (noticeId) => loader.load(noticeId);
 };

@@ -63,7 +63,3 @@ export const deleteEntriesForVisit = many(`
   RETURNING id`);
 
 export const deleteExpiredEntries = many(`DELETE FROM waitlist_entries WHERE expires_at <= $now`);
-
-/** Deletes the entries of `userId`, and those at `businessId`. Either may be omitted. */
-export const deleteWaitlistEntries = many(`
-  DELETE FROM waitlist_entries WHERE user_id = $userId OR business_id = $businessId`);
