@@ -4,11 +4,13 @@ import "moment/locale/fr.js";
 import moment from "moment-timezone";
 
 import { DEFAULT_LOCALE, LOCALES } from "./locales.js";
+import { memoize } from "./memoize.js";
+import { DAY, dayNumberIn, minuteOfDayIn, timeOfMinute } from "./time.js";
 
 // Importing a locale makes it moment's default.
 moment.locale(DEFAULT_LOCALE);
 
-const SHARED_PATTERNS = { time: "HH:mm", weekday: "dddd", shortWeekday: "ddd", dayOfMonth: "D", shortDate: "D MMM" };
+const SHARED_PATTERNS = { weekday: "dddd", shortWeekday: "ddd", dayOfMonth: "D", shortDate: "D MMM" };
 const DAY_FIRST = { day: "dddd D MMMM", shortDay: "ddd D MMM", fullDate: "D MMMM YYYY", month: "MMMM YYYY" };
 const PATTERNS = {
   en: DAY_FIRST,
@@ -17,20 +19,28 @@ const PATTERNS = {
 };
 
 const createFormats = (locale) => {
-  // An instant comes with the zone to show it in; a "YYYY-MM-DD" date comes alone.
-  const local = (value, timezone) => (timezone ? moment.tz(value, timezone) : moment.utc(value)).locale(locale);
-  const dates = Object.entries({ ...SHARED_PATTERNS, ...PATTERNS[locale] }).map(([name, pattern]) => [
-    name,
-    (value, timezone) => local(value, timezone).format(pattern),
-  ]);
+  // `value` is an instant with the `timezone` to show it in, or a "YYYY-MM-DD" date alone.
+  const dates = Object.entries({ ...SHARED_PATTERNS, ...PATTERNS[locale] }).map(([name, pattern]) => {
+    const formatDayNumber = memoize((dayNumber) =>
+      moment
+        .utc(dayNumber * DAY)
+        .locale(locale)
+        .format(pattern),
+    );
+    return [name, (value, timezone = "UTC") => formatDayNumber(dayNumberIn(timezone, value))];
+  });
   const numbers = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const percentages = new Intl.NumberFormat(locale, { style: "percent" });
   const currencies = {};
 
   return {
     ...Object.fromEntries(dates),
+    time: (instant, timezone) => timeOfMinute(minuteOfDayIn(timezone, instant)),
     weekdayName: (weekday) => moment.localeData(locale).weekdays()[weekday],
-    ago: (instant, now) => local(instant).from(moment.max(local(now), local(instant))),
+    ago: (instant, now) =>
+      moment(instant)
+        .locale(locale)
+        .from(moment.max(moment(now), moment(instant))),
     number: (value) => numbers.format(value),
     percent: (ratio) => percentages.format(ratio),
     money: (amount, currency) =>

@@ -1,5 +1,7 @@
 import moment from "moment-timezone";
 
+import { memoize } from "./memoize.js";
+
 // Instants are milliseconds here. A date is "YYYY-MM-DD"; a day number counts dates from 1970-01-01.
 
 export const SECOND = 1000;
@@ -10,13 +12,13 @@ export const MINUTES_PER_DAY = DAY / MINUTE;
 export const DAYS_PER_WEEK = 7;
 
 /** Takes a Date, an ISO string or milliseconds. */
-export const toMs = (instant) => new Date(instant).getTime();
+export const toMs = (instant) => (typeof instant === "string" ? Date.parse(instant) : Number(instant));
 export const toIso = (instant) => new Date(instant).toISOString();
 export const later = (instant, elapsedMs) => new Date(toMs(instant) + elapsedMs);
 export const minutesBetween = (start, end) => (toMs(end) - toMs(start)) / MINUTE;
 
 export const dayNumberOf = (date) => Date.parse(date) / DAY;
-export const dateOfDay = (dayNumber) => toIso(dayNumber * DAY).slice(0, 10);
+export const dateOfDay = memoize((dayNumber) => toIso(dayNumber * DAY).slice(0, 10));
 export const addDays = (date, days) => dateOfDay(dayNumberOf(date) + days);
 
 /** 0 is Sunday. */
@@ -34,16 +36,22 @@ export const timeZoneNamed = (name) =>
 
 export const timeZonesOf = (country) => moment.tz.zonesForCountry(country) ?? [];
 
-const wallClockMs = (timezone, instant) => toMs(instant) - moment.tz.zone(timezone).utcOffset(toMs(instant)) * MINUTE;
+const getZone = memoize((timezone) => moment.tz.zone(timezone));
 
-export const dayNumberIn = (timezone, instant) => Math.floor(wallClockMs(timezone, instant) / DAY);
+const toWallClockMs = (timezone, instant) => toMs(instant) - getZone(timezone).utcOffset(toMs(instant)) * MINUTE;
+
+export const dayNumberIn = (timezone, instant) => Math.floor(toWallClockMs(timezone, instant) / DAY);
 export const dateIn = (timezone, instant) => dateOfDay(dayNumberIn(timezone, instant));
-export const minuteOfDayIn = (timezone, instant) => Math.floor((wallClockMs(timezone, instant) % DAY) / MINUTE);
+export const minuteOfDayIn = (timezone, instant) => Math.floor((toWallClockMs(timezone, instant) % DAY) / MINUTE);
 
 /** When the zone's clocks show that minute of that day. A skipped time moves forward; a repeated one is its first. */
 export const instantAt = (timezone, dayNumber, minuteOfDay = 0) => {
   const wallClock = dayNumber * DAY + minuteOfDay * MINUTE;
-  return wallClock + moment.tz.zone(timezone).parse(wallClock) * MINUTE;
+  const zone = getZone(timezone);
+  const offsetBefore = zone.utcOffset(wallClock - DAY);
+  // `parse` scans every transition of the zone, so it runs only within a day of one.
+  const offset = offsetBefore === zone.utcOffset(wallClock + DAY) ? offsetBefore : zone.parse(wallClock);
+  return wallClock + offset * MINUTE;
 };
 
 /** From the start of one date to the end of another, as [start, end). */

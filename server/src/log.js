@@ -10,3 +10,6 @@ const describeError = (error) => ({
 });
 
 export const createLog = (level, destination) => pino({ level, serializers: { err: describeError } }, destination);
+
+/** Standard output, written in batches instead of once per request. pino flushes it when the process exits. */
+export const createBufferedDestination = () => pino.destination({ minLength: 8192, periodicFlush: 250 });

@@ -2,13 +2,13 @@ import { createPool } from "./db/pool.js";
 import { createDiskStore } from "./gateways/diskStore.js";
 import { createHttpSms } from "./gateways/httpSms.js";
 import { createSmtpMail } from "./gateways/smtpMail.js";
-import { createLog } from "./log.js";
+import { createBufferedDestination, createLog } from "./log.js";
 import { startServer } from "./server.js";
 import { readSettings, SettingsError } from "./settings.js";
 
 const run = async () => {
   const settings = readSettings(process.env);
-  const log = createLog(settings.LOG_LEVEL);
+  const log = createLog(settings.LOG_LEVEL, createBufferedDestination());
   const db = createPool(settings.DATABASE_URL, log);
   const server = await startServer({
     settings,
