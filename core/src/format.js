@@ -18,6 +18,13 @@ const PATTERNS = {
   es: { ...DAY_FIRST, day: "dddd D [de] MMMM", fullDate: "D [de] MMMM [de] YYYY", month: "MMMM [de] YYYY" },
 };
 
+/** Formats minutes as "1 h 30 min". The unit symbols are the same in every supported locale. */
+const formatDuration = (totalMinutes) => {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours && `${hours} h`, (minutes || !hours) && `${minutes} min`].filter(Boolean).join(" ");
+};
+
 const createFormats = (locale) => {
   // `value` is an instant with the `timezone` to show it in, or a "YYYY-MM-DD" date alone.
   const dates = Object.entries({ ...SHARED_PATTERNS, ...PATTERNS[locale] }).map(([name, pattern]) => {
@@ -41,6 +48,7 @@ const createFormats = (locale) => {
       moment(instant)
         .locale(locale)
         .from(moment.max(moment(now), moment(instant))),
+    duration: formatDuration,
     number: (value) => numbers.format(value),
     percent: (ratio) => percentages.format(ratio),
     money: (amount, currency) =>
@@ -56,11 +64,3 @@ export const formatsFor = (locale) => FORMATS[locale];
 
 /** Spanish and French write days and months in lower case, except to open a line. */
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
-
-/** Formats minutes as "1 h 30 min", with the `common.hours` and `common.minutes` strings of `t`. */
-export const formatDuration = (t, totalMinutes) => {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
-  const parts = [hours && t("common.hours", { hours }), (minutes || !hours) && t("common.minutes", { minutes })];
-  return parts.filter(Boolean).join(" ");
-};

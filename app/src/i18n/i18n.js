@@ -1,4 +1,4 @@
-import { capitalise, formatDuration, formatsFor } from "@citrine/core/format";
+import { capitalise, formatsFor } from "@citrine/core/format";
 import { LOCALES } from "@citrine/core/locales";
 import { dayNumberOf } from "@citrine/core/time";
 import { createTranslator } from "@citrine/core/translator";
@@ -15,7 +15,6 @@ const createI18n = (locale) => {
 
   const format = {
     ...basic,
-    duration: (totalMinutes) => formatDuration(t, totalMinutes),
     distance: (km) => t("common.kilometres", { km: basic.number(Math.max(km, 0.1)) }),
     /** "Thu 17 Jun, 16:30". */
     moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,

@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { formatDuration, formatsFor } from "@citrine/core/format";
+import { formatsFor } from "@citrine/core/format";
 import { LANGUAGE_NAMES } from "@citrine/core/locales";
 import { LEGAL_PATHS, paths } from "@citrine/core/paths";
 import { Eta } from "eta";
@@ -20,7 +20,7 @@ const listLanguageLinks = ({ query }) =>
 export const renderPage = (request, response, { view, status = 200, ...data }) => {
   const { locale } = response.locals;
   const t = getTranslator(locale);
-  const format = { ...formatsFor(locale), duration: (minutes) => formatDuration(t, minutes) };
+  const format = formatsFor(locale);
   const shared = { locale, t, format, paths, legalPaths: LEGAL_PATHS, languages: listLanguageLinks(request) };
   response.status(status).send(templates.render(view, { ...shared, ...data }));
 };

@@ -1,8 +1,5 @@
-const DURATION_UNITS = { hours: "%{hours}\u00a0h", minutes: "%{minutes}\u00a0min" };
-
 export default {
   en: {
-    ...DURATION_UNITS,
     language: "Language",
     legal: "Legal information",
     operator: "Who runs this service",
@@ -25,7 +22,6 @@ export default {
     },
   },
   es: {
-    ...DURATION_UNITS,
     language: "Idioma",
     legal: "Información legal",
     operator: "Quién presta este servicio",
@@ -48,7 +44,6 @@ export default {
     },
   },
   fr: {
-    ...DURATION_UNITS,
     language: "Langue",
     legal: "Informations légales",
     operator: "Qui exploite ce service",
