@@ -12,7 +12,8 @@ export const useReportError = () => {
   const { wordError } = useI18n();
   return useCallback(
     (error) => {
-      if (!isRefusal(error)) crashReports.record(error);
+      // Signing out aborts the mutations in flight.
+      if (!isRefusal(error) && error?.name !== "AbortError") crashReports.record(error);
       haptics.warning();
       return wordError(error);
     },

@@ -1,14 +1,17 @@
-import { useDeleteAccountMutation } from "../../../api/accountSettings";
+import { useDispatch } from "react-redux";
+
 import { SaveButton } from "../../../components";
 import { useAction, useI18n, useOverlays } from "../../../hooks";
+import { deleteAccount } from "../../../store/accountDeletion";
 
 const DeleteButton = ({ workplaces }) => {
   const { t } = useI18n();
   const { confirm } = useOverlays();
-  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+  const dispatch = useDispatch();
+  const [submitDeletion, isDeleting] = useAction(() => dispatch(deleteAccount()));
   const businessNames = workplaces.filter(({ isOwner }) => isOwner).map(({ name }) => name);
 
-  const [confirmDeletion] = useAction(async () => {
+  const confirmDeletion = async () => {
     const isConfirmed = await confirm({
       tone: "danger",
       icon: "trash-outline",
@@ -20,15 +23,15 @@ const DeleteButton = ({ workplaces }) => {
       yes: t("deleteAccount.yes"),
       no: t("deleteAccount.no"),
     });
-    if (isConfirmed) await deleteAccount().unwrap();
-  });
+    if (isConfirmed) submitDeletion();
+  };
 
   return (
     <SaveButton
       variant="danger"
       icon="trash-outline"
       title={t("deleteAccount.submit")}
-      busy={isLoading}
+      busy={isDeleting}
       onPress={confirmDeletion}
     />
   );
