@@ -30,11 +30,13 @@ export const csvFile = ({ locale, country, timezone }, { name, columns, batches 
     });
   // LibreOffice splits on all three separators unless told otherwise.
   const quotes = (cell, index) => columns[index].kind === "text" && /[,;\t]/.test(cell);
-  const lineOf = (cells) => `${Papa.unparse([cells], { delimiter, quotes })}\r\n`;
+  const formatLines = (rows) => `${Papa.unparse(rows, { delimiter, quotes })}\r\n`;
 
   async function* generateLines() {
-    yield BYTE_ORDER_MARK + lineOf(columns.map(({ heading }) => heading));
-    for await (const rows of batches) yield rows.map((row) => lineOf(cellsOf(row))).join("");
+    yield BYTE_ORDER_MARK + formatLines([columns.map(({ heading }) => heading)]);
+    for await (const rows of batches) {
+      if (rows.length > 0) yield formatLines(rows.map(cellsOf));
+    }
   }
 
   return streamAttachment(`${name}.csv`, generateLines());

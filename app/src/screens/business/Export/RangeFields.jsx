@@ -1,13 +1,14 @@
 import { getPeriod, getPreviousPeriod } from "@citrine/core/periods";
 
 import { Chip, Column, DateField, Grid, Row, Text } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { useI18n, useIsTablet } from "../../../hooks";
 import { space } from "../../../theme";
 
 const PRESET_UNITS = ["month", "quarter", "year"];
 
 const RangeFields = ({ range, today, onChange }) => {
   const { t } = useI18n();
+  const isTablet = useIsTablet();
   const presets = PRESET_UNITS.flatMap((unit) => [
     { title: t(`dataExport.current.${unit}`), period: getPeriod(unit, today) },
     { title: t(`dataExport.previous.${unit}`), period: getPreviousPeriod(unit, today) },
@@ -32,7 +33,7 @@ const RangeFields = ({ range, today, onChange }) => {
           />
         ))}
       </Row>
-      <Grid columns={2}>
+      <Grid columns={isTablet ? 2 : 1}>
         <DateField label={t("dataExport.from")} value={range.from} today={today} onChange={setFrom} />
         <DateField label={t("dataExport.to")} value={range.to} today={today} onChange={setTo} />
       </Grid>

@@ -41,8 +41,8 @@ const IncomeCard = ({ unit, current, previous, today }) => {
       </Column>
       <DailyChart unit={unit} currentDays={current.income.byDay} previousDays={previous.income.byDay} today={today} />
       <Row wrap gap={space.card}>
-        <LegendItem color={SERIES_COLORS.current} title={formatPeriod(format, unit, current, today)} />
         <LegendItem color={SERIES_COLORS.previous} title={formatPeriod(format, unit, previous, today)} />
+        <LegendItem color={SERIES_COLORS.current} title={formatPeriod(format, unit, current, today)} />
       </Row>
     </Card>
   );

@@ -1,4 +1,4 @@
-const ROUND_MULTIPLES = [1, 2, 3, 4, 5, 6, 8, 10];
+const ROUND_MULTIPLES = [1, 1.2, 1.6, 2, 3, 4, 5, 6, 8, 10];
 
 /** `part` over `total`, or 0 when `total` is 0. Both may be decimal strings. */
 export const getRatio = (part, total) => (Number(total) > 0 ? Number(part) / Number(total) : 0);
