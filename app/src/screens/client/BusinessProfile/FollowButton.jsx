@@ -9,8 +9,8 @@ const FollowButton = ({ businessId, name, isPrivate, followStatus }) => {
   const { t } = useI18n();
   const { confirm } = useOverlays();
   const isOnline = useIsOnline();
-  const [followBusiness] = useFollowBusinessMutation();
-  const [unfollowBusiness] = useUnfollowBusinessMutation();
+  const [followBusiness, followRequest] = useFollowBusinessMutation();
+  const [unfollowBusiness, unfollowRequest] = useUnfollowBusinessMutation();
   const status = followStatus ?? "none";
 
   const confirmUnfollow = () =>
@@ -22,7 +22,7 @@ const FollowButton = ({ businessId, name, isPrivate, followStatus }) => {
       no: t(`following.unfollow.${status}.no`),
     });
 
-  const [toggleFollow, isBusy] = useAction(async () => {
+  const [toggleFollow] = useAction(async () => {
     if (status === "none") await followBusiness(businessId).unwrap();
     else if (await confirmUnfollow()) await unfollowBusiness({ businessId, isPrivate }).unwrap();
   });
@@ -33,7 +33,7 @@ const FollowButton = ({ businessId, name, isPrivate, followStatus }) => {
       variant="outline"
       icon={ICONS_BY_STATUS[status]}
       title={t(`following.status.${status}`)}
-      busy={isBusy}
+      busy={followRequest.isLoading || unfollowRequest.isLoading}
       disabled={!isOnline}
       onPress={toggleFollow}
     />
