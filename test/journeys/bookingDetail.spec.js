@@ -5,6 +5,7 @@ import { openSalon } from "@citrine/dev/kit/salon.js";
 
 import { expectBooked, linkToBooking, TUESDAYS_ONLY } from "../support/booking.js";
 import { button, expect, radio, tab, tap, test, text } from "../support/journey.js";
+import { startTapCounter } from "../support/taps.js";
 
 const openedLinks = (page) => page.evaluate(() => window.openedLinks);
 
@@ -80,15 +81,12 @@ test("a past visit is rated, then booked again in three taps", async ({ server, 
   await expect(button(page, "Rate")).toHaveCount(0);
   await expect.poll(() => client.get(salon.path)).toMatchObject({ ratingCount: 1, ratingAverage: 4 });
 
-  await page.evaluate(() => {
-    window.taps = 0;
-    window.addEventListener("click", () => (window.taps += 1), { capture: true });
-  });
+  const getTapCount = await startTapCounter(page);
   await tap(page, "Book again");
   await radio(page, "09:30").click();
   await tap(page, "Confirm booking");
 
   await expectBooked(page, "Tue 22 Jun, 09:30");
   await expect(text(page, "With Marco")).toBeVisible();
-  expect(await page.evaluate(() => window.taps)).toBe(3);
+  expect(await getTapCount()).toBe(3);
 });

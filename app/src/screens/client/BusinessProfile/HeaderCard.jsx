@@ -8,7 +8,6 @@ import { joinDetails } from "../../../utils/joinDetails";
 import HeaderActions from "./HeaderActions";
 import OpeningPill from "./OpeningPill";
 import ProfileAvatar from "./ProfileAvatar";
-import { styles } from "./styles";
 
 const HeaderCard = ({ business, opening, stories }) => {
   const { t, format } = useI18n();
@@ -22,7 +21,7 @@ const HeaderCard = ({ business, opening, stories }) => {
       <Row gap={12}>
         <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
-          <Row wrap gap={0} style={styles.figures}>
+          <Row wrap>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (
               <Text variant="strong">{t("businessProfile.followers", { count, number: format.number(count) })}</Text>

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { space } from "../../../theme";
 
 export const styles = StyleSheet.create({
-  figures: { columnGap: space.gap },
   columns: { alignItems: "flex-start" },
   main: { flex: 3 },
   aside: { flex: 2 },
