@@ -9,6 +9,7 @@ import { planShowcases } from "./showcases.js";
 import { createTimeline } from "./timeline.js";
 import { TOWNS } from "./towns.js";
 import { planTrade } from "./trade.js";
+import { planWaitlist } from "./waitlist.js";
 
 const loadDemo = async (server) => {
   const timeline = createTimeline(server.clock, Date.now());
@@ -30,6 +31,7 @@ const loadDemo = async (server) => {
   }
   planShowcases(timeline, [flagship, ...others], { townsfolk, demoClients });
   planReports(server, timeline, others, { townsfolk });
+  planWaitlist(timeline, flagship, demoClients);
   await timeline.play();
   await server.setClock(null);
 };
