@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { createPool } from "@citrine/server/db/pool";
 import { createDiskStore } from "@citrine/server/gateways/diskStore";
 import { createLog } from "@citrine/server/log";
+import { enqueuePendingCopies } from "@citrine/server/messages/enqueueCopies";
 import { startServer } from "@citrine/server/server";
 import { readSettings } from "@citrine/server/settings";
 import express from "express";
@@ -32,7 +33,8 @@ export const devSettings = (given) => {
 
 const QUEUE_IS_BUSY = `
   SELECT FROM graphile_worker.jobs
-  WHERE locked_at > $1 OR (locked_at IS NULL AND run_at <= now() AND attempts < max_attempts) LIMIT 1`;
+  WHERE locked_at > $1 OR (locked_at IS NULL AND run_at <= now() AND attempts < max_attempts)
+  UNION ALL SELECT FROM pending_copies LIMIT 1`;
 
 // The queue's backoff follows the database's clock, so setting the dev clock would not bring a retry forward.
 const RETRY_FAILED_JOBS = `
@@ -55,7 +57,10 @@ export const startDevServer = async (settings, { now = null, pages = express.Rou
   const settle = async () => {
     await server.sweep();
     await db.query(RETRY_FAILED_JOBS);
-    while ((await db.query(QUEUE_IS_BUSY, [startedAt])).rowCount > 0) await sleep(10);
+    while ((await db.query(QUEUE_IS_BUSY, [startedAt])).rowCount > 0) {
+      await enqueuePendingCopies({ db });
+      await sleep(10);
+    }
   };
   const setClock = (instant) => {
     clock.set(instant);

@@ -22,3 +22,10 @@ CREATE INDEX notices_by_reader ON notices (user_id, seq);
 CREATE INDEX notices_unread ON notices (user_id) WHERE NOT read;
 CREATE INDEX ON notices (appointment_id) WHERE appointment_id IS NOT NULL;
 CREATE UNIQUE INDEX notices_one_per_reminder ON notices (reminder_id) WHERE reminder_id IS NOT NULL;
+
+-- E-mail and SMS copies on their way to the job queue. Adding a job sends a NOTIFY, whose lock would make the commits of
+-- all bookings wait for each other, so jobs are added later, in batches.
+CREATE TABLE pending_copies (
+  notice_id uuid NOT NULL,
+  channel text NOT NULL CHECK (channel IN ('mail', 'sms'))
+);

@@ -5,6 +5,7 @@ import { migrate } from "./db/migrate.js";
 import { deliveryTasks, pages, routes, sweeps, tasks } from "./features.js";
 import { createApi } from "./http/api.js";
 import { runSweeps, startWorker } from "./jobs/worker.js";
+import { startEnqueueingCopies } from "./messages/enqueueCopies.js";
 import { startBus } from "./realtime/bus.js";
 import { serveSockets } from "./realtime/sockets.js";
 
@@ -23,6 +24,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
   const httpServer = createServer(mount(createApi({ routes, pages }, newContext)));
   const sockets = serveSockets(httpServer, bus, newContext);
   const worker = await startWorker({ tasks, deliveryTasks, sweeps }, newContext);
+  const copyEnqueuer = startEnqueueingCopies(newContext());
   await once(httpServer.listen(settings.PORT, settings.HOST), "listening");
 
   return {
@@ -31,7 +33,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
     sweep: () => runSweeps(sweeps, newContext()),
     stop: async () => {
       sockets.close();
-      await Promise.all([once(httpServer.close(), "close"), worker.stop()]);
+      await Promise.all([once(httpServer.close(), "close"), worker.stop(), copyEnqueuer.stop()]);
       await bus.stop();
     },
   };

@@ -1,17 +1,30 @@
 import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
 
-import { enqueueAll } from "../jobs/enqueue.js";
+import { movePendingCopiesToQueue } from "./queries.js";
 
-const TASK_BY_CHANNEL = { mail: "sendMailCopy", sms: "sendSmsCopy" };
+const ENQUEUE_INTERVAL_MS = 500;
 
-const isCopied = (kind) =>
+/** Whether a notice of this `kind` must also reach a phone whose app is closed, by e-mail or SMS. */
+export const isCopied = (kind) =>
   NOTICE_KINDS[kind].type === "booking_change" || ["reminder_24h", "slot_freed"].includes(kind);
 
-/** Queues an e-mail or SMS for those of the stored `notices` that must also reach a phone whose app is closed. */
-export const enqueueCopies = (context, notices) =>
-  enqueueAll(
-    context,
-    notices
-      .filter(({ kind, copyChannel }) => copyChannel && isCopied(kind))
-      .map(({ id, copyChannel }) => ({ task: TASK_BY_CHANNEL[copyChannel], payload: { noticeId: id } })),
-  );
+export const enqueuePendingCopies = ({ db }) => movePendingCopiesToQueue(db);
+
+/** Runs `enqueuePendingCopies` every ENQUEUE_INTERVAL_MS until `stop` is called. */
+export const startEnqueueingCopies = (context) => {
+  let currentRun = null;
+  const timer = setInterval(() => {
+    currentRun ??= enqueuePendingCopies(context)
+      .catch((error) => context.log.debug({ err: error }, "pending copies not enqueued"))
+      .finally(() => {
+        currentRun = null;
+      });
+  }, ENQUEUE_INTERVAL_MS);
+
+  return {
+    stop: async () => {
+      clearInterval(timer);
+      await currentRun;
+    },
+  };
+};

@@ -1,6 +1,6 @@
 import { NOTICE_KINDS } from "@citrine/core/notices/kinds";
 
-import { enqueueCopies } from "../messages/enqueueCopies.js";
+import { isCopied } from "../messages/enqueueCopies.js";
 import { noticeStored } from "../realtime/events.js";
 import { insertNotices } from "./queries.js";
 
@@ -12,9 +12,9 @@ export const storeNotices = async (context, notices) => {
   if (notices.length === 0) return;
   const { db, now, publish } = context;
   const rows = notices.map((notice) => ({ facts: {}, ...notice, toggle: NOTICE_KINDS[notice.kind].toggle }));
-  const stored = await insertNotices(db, { notices: JSON.stringify(rows), now });
+  const copiedKinds = [...new Set(notices.map(({ kind }) => kind))].filter(isCopied);
+  const stored = await insertNotices(db, { notices: JSON.stringify(rows), copiedKinds, now });
   stored.forEach((notice) => publish(noticeStored(notice)));
-  await enqueueCopies(context, stored);
 };
 
 /** Sends the same notice to each of `userIds`, through `storeNotices`. */

@@ -3,23 +3,28 @@ import { CLIENT_SIDE } from "@citrine/core/sides";
 import { many, one } from "../db/statement.js";
 
 export const insertNotices = many(`
-  INSERT INTO notices (
-    user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, reminder_id, facts, created_at,
-    appointment_revision
+  WITH stored AS (
+    INSERT INTO notices (
+      user_id, kind, business_id, appointment_id, staff_id, person_id, post_id, reminder_id, facts, created_at,
+      appointment_revision
+    )
+    SELECT reader.id, kind, "businessId", "appointmentId", "staffId", "personId", "postId", "reminderId", facts, $now,
+      (SELECT revision FROM appointments WHERE id = "appointmentId")
+    FROM jsonb_to_recordset($notices) AS notice (
+      "userId" uuid, kind text, toggle text, "businessId" uuid, "appointmentId" uuid, "staffId" uuid, "personId" uuid,
+      "postId" uuid, "reminderId" text, facts jsonb
+    )
+    JOIN users reader ON reader.id = "userId"
+    WHERE reader.deleted_at IS NULL AND coalesce((reader.notif_prefs -> toggle)::boolean, true)
+    ON CONFLICT DO NOTHING
+    RETURNING id, user_id, kind
+  ), copies AS (
+    INSERT INTO pending_copies (notice_id, channel)
+    SELECT stored.id, CASE WHEN reader.email IS NULL THEN 'sms' ELSE 'mail' END
+    FROM stored JOIN users reader ON reader.id = stored.user_id
+    WHERE stored.kind = ANY($copiedKinds) AND (reader.notif_prefs -> 'messages')::boolean
   )
-  SELECT reader.id, kind, "businessId", "appointmentId", "staffId", "personId", "postId", "reminderId", facts, $now,
-    (SELECT revision FROM appointments WHERE id = "appointmentId")
-  FROM jsonb_to_recordset($notices) AS notice (
-    "userId" uuid, kind text, toggle text, "businessId" uuid, "appointmentId" uuid, "staffId" uuid, "personId" uuid,
-    "postId" uuid, "reminderId" text, facts jsonb
-  )
-  JOIN users reader ON reader.id = "userId"
-  WHERE reader.deleted_at IS NULL AND coalesce((reader.notif_prefs -> toggle)::boolean, true)
-  ON CONFLICT DO NOTHING
-  RETURNING id, user_id, kind, (
-    SELECT CASE WHEN email IS NULL THEN 'sms' ELSE 'mail' END
-    FROM users WHERE id = user_id AND (notif_prefs -> 'messages')::boolean
-  ) AS copy_channel`);
+  SELECT id, user_id FROM stored`);
 
 const NOTICE = `
   SELECT n.id, n.seq, n.user_id, n.kind, n.business_id, n.appointment_id, n.post_id, n.facts, n.read, n.created_at,
