@@ -1,0 +1,51 @@
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+
+import { renderApp } from "./support/renderApp";
+import { CLIENT } from "./support/users";
+
+const pressControl = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+const openDeletionDialog = async () => {
+  const { requests } = await renderApp({
+    user: CLIENT,
+    answers: { "GET /me/deletion-preview": { upcomingCount: 2, workplaces: [] }, "DELETE /me": "" },
+  });
+  await pressControl("Profile", "tab");
+  await pressControl(/Delete account/);
+  // `fireEventAsync` would await the handler, which is pending until the dialog is answered.
+  fireEvent.press(await screen.findByRole("button", { name: "Delete my account" }));
+  return { countDeletions: () => requests.mock.calls.filter(([{ method }]) => method === "delete").length };
+};
+
+test("declining the second step deletes nothing", async () => {
+  const { countDeletions } = await openDeletionDialog();
+  await pressControl("Keep it");
+  expect(await screen.findByText("2 upcoming bookings aren’t cancelled")).toBeOnTheScreen();
+  expect(countDeletions()).toBe(0);
+});
+
+test("accepting the second step deletes the account and says so", async () => {
+  const { countDeletions } = await openDeletionDialog();
+  await pressControl("Yes, delete");
+  expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
+  expect(countDeletions()).toBe(1);
+});
+
+test("a phone confirmed by code shows on the Account screen", async () => {
+  await renderApp({
+    user: CLIENT,
+    answers: {
+      "GET /auth/methods": { email: true, sms: true },
+      "POST /me/contact/request-code": "",
+      "POST /me/contact/verify": { ...CLIENT, phone: "+34612345678" },
+    },
+  });
+  await pressControl("Profile", "tab");
+  await pressControl(/Sign-in and data/);
+  await pressControl(/Add a phone/);
+  await fireEventAsync.changeText(await screen.findByLabelText("Mobile number"), "+34 612 34 56 78");
+  await pressControl("Send me a code");
+  await fireEventAsync.changeText(await screen.findByLabelText("Code"), "123456");
+
+  expect(await screen.findByRole("button", { name: /Change phone/ })).toHaveTextContent(/612 34 56 78/);
+});
