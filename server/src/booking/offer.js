@@ -2,6 +2,7 @@ import { lengthOf, visitOf } from "@citrine/core/appointments";
 import { freeStarts } from "@citrine/core/slots";
 import { dateIn, HOUR, later, MINUTES_PER_DAY, toMs } from "@citrine/core/time";
 
+import { awaitPipeline } from "../db/awaitPipeline.js";
 import { found, invalid, Problem } from "../http/problem.js";
 import { findOffer, lockMembersForVisit } from "./calendarQueries.js";
 
@@ -24,7 +25,7 @@ export const visitFrom = (services, serviceIds) => {
  * `moving` is an appointment that needs another time; its services then stand in for `serviceIds`.
  */
 export const loadOffer = async ({ db }, { serviceIds, staffId, moving, earliest, latest, lock = false }) => {
-  const wanted = {
+  const parameters = {
     serviceIds: moving ? moving.lines.map(({ serviceId }) => serviceId) : serviceIds,
     staffId,
     movingId: moving?.id,
@@ -32,9 +33,9 @@ export const loadOffer = async ({ db }, { serviceIds, staffId, moving, earliest,
     earliest,
     latest,
   };
-  // A statement of its own, so that the next one sees what the last holder of the lock booked.
-  if (lock) await lockMembersForVisit(db, wanted);
-  const { services, team, ...business } = found(await findOffer(db, wanted));
+  // The lock is a separate statement, so that the snapshot of `findOffer` includes the previous lock holder's writes.
+  const [, offer] = await awaitPipeline([lock && lockMembersForVisit(db, parameters), findOffer(db, parameters)]);
+  const { services, team, ...business } = found(offer);
   return { ...business, team: team ?? [], visit: moving ? lengthOf(moving) : visitFrom(services ?? [], serviceIds) };
 };
 

@@ -45,11 +45,6 @@ export const lockLapsedRequests = many(`
     SELECT * FROM appointments WHERE status = 'pending' AND starts_at <= $now LIMIT 200 FOR NO KEY UPDATE SKIP LOCKED
   ) ${selectAppointments("lapsed")}`);
 
-export const countFutureBookings = one(`
-  SELECT count(*) FROM appointments
-  WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')
-    AND series_id IS NULL`);
-
 export const insertAppointment = one(`
   WITH saved AS (
     INSERT INTO appointments (
@@ -59,7 +54,13 @@ export const insertAppointment = one(`
       $businessId, $clientId, $clientRecordId, $staffId, $lines, $price, $start, $end, $blockedUntil, $status, $note,
       $seriesId, $intervalWeeks, $remindAt, $postId, $lookMediaId, $now
     ) RETURNING *
-  ) ${selectAppointments("saved")}`);
+  )
+  SELECT appointment.*, EXISTS (SELECT FROM waitlist_entries WHERE user_id = $clientId) AS has_waitlist_entries,
+    (
+      SELECT count(*) FROM appointments
+      WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')
+    ) AS other_future_booking_count
+  FROM (${selectAppointments("saved")}) appointment`);
 
 export const updateAppointment = one(`
   WITH saved AS (
@@ -94,6 +95,10 @@ export const lockClientRecord = one(`
   SELECT id, user_id FROM client_records
   WHERE id = $clientRecordId AND business_id = $businessId AND NOT deleted FOR NO KEY UPDATE`);
 
-// The lock keeps the account from being deleted while its details are copied.
+// The lock keeps the account from changing while its details are copied.
 export const findContact = one(`
-  SELECT display_name AS name, phone, email FROM users WHERE id = $userId AND deleted_at IS NULL FOR SHARE`);
+  SELECT display_name AS name, phone, email,
+    EXISTS (
+      SELECT FROM blocks JOIN services USING (business_id) WHERE user_id = $userId AND services.id = $serviceId
+    ) AS is_blocked
+  FROM users WHERE id = $userId AND deleted_at IS NULL FOR SHARE`);

@@ -30,7 +30,7 @@ const saveNewAppointment = async (context, { visit, record, start, ...details })
     remindAt: nextReminderAt({ start, status: details.status }, now),
     now,
   }).catch(refuseOverlap);
-  await removeFulfilledEntries(context, appointment);
+  if (appointment.hasWaitlistEntries) await removeFulfilledEntries(context, appointment);
   return appointment;
 };
 

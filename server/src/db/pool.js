@@ -21,6 +21,7 @@ export const createPool = (databaseUrl, log) => {
   const pool = new pg.Pool({
     ...connectionOptions(databaseUrl),
     max: 14,
+    pipeline: true,
     idleTimeoutMillis: 60_000,
     onConnect: (client) => client.query(SESSION_SETTINGS),
   });

@@ -1,4 +1,5 @@
 import { Problem } from "../http/problem.js";
+import { awaitPipeline } from "./awaitPipeline.js";
 import { rethrowFromDatabase } from "./pool.js";
 import { one } from "./statement.js";
 
@@ -12,15 +13,19 @@ const requireLiveSession = async (db, { sessionId }) => {
   if (!(await lockSession(db, { sessionId }))) throw new Problem("signed_out");
 };
 
-const runTransaction = async (context, work) => {
+const runTransaction = async (context, work, saveResult) => {
   const db = await context.db.connect().catch(rethrowFromDatabase);
   const events = [];
+  const runWork = async () => work({ ...context, db, publish: (event) => events.push(event) });
   let connectionFault;
   try {
-    await db.query("BEGIN").catch(rethrowFromDatabase);
-    if (context.user) await requireLiveSession(db, context.user);
-    const result = await work({ ...context, db, publish: (event) => events.push(event) });
-    await db.query("COMMIT").catch(rethrowFromDatabase);
+    const [, , result] = await awaitPipeline([
+      db.query("BEGIN").catch(rethrowFromDatabase),
+      context.user && requireLiveSession(db, context.user),
+      runWork(),
+    ]);
+    // PostgreSQL turns the COMMIT into a rollback if the statement before it fails.
+    await awaitPipeline([saveResult?.(db, result), db.query("COMMIT").catch(rethrowFromDatabase)]);
     events.forEach((event) => context.publish(event));
     return result;
   } catch (error) {
@@ -34,11 +39,12 @@ const runTransaction = async (context, work) => {
 /**
  * Runs `work(context)` in one transaction, and sends what it published once that has committed.
  * After a deadlock the work runs again, so it must change nothing outside the database.
+ * `saveResult(db, result)` may send one last statement, which it must do synchronously.
  */
-export const transact = async (context, work) => {
+export const transact = async (context, work, { saveResult } = {}) => {
   for (let tries = 1; ; tries += 1) {
     try {
-      return await runTransaction(context, work);
+      return await runTransaction(context, work, saveResult);
     } catch (error) {
       if (error.code !== DEADLOCK || tries === TRIES) throw error;
       context.log.warn({ tries }, "deadlock, trying again");

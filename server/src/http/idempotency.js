@@ -26,13 +26,10 @@ export const createOnce = async (context, { route, key, input }, work) => {
   if (key.length > LONGEST_KEY) throw invalid({ "Idempotency-Key": `too_long:${LONGEST_KEY}` });
   const requestHash = hash("sha256", JSON.stringify([input.params, input.body]), "base64url");
   const entry = { userId: context.user.id, route, key, requestHash, now: context.now };
+  const saveResult = (db, reply) => saveReply(db, { ...entry, reply: JSON.stringify(reply) });
 
   try {
-    return await transact(context, async (transaction) => {
-      const reply = await work(transaction);
-      await saveReply(transaction.db, { ...entry, reply: JSON.stringify(reply) });
-      return reply;
-    });
+    return await transact(context, work, { saveResult });
   } catch (error) {
     const saved = await findReply(context.db, entry);
     if (!saved) throw error;
