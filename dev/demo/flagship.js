@@ -24,6 +24,21 @@ const bookFirstFree = async (client, { path, services: [service] }, date) => {
   return client.post("/appointments", { serviceId: service.id, start: items[0].start });
 };
 
+const POST_BOOKING_COUNT = 12;
+
+/** Upcoming appointments booked from the salon's newest posts over the last few days. */
+const planPostBookings = (timeline, { owner, path, business }, clients) => {
+  for (let index = 0; index < POST_BOOKING_COUNT; index += 1) {
+    timeline.at(timeline.now - index * 16 * HOUR, async () => {
+      const { items: posts } = await owner.get(`${path}/posts?limit=3`);
+      const { id: postId, serviceId } = posts[index % posts.length];
+      const date = addDays(dateIn(business.timezone, timeline.now), 2 + index);
+      const [slot] = (await owner.get(`${path}/slots?date=${date}&serviceId=${serviceId}`)).items;
+      if (slot) await clients[index % clients.length].post("/appointments", { serviceId, postId, start: slot.start });
+    });
+  }
+};
+
 /** The salon of the demo logins: a busy agenda, a client list, and a past and a coming visit for each demo client. */
 export const planFlagship = async (server, timeline, salon, { townsfolk, demoClients }) => {
   const { owner, business, team } = salon;
@@ -34,6 +49,7 @@ export const planFlagship = async (server, timeline, salon, { townsfolk, demoCli
 
   const days = Array.from({ length: DAYS_OF_HISTORY + DAYS_AHEAD }, (_unused, index) => index - DAYS_OF_HISTORY + 1);
   planTrade(timeline, salon, { days, perMember: 4, clients: townsfolk, records: await addRegulars(salon) });
+  planPostBookings(timeline, salon, townsfolk);
 
   // Only the last two days' notices are still unread.
   for (const person of [owner, colleague, ...demoClients]) {
