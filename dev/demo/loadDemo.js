@@ -5,6 +5,7 @@ import { DAYS_OF_HISTORY, planFlagship } from "./flagship.js";
 import { LOGINS } from "./logins.js";
 import { openBusinesses } from "./openBusinesses.js";
 import { planReports } from "./reports.js";
+import { planSeries } from "./series.js";
 import { planShowcases } from "./showcases.js";
 import { createTimeline } from "./timeline.js";
 import { TOWNS } from "./towns.js";
@@ -26,6 +27,7 @@ const loadDemo = async (server) => {
   }
 
   await planFlagship(server, timeline, flagship, { townsfolk: townsfolk.get(flagship.town), demoClients });
+  planSeries(timeline, flagship);
   for (const salon of others) {
     planTrade(timeline, salon, { days: [-9, -5, -1, 0, 1, 2], perMember: 2, clients: townsfolk.get(salon.town) });
   }
