@@ -3,8 +3,11 @@ import { delimiter, join } from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
-const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
-const chromium = process.env.CHROMIUM_PATH ?? ["chromium", "chromium-browser"].flatMap(onPath).find(existsSync);
+// The headless shell comes first: the full browser also builds a window and its toolbar for every context.
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser"];
+
+const listCandidatePaths = (name) => process.env.PATH.split(delimiter).map((directory) => join(directory, name));
+const chromium = process.env.CHROMIUM_PATH ?? CHROMIUM_NAMES.flatMap(listCandidatePaths).find(existsSync);
 if (!chromium) throw new Error("Chromium is not on PATH. Set CHROMIUM_PATH to its program.");
 
 export default defineConfig({
