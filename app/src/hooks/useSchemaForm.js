@@ -3,6 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { useAction } from "./useAction";
 import { useReportError } from "./useReportError";
+import { useUnsavedForm } from "./useUnsavedForm";
 
 /**
  * A react-hook-form checked by one of core's schemas, with `submit()`, which hands the parsed values to `save`.
@@ -11,6 +12,7 @@ import { useReportError } from "./useReportError";
 export const useSchemaForm = ({ schema, defaultValues, save }) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const reportError = useReportError();
+  useUnsavedForm(form.formState.isDirty);
 
   const showFailure = (error) => {
     const onFields = Object.entries(error?.fields ?? {}).filter(([name]) => form.getValues(name) !== undefined);

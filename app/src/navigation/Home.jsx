@@ -7,6 +7,7 @@ import * as screens from "./screens/tabs";
 import TabBar from "./TabBar/TabBar";
 import { useLeftTeamNotice } from "./useLeftTeamNotice";
 import { usePendingPath } from "./usePendingPath";
+import { useSideChangePrompt } from "./useSideChangePrompt";
 
 const Tabs = createBottomTabNavigator();
 
@@ -21,6 +22,7 @@ const Home = () => {
   const workTabs = workplace?.isOwner ? TAB_SETS.owner : TAB_SETS.staff;
   const tabs = workplace ? workTabs : TAB_SETS.client;
   usePendingPath();
+  useSideChangePrompt();
   useLeftTeamNotice();
   useNotificationSync();
 

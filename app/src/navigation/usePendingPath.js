@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
+import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { useOverlays } from "../hooks";
 import { pathOpened, selectPendingPath } from "../store/session";
 import { routeOfPath } from "./links";
 
@@ -9,6 +11,7 @@ import { routeOfPath } from "./links";
 export const usePendingPath = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const { dismissAll } = useOverlays();
   const path = useSelector(selectPendingPath);
 
   useEffect(() => {
@@ -17,8 +20,12 @@ export const usePendingPath = () => {
     const timer = setTimeout(() => {
       dispatch(pathOpened());
       const route = routeOfPath(path);
-      if (route) navigation.push(route.name, route.params);
+      if (!route) return;
+      // Overlays are drawn above the navigator, so the previous screen's dialog would stay over the new screen.
+      dismissAll();
+      Keyboard.dismiss();
+      navigation.push(route.name, route.params);
     });
     return () => clearTimeout(timer);
-  }, [dispatch, navigation, path]);
+  }, [dismissAll, dispatch, navigation, path]);
 };

@@ -3,7 +3,8 @@ import { getNoticeSideId } from "@citrine/core/sides";
 
 import { notificationsApi } from "../api/notifications";
 import { routeOfPath } from "../navigation/links";
-import { pathRequested, selectSideId, selectUser, sideChosen } from "../store/session";
+import { selectSideId, selectUser } from "../store/session";
+import { openPathOnSide } from "../store/unsavedForms";
 
 const { markNoticeRead, markNoticesRead } = notificationsApi.endpoints;
 
@@ -24,6 +25,6 @@ export const markAsRead =
 export const openNotice = (notice) => (dispatch, getState) => {
   dispatch(markAsRead(notice));
   const sideId = notice.side && getNoticeSideId(notice, selectUser(getState()).workplaces);
-  if (sideId && sideId !== selectSideId(getState())) dispatch(sideChosen(sideId));
-  dispatch(pathRequested(hasTargetScreen(notice) ? notice.targetPath : paths.notifications()));
+  const path = hasTargetScreen(notice) ? notice.targetPath : paths.notifications();
+  dispatch(openPathOnSide({ sideId: sideId ?? selectSideId(getState()), path }));
 };

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 
+import { OverlayIdContext } from "./context";
 import { styles } from "./styles";
 
 const TRANSITION_MS = 160;
@@ -12,7 +13,7 @@ const ANIMATIONS = {
 };
 
 // Drawn in our own view (`coverScreen={false}`): iOS drops a native modal that opens while another is closing.
-const Overlay = ({ kind, isOpen, isOnTop, dismiss, remove, content }) => {
+const Overlay = ({ id, kind, isOpen, isOnTop, dismiss, remove, content }) => {
   const { width, height } = useWindowDimensions();
 
   useEffect(() => {
@@ -42,7 +43,7 @@ const Overlay = ({ kind, isOpen, isOnTop, dismiss, remove, content }) => {
         style={styles[kind]}
         {...ANIMATIONS[kind]}
       >
-        {content}
+        <OverlayIdContext value={id}>{content}</OverlayIdContext>
       </Modal>
     </View>
   );

@@ -17,6 +17,9 @@ const connection = createSlice({
     connectionRestored: (state, { payload: { clock, lastResponseAt } }) => ({ ...state, clock, lastResponseAt }),
     /** Something failed to reach the server; `watchConnection` finds out whether it is really away. */
     connectionDoubted: () => {},
+    appResumed: (state, { payload: { deviceTime } }) => {
+      state.clock.setAt = deviceTime;
+    },
     wentOffline: (state) => {
       state.online = false;
     },
@@ -28,6 +31,6 @@ const connection = createSlice({
   },
 });
 
-export const { serverAnswered, connectionDoubted, connectionRestored, wentOffline } = connection.actions;
+export const { appResumed, serverAnswered, connectionDoubted, connectionRestored, wentOffline } = connection.actions;
 export const { selectIsOnline, selectClock, selectLastResponseAt } = connection.selectors;
 export default connection;

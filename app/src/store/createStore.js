@@ -15,11 +15,13 @@ import { listenForNotifications } from "./listenForNotifications";
 import notificationPermission from "./notificationPermission";
 import { persistOfflineCache } from "./offlineCache";
 import { persistDrafts } from "./persistDrafts";
+import { refreshOnForeground } from "./refreshOnForeground";
 import { resumeOpening } from "./resumeOpening";
 import session from "./session";
+import unsavedForms from "./unsavedForms";
 import { watchConnection } from "./watchConnection";
 
-const SLICES = [accountDeletion, api, connection, drafts, leftTeam, notificationPermission, session];
+const SLICES = [accountDeletion, api, connection, drafts, leftTeam, notificationPermission, session, unsavedForms];
 
 // Work that runs beside the screens. Each takes `{store, listen, gateways, http, socket, push}` and may return its clean-up.
 const BACKGROUND_WORK = [
@@ -29,6 +31,7 @@ const BACKGROUND_WORK = [
   listenForNotifications,
   persistOfflineCache,
   persistDrafts,
+  refreshOnForeground,
   resumeOpening,
   watchConnection,
   keepSession,

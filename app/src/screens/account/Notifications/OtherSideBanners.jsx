@@ -5,7 +5,7 @@ import { useDispatch } from "react-redux";
 import { useUnreadNoticesQuery } from "../../../api/notifications";
 import { Banner } from "../../../components";
 import { useI18n, useSideId, useUser } from "../../../hooks";
-import { pathRequested, sideChosen } from "../../../store/session";
+import { openPathOnSide } from "../../../store/unsavedForms";
 
 /** One banner for each other side of the app that has unread notices. */
 const OtherSideBanners = () => {
@@ -16,10 +16,7 @@ const OtherSideBanners = () => {
   const countBySide = useUnreadNoticesQuery().data?.countBySide ?? {};
   const sides = [{ sideId: CLIENT_SIDE }, ...workplaces.map(({ businessId, name }) => ({ sideId: businessId, name }))];
 
-  const openInbox = (sideId) => {
-    dispatch(sideChosen(sideId));
-    dispatch(pathRequested(paths.notifications()));
-  };
+  const openInbox = (sideId) => dispatch(openPathOnSide({ sideId, path: paths.notifications() }));
 
   return sides
     .filter(({ sideId }) => sideId !== currentSideId && countBySide[sideId] > 0)

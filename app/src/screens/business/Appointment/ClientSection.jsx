@@ -5,7 +5,7 @@ import { useDispatch } from "react-redux";
 
 import { Avatar, ListRow, Section, Text } from "../../../components";
 import { useCall, useI18n, useWorkplace } from "../../../hooks";
-import { pathRequested, sideChosen } from "../../../store/session";
+import { openPathOnSide } from "../../../store/unsavedForms";
 
 const ClientSection = ({ appointment, isOwner }) => {
   const { t, wordClient } = useI18n();
@@ -19,8 +19,7 @@ const ClientSection = ({ appointment, isOwner }) => {
   // A record's screens belong to the workplace on show, so from anywhere else the app changes side first.
   const openRecord = () => {
     if (workplace?.businessId === businessId) return navigation.navigate("ClientDetail", { clientRecordId });
-    dispatch(sideChosen(businessId));
-    dispatch(pathRequested(paths.client(clientRecordId)));
+    dispatch(openPathOnSide({ sideId: businessId, path: paths.client(clientRecordId) }));
   };
 
   return (
