@@ -60,7 +60,6 @@ module.exports = ({ projectRoot }) => {
     slug: "citrine",
     scheme: "citrine",
     version,
-    orientation: "default",
     userInterfaceStyle: "light",
     backgroundColor: "#f2f5fc",
     primaryColor: BRAND_BLUE,
@@ -72,7 +71,12 @@ module.exports = ({ projectRoot }) => {
       associatedDomains: linkHost && [`applinks:${linkHost}`],
       supportsTablet: true,
       googleServicesFile: iosFirebaseFile,
-      infoPlist: { ...permissionTexts.en, CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        ...permissionTexts.en,
+        CFBundleAllowMixedLocalizations: true,
+        // In landscape, an iPhone's keyboard leaves no room for a form. iPads and Android still rotate.
+        UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"],
+      },
     },
     android: {
       package: appId,

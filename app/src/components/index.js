@@ -16,6 +16,7 @@ export { default as Pill } from "./atoms/Pill/Pill";
 export { default as Row } from "./atoms/Row/Row";
 export { default as Skeleton } from "./atoms/Skeleton/Skeleton";
 export { default as Text } from "./atoms/Text/Text";
+export { default as TextGrid } from "./atoms/Grid/TextGrid";
 export { default as Tile } from "./atoms/Tile/Tile";
 export { default as Toggle } from "./atoms/Toggle/Toggle";
 export { default as Touchable } from "./atoms/Touchable/Touchable";

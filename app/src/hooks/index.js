@@ -1,6 +1,7 @@
 export { useGateways } from "../gateways/context";
 export { useOverlays } from "../overlays/context";
 export { useAction } from "./useAction";
+export { useAnnouncement } from "./useAnnouncement";
 export { useCall } from "./useCall";
 export { useCountries, useDeviceCountry } from "./useCountries";
 export { useCreate } from "./useCreate";

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { useWorkplace } from "../hooks";
+import { useAnnouncement, useI18n, useIsOnline, useWorkplace } from "../hooks";
 import { useNotificationSync } from "../notifications/useNotificationSync";
 import OfflinePrefetch from "./OfflinePrefetch";
 import * as screens from "./screens/tabs";
@@ -18,6 +18,8 @@ const TAB_SETS = {
 };
 
 const Home = () => {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
   const workplace = useWorkplace();
   const workTabs = workplace?.isOwner ? TAB_SETS.owner : TAB_SETS.staff;
   const tabs = workplace ? workTabs : TAB_SETS.client;
@@ -25,6 +27,7 @@ const Home = () => {
   useSideChangePrompt();
   useLeftTeamNotice();
   useNotificationSync();
+  useAnnouncement(!isOnline && t("common.offline"));
 
   return (
     <>

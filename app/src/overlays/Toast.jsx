@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Banner } from "../components";
@@ -12,7 +12,6 @@ const Toast = ({ toast, onDone }) => {
   const { top } = useSafeAreaInsets();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => onDone(null), SHOWN_MS[toast.tone] ?? SHOWN_MS.other);
     return () => clearTimeout(timer);
   }, [toast, onDone]);
@@ -20,7 +19,7 @@ const Toast = ({ toast, onDone }) => {
   return (
     <View style={[styles.toastLane, { top: top + space.gap }]}>
       <View style={styles.toast}>
-        <Banner tone={toast.tone} title={toast.message} />
+        <Banner tone={toast.tone} title={toast.message} isAnnounced />
       </View>
     </View>
   );

@@ -44,6 +44,9 @@ export const gradients = {
 
 export const fontSizes = { small: 12, body: 14, heading: 16, title: 20, display: 32 };
 
+/** How far text follows the system's font scale. `compact` is for text in a fixed bar or a shared row. */
+export const maxFontScales = { body: 2, compact: 1.4 };
+
 export const space = { hair: 2, tight: 6, gap: 10, card: 14, wide: 20, section: 28 };
 
 export const radii = { tile: 10, button: 12, card: 14, dialog: 18, chip: 20 };

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { colors, gradients } from "../../../theme";
+import { colors, gradients, maxFontScales } from "../../../theme";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
 import Text from "../Text/Text";
@@ -28,7 +28,12 @@ const Button = ({ title, icon, variant = "primary", busy, disabled, fill, ...pro
       {gradient ? <Gradient colors={gradient} style={StyleSheet.absoluteFill} /> : null}
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : null}
       {icon && !busy ? <Icon name={icon} size={18} color={ink} /> : null}
-      <Text variant="strong" color={ink} centered>
+      <Text
+        variant="strong"
+        color={ink}
+        centered
+        maxFontSizeMultiplier={fill ? maxFontScales.compact : maxFontScales.body}
+      >
         {title}
       </Text>
     </Touchable>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
 
-import { colors } from "../../../theme";
+import { colors, maxFontScales } from "../../../theme";
 import Icon from "../Icon/Icon";
 import { styles } from "./styles";
 
@@ -24,7 +24,7 @@ const Input = ({ label, icon, invalid, multiline, onFocus, onBlur, style, childr
         aria-label={label}
         aria-invalid={invalid}
         multiline={multiline}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.body}
         placeholderTextColor={colors.placeholder}
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}

@@ -24,5 +24,6 @@ export const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  multiline: { minHeight: 96, paddingVertical: 12, textAlignVertical: "top" },
+  // On a phone it grows with its text, and must still fit above the keyboard.
+  multiline: { minHeight: 96, maxHeight: 160, paddingVertical: 12, textAlignVertical: "top" },
 });

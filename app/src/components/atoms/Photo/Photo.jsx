@@ -21,7 +21,14 @@ const Photo = ({ url, thumbnail, label = "", style, ...props }) => {
   }, [apiUrl, thumbnail, token, url]);
 
   return (
-    <Image source={source} accessibilityLabel={label} recyclingKey={url} style={[styles.photo, style]} {...props} />
+    <Image
+      source={source}
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      recyclingKey={url}
+      style={[styles.photo, style]}
+      {...props}
+    />
   );
 };
 

@@ -1,4 +1,6 @@
+import { useAnnouncement } from "../../../hooks";
 import { space, tones } from "../../../theme";
+import { joinSentences } from "../../../utils/joinSentences";
 import Column from "../../atoms/Column/Column";
 import Icon from "../../atoms/Icon/Icon";
 import Row from "../../atoms/Row/Row";
@@ -8,9 +10,11 @@ import { styles } from "./styles";
 
 const ICONS = { success: "checkmark-circle", info: "information-circle", warning: "warning", danger: "alert-circle" };
 
-/** A message in the page. With `onPress`, it leads somewhere. */
-const Banner = ({ tone = "info", icon = ICONS[tone], title, message, onPress }) => {
+/** A message in the page. With `onPress`, it leads somewhere. With `isAnnounced`, a screen reader speaks it. */
+const Banner = ({ tone = "info", icon = ICONS[tone], title, message, isAnnounced = tone === "danger", onPress }) => {
   const { ink, ground } = tones[tone];
+  useAnnouncement(isAnnounced && joinSentences(title, message));
+
   const content = (
     <Row
       role={tone === "danger" ? "alert" : undefined}

@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import { Component } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -9,6 +10,7 @@ const CrashNotice = ({ onRetry }) => {
   const { t } = useI18n();
   return (
     <SafeAreaView>
+      <StatusBar style="dark" />
       <EmptyState
         icon="bandage-outline"
         tone="warning"
@@ -29,6 +31,8 @@ class CrashBoundary extends Component {
 
   componentDidCatch(error) {
     this.context.crashReports.record(error);
+    // After a crash in the first screen, nothing else would hide the launch screen that covers the notice.
+    this.context.splash.hide();
   }
 
   render() {

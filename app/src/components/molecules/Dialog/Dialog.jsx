@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useAnnouncement } from "../../../hooks";
 import { gradients } from "../../../theme";
 import Button from "../../atoms/Button/Button";
 import Gradient from "../../atoms/Gradient/Gradient";
@@ -17,6 +18,8 @@ import { styles } from "./styles";
 const Dialog = ({ tone = "info", icon, title, message, option, yes, no, onAnswer }) => {
   const [withOption, setWithOption] = useState(true);
   const isDanger = tone === "danger";
+  useAnnouncement(title);
+
   return (
     <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
       <Gradient colors={isDanger ? gradients.danger : gradients.brand} style={styles.strip} />

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useI18n, useIsInTabs } from "../../../hooks";
-import { colors } from "../../../theme";
+import { useAnnouncement, useI18n, useIsInTabs } from "../../../hooks";
+import { colors, maxFontScales } from "../../../theme";
 import Column from "../../atoms/Column/Column";
 import Gradient from "../../atoms/Gradient/Gradient";
 import IconButton from "../../atoms/IconButton/IconButton";
@@ -21,6 +21,8 @@ const Header = ({ title, subtitle, actions, progress, onBack, children }) => {
   const { top, left, right } = useSafeAreaInsets();
   const isPushed = !useIsInTabs() && navigation.canGoBack();
   const goBack = onBack === undefined && isPushed ? navigation.goBack : onBack;
+  // The steps of a flow share one native screen, so the system announces no change of screen.
+  useAnnouncement(progress && title);
 
   return (
     <Gradient style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
@@ -28,11 +30,17 @@ const Header = ({ title, subtitle, actions, progress, onBack, children }) => {
         <Row style={styles.bar}>
           {goBack ? <IconButton onDark icon="arrow-back" label={t("common.back")} onPress={goBack} /> : null}
           <Column fill gap={0}>
-            <Text role="heading" variant="title" color={colors.inverse} lines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant="title"
+              color={colors.inverse}
+              lines={2}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color={colors.inverse} lines={1}>
+              <Text variant="small" color={colors.inverse} lines={1} maxFontSizeMultiplier={maxFontScales.compact}>
                 {subtitle}
               </Text>
             ) : null}

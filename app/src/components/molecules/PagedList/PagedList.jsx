@@ -46,6 +46,8 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
       onRefresh={refresh}
       refreshing={refreshing}
       windowSize={7}
+      // Android's default detaches a header that scrolls out of view, with its map or focused search box.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { padding: space.card - gap / 2 }]}
       {...list}

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBottomInset } from "../../../hooks";
 import Column from "../../atoms/Column/Column";
+import FormScrollView from "../FormScrollView/FormScrollView";
 import Header from "../Header/Header";
 import OfflineBar from "../OfflineBar/OfflineBar";
 import { styles } from "./styles";
@@ -14,20 +15,17 @@ import { styles } from "./styles";
  */
 const Screen = ({ belowTitle, footer, narrow, scroll = true, children, ...header }) => {
   const { left, right } = useSafeAreaInsets();
-  const aboveHomeBar = { paddingBottom: useBottomInset() };
+  const bottomInset = useBottomInset();
+  const aboveHomeBar = { paddingBottom: bottomInset };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The keyboard covers the home bar, so the offset takes that padding back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
       <Header {...header}>{belowTitle}</Header>
       <OfflineBar />
       <View style={[styles.body, { paddingLeft: left, paddingRight: right }, !footer && aboveHomeBar]}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, narrow && styles.narrow]}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={[styles.content, narrow && styles.narrow]}>{children}</FormScrollView>
         ) : (
           children
         )}

@@ -1,4 +1,4 @@
-import { colors } from "../../../theme";
+import { colors, maxFontScales } from "../../../theme";
 import Row from "../../atoms/Row/Row";
 import Text from "../../atoms/Text/Text";
 import Touchable from "../../atoms/Touchable/Touchable";
@@ -17,7 +17,12 @@ const Segments = ({ options, value, onChange }) => (
           onPress={() => onChange(option.value)}
           style={[styles.segment, selected && styles.selected]}
         >
-          <Text variant="strong" color={selected ? colors.title : colors.inverse} centered>
+          <Text
+            variant="strong"
+            color={selected ? colors.title : colors.inverse}
+            centered
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {option.title}
           </Text>
         </Touchable>

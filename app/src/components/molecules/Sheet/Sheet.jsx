@@ -1,19 +1,26 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useI18n } from "../../../hooks";
+import { useAnnouncement, useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Row from "../../atoms/Row/Row";
 import Text from "../../atoms/Text/Text";
+import FormScrollView from "../FormScrollView/FormScrollView";
 import { styles } from "./styles";
 
 /** A panel at the bottom of the screen, which stays above the keyboard. */
 const Sheet = ({ title, onClose, children }) => {
   const { t } = useI18n();
   const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + space.section }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.frame, { paddingTop: top + space.section }]}
+    >
       <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, { paddingBottom: bottom }]}>
         <Row spread style={styles.top}>
           <Text role="heading" variant="heading">
@@ -21,9 +28,7 @@ const Sheet = ({ title, onClose, children }) => {
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       </View>
     </KeyboardAvoidingView>
   );

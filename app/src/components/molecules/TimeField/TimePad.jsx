@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { useI18n } from "../../../hooks";
 import Button from "../../atoms/Button/Button";
-import Grid from "../../atoms/Grid/Grid";
+import TextGrid from "../../atoms/Grid/TextGrid";
 import Tile from "../../atoms/Tile/Tile";
 import Field from "../Field/Field";
 import { KEY_GAP, styles } from "./styles";
@@ -15,11 +15,11 @@ const MINUTES = stepsOf(AGENDA_STEP_MIN, 60 / AGENDA_STEP_MIN).map((minutes) => 
 
 const Keys = ({ label, keys, value, onPick }) => (
   <Field label={label}>
-    <Grid role="radiogroup" aria-label={label} columns={6} gap={KEY_GAP}>
+    <TextGrid role="radiogroup" aria-label={label} columns={6} gap={KEY_GAP}>
       {keys.map((key) => (
         <Tile key={key} title={key} selected={key === value} style={styles.key} onPress={() => onPick(key)} />
       ))}
-    </Grid>
+    </TextGrid>
   </Field>
 );
 

@@ -5,7 +5,7 @@ import { useI18n } from "../../../hooks";
 import { toggled } from "../../../utils/toggled";
 import Button from "../../atoms/Button/Button";
 import Chip from "../../atoms/Chip/Chip";
-import Grid from "../../atoms/Grid/Grid";
+import TextGrid from "../../atoms/Grid/TextGrid";
 
 const DayPicker = ({ days, suggested, onPick }) => {
   const { t, format } = useI18n();
@@ -13,7 +13,7 @@ const DayPicker = ({ days, suggested, onPick }) => {
 
   return (
     <>
-      <Grid columns={2}>
+      <TextGrid columns={2}>
         {days.map((day) => (
           <Chip
             key={day}
@@ -24,7 +24,7 @@ const DayPicker = ({ days, suggested, onPick }) => {
             onPress={() => setChosen(toggled(chosen, day))}
           />
         ))}
-      </Grid>
+      </TextGrid>
       <Button title={t("hours.copyNow")} disabled={chosen.length === 0} onPress={() => onPick(chosen)} />
     </>
   );

@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS } from "@citrine/core/cash";
 import { useController } from "react-hook-form";
 
-import { Field, Grid, TextField, Tile } from "../../../components";
+import { Field, TextField, TextGrid, Tile } from "../../../components";
 import { useI18n, useIsTablet } from "../../../hooks";
 import AmountField from "../Cash/AmountField";
 import { METHOD_ICONS } from "../Cash/methodIcons";
@@ -17,7 +17,7 @@ const EntryFields = ({ form, currency, quick, example, children }) => {
       <AmountField form={form} name="amount" currency={currency} label={t("cashEntry.amount")} quick={quick} />
       {children}
       <Field label={t("cashEntry.method")}>
-        <Grid columns={isTablet ? 4 : 2} role="radiogroup" aria-label={t("cashEntry.method")}>
+        <TextGrid columns={isTablet ? 4 : 2} role="radiogroup" aria-label={t("cashEntry.method")}>
           {PAYMENT_METHODS.map((method) => (
             <Tile
               key={method}
@@ -27,7 +27,7 @@ const EntryFields = ({ form, currency, quick, example, children }) => {
               onPress={() => chosen.onChange(method)}
             />
           ))}
-        </Grid>
+        </TextGrid>
       </Field>
       <TextField
         form={form}

@@ -2,7 +2,7 @@ import { getPeriod } from "@citrine/core/periods";
 import { addDays } from "@citrine/core/time";
 
 import { IconButton, Row, Text } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { useAnnouncement, useI18n } from "../../../hooks";
 import { colors } from "../../../theme";
 import { formatPeriod } from "./formatPeriod";
 
@@ -10,6 +10,8 @@ import { formatPeriod } from "./formatPeriod";
 const PeriodStepper = ({ unit, period, today, onChange }) => {
   const { t, format } = useI18n();
   const nextPeriod = getPeriod(unit, addDays(period.to, 1));
+  const title = formatPeriod(format, unit, period, today);
+  useAnnouncement(title);
   return (
     <Row spread>
       <IconButton
@@ -18,8 +20,8 @@ const PeriodStepper = ({ unit, period, today, onChange }) => {
         label={t(`insights.${unit}.previous`)}
         onPress={() => onChange(addDays(period.from, -1))}
       />
-      <Text aria-live="polite" variant="strong" color={colors.inverse} centered maxFontSizeMultiplier={1.4}>
-        {formatPeriod(format, unit, period, today)}
+      <Text variant="strong" color={colors.inverse} centered maxFontSizeMultiplier={1.4}>
+        {title}
       </Text>
       <IconButton
         onDark

@@ -1,7 +1,7 @@
 import { LIMITS } from "@citrine/core/limits";
 import { useState } from "react";
 
-import { Button, Field, Grid, SearchBox, Text, Tile } from "../../../components";
+import { Button, Field, SearchBox, Text, TextGrid, Tile } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import { fold } from "../../../utils/fold";
@@ -27,7 +27,7 @@ const ServiceTiles = ({ services, value, error, onChange }) => {
       {services.length > FIRST_SHOWN ? (
         <SearchBox label={t("manualBooking.searchServices")} value={search} onChange={setSearch} />
       ) : null}
-      <Grid columns={2} gap={space.tight}>
+      <TextGrid columns={2} gap={space.tight}>
         {shown.map(({ id, name, durationMin, price, currency }) => (
           <Tile
             key={id}
@@ -42,7 +42,7 @@ const ServiceTiles = ({ services, value, error, onChange }) => {
             </Text>
           </Tile>
         ))}
-      </Grid>
+      </TextGrid>
       {matches.length > shownCount ? (
         <Button
           variant="link"

@@ -1,13 +1,15 @@
 import { ActivityIndicator } from "react-native";
 
 import { Button, Card, Column, IconDisc, Text } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { useAnnouncement, useI18n } from "../../../hooks";
 import { colors } from "../../../theme";
 import { INVITATION_ICON_SIZE, styles } from "./styles";
 
 /** Shown until the first photo is added. */
 const PhotoSources = ({ kind, isAdding, onChoose }) => {
   const { t } = useI18n();
+  useAnnouncement(isAdding && t("composer.preparing"));
+
   return (
     <Card>
       <Column centered style={styles.invitation}>
@@ -16,7 +18,7 @@ const PhotoSources = ({ kind, isAdding, onChoose }) => {
         ) : (
           <IconDisc icon={kind === "story" ? "time-outline" : "images-outline"} size={INVITATION_ICON_SIZE} />
         )}
-        <Text aria-live="polite" variant="muted" centered>
+        <Text variant="muted" centered>
           {t(isAdding ? "composer.preparing" : `composer.${kind}.hint`)}
         </Text>
       </Column>

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 
-import { Column, Grid, Text, TextField, Tile } from "../../../components";
+import { Column, Text, TextField, TextGrid, Tile } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import { fillIn } from "../../../utils/fillIn";
@@ -13,7 +13,7 @@ const MinutesField = ({ form, name, label, hint, icon, usual }) => {
   return (
     <Column gap={space.tight}>
       <TextField form={form} name={name} label={label} icon={icon} inputMode="numeric" selectTextOnFocus />
-      <Grid role="radiogroup" aria-label={label} columns={usual.length} gap={space.tight}>
+      <TextGrid role="radiogroup" aria-label={label} columns={usual.length} gap={space.tight}>
         {usual.map((minutes) => (
           <Tile
             key={minutes}
@@ -23,7 +23,7 @@ const MinutesField = ({ form, name, label, hint, icon, usual }) => {
             onPress={() => fillIn(form, { [name]: String(minutes) })}
           />
         ))}
-      </Grid>
+      </TextGrid>
       {hint ? <Text variant="small">{hint}</Text> : null}
     </Column>
   );

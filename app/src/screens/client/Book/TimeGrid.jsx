@@ -1,6 +1,6 @@
 import { minuteOfDayIn } from "@citrine/core/time";
 
-import { Column, Grid, Text, Tile } from "../../../components";
+import { Column, Text, TextGrid, Tile } from "../../../components";
 import { useI18n, useIsTablet } from "../../../hooks";
 
 const PARTS_OF_DAY = [
@@ -19,7 +19,7 @@ const TimeGrid = ({ slots, timezone, chosen, onPick }) => {
       <Text role="heading" aria-level={2} variant="overline">
         {t(`book.parts.${part.name}`)}
       </Text>
-      <Grid columns={columns} gap={8}>
+      <TextGrid columns={columns} gap={8}>
         {slots
           .filter((slot) => partOf(slot) === part)
           .map((slot) => (
@@ -30,7 +30,7 @@ const TimeGrid = ({ slots, timezone, chosen, onPick }) => {
               onPress={() => onPick(slot)}
             />
           ))}
-      </Grid>
+      </TextGrid>
     </Column>
   ));
 };

@@ -1,4 +1,5 @@
 import { MOST_STARS } from "@citrine/core/appointments";
+import { AccessibilityInfo } from "react-native";
 
 import { useRateVisitMutation } from "../../../api/appointments";
 import { Card, Column, Icon, Row, Text, Touchable } from "../../../components";
@@ -13,15 +14,16 @@ const RatingCard = ({ booking: { id, stars } }) => {
   const { haptics } = useGateways();
   const isOnline = useIsOnline();
   const [rateVisit] = useRateVisitMutation();
-  const [rate] = useAction((score) => {
+  const [rate] = useAction(async (score) => {
     haptics.tap();
-    return rateVisit({ appointmentId: id, stars: score }).unwrap();
+    await rateVisit({ appointmentId: id, stars: score }).unwrap();
+    AccessibilityInfo.announceForAccessibility(t("bookings.rating.thanks"));
   });
 
   return (
     <Card>
       <Column centered gap={space.hair}>
-        <Text variant="heading" centered aria-live="polite">
+        <Text variant="heading" centered>
           {t(stars ? "bookings.rating.thanks" : "bookings.rating.question")}
         </Text>
         <Row role="radiogroup" aria-label={t("bookings.rating.question")} gap={0}>

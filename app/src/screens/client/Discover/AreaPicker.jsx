@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { Banner, Field, Grid, ListRow, PlaceSearch, Section, Tile } from "../../../components";
+import { Banner, Field, ListRow, PlaceSearch, Section, TextGrid, Tile } from "../../../components";
 import { useAction, useGateways, useI18n, useUser } from "../../../hooks";
 import { RADII_KM } from "./useSearchArea";
 
@@ -43,7 +43,7 @@ const AreaPicker = ({ radiusKm, onPick }) => {
         />
       ) : null}
       <Field label={t("discover.distance")}>
-        <Grid role="radiogroup" aria-label={t("discover.distance")} columns={3}>
+        <TextGrid role="radiogroup" aria-label={t("discover.distance")} columns={3}>
           {RADII_KM.map((km) => (
             <Tile
               key={km}
@@ -52,7 +52,7 @@ const AreaPicker = ({ radiusKm, onPick }) => {
               onPress={() => onPick({ radiusKm: km })}
             />
           ))}
-        </Grid>
+        </TextGrid>
       </Field>
     </>
   );

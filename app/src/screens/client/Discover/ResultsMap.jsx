@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Card, CrashBoundary } from "../../../components";
@@ -12,6 +13,7 @@ const ROOM_FOR_PINS = 1.2;
 const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
   const { map } = useGateways();
   const isTablet = useIsTablet();
+  const isFocused = useIsFocused();
   const [works, setWorks] = useState(map.isAvailable);
   if (hidden || !works) return null;
 
@@ -24,6 +26,11 @@ const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId,
     label: name,
   }));
 
+  // Android loads no tiles under another screen, as after a launch from a notification, so that timeout is no failure.
+  const handleError = () => {
+    if (isFocused) setWorks(false);
+  };
+
   return (
     <CrashBoundary fallback={null}>
       <Card flush>
@@ -34,7 +41,7 @@ const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId,
           pins={pins}
           selectedId={selectedId}
           onPressPin={onSelect}
-          onError={() => setWorks(false)}
+          onError={handleError}
           style={isTablet ? styles.tallMap : styles.map}
         />
       </Card>
