@@ -6,9 +6,9 @@ const album = (name, use) => ({ name, testDir: "tours", use: { ...use, album: na
 
 export default {
   ...config,
-  timeout: 300_000,
+  timeout: 600_000,
   projects: [
-    ...LOCALES.map((language) => album(language, { language })),
+    ...LOCALES.map((language) => album(language, { language, withNetworkStates: true })),
     album("long", { language: "fr", longNames: true }),
   ],
 };

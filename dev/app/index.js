@@ -3,6 +3,7 @@ import { device } from "@citrine/app/src/gateways/device";
 import { files } from "@citrine/app/src/gateways/files";
 import { images } from "@citrine/app/src/gateways/images";
 import { createSocketPush } from "@citrine/app/src/gateways/push";
+import { navigationRef } from "@citrine/app/src/navigation/navigationRef";
 import { syncInBackground } from "@citrine/app/src/notifications/syncInBackground";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
@@ -43,6 +44,9 @@ const gateways = {
   tokenStore,
   WebSocket,
 };
+
+// The tours read the navigation state of one phone and restore it on another.
+window.navigationRef = navigationRef;
 
 const BrowserApp = () => <App gateways={gateways} />;
 

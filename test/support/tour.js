@@ -1,23 +1,12 @@
-import { join } from "node:path";
-
 import { i18nFor } from "./appWords.js";
 import { expectAccessible, expectInLanguage } from "./inspections.js";
 import { expect, test } from "./journey.js";
+import { visitNetworkStates } from "./networkStates.js";
+import { saveScreenshots, VIEWPORTS } from "./screenshots.js";
 
-const ALBUMS = join(import.meta.dirname, "../../screenshots");
-const USUAL_SIZE = { width: 390, height: 844 };
-const SIZES = [{ width: 320, height: 640 }, { width: 820, height: 1180 }, USUAL_SIZE];
 const LONG_ENDING = " de Montmorency-Villanueva y Fernández de Córdoba del Valle";
 const LONGEST_NAME = 60;
 const TRANSITION_MS = 250;
-
-const photograph = async (page, folder, name) => {
-  for (const size of SIZES) {
-    await page.setViewportSize(size);
-    await page.waitForTimeout(TRANSITION_MS);
-    await page.screenshot({ path: join(ALBUMS, folder, String(size.width), `${name}.png`) });
-  }
-};
 
 /**
  * A walk through some screens in one language. Under `npm test` each `look` checks the language and accessibility;
@@ -27,6 +16,9 @@ export const tour = test.extend({
   language: ["fr", { option: true }],
   longNames: [false, { option: true }],
   album: [undefined, { option: true }],
+  viewports: [VIEWPORTS, { option: true }],
+  /** Whether the album also gets the loading, error and offline states of each `look` that names only a route. */
+  withNetworkStates: [false, { option: true }],
 
   /** The app's own `t`, to find controls in any language. */
   t: ({ language }, provide) => provide(i18nFor(language).t),
@@ -43,11 +35,17 @@ export const tour = test.extend({
     }),
 
   /** `look(page, "Route" or "Route-state")`. It waits for loading to end, unless the state is "loading". */
-  look: ({ album, language, t }, provide) =>
+  look: ({ album, viewports, withNetworkStates, language, t }, provide) =>
     provide(async (page, name) => {
       if (!name.endsWith("-loading"))
         await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
-      if (album) return photograph(page, album, name);
+      if (album) {
+        await saveScreenshots(page, { album, name, viewports });
+        if (!withNetworkStates || name.includes("-")) return;
+        return visitNetworkStates(page, t, (clonedPage, state) =>
+          saveScreenshots(clonedPage, { album, name: `${name}-${state}`, viewports }),
+        );
+      }
       await page.waitForTimeout(TRANSITION_MS);
       await expectInLanguage(page, language, name);
       await expectAccessible(page, name);

@@ -77,6 +77,9 @@ tour("cash days", async ({ server, openPhone, look, named, t, format }) => {
 
   await tap(page, t("cash.past.title"));
   await look(page, "PastCashDays");
+  await tap(page, /412/);
+  await look(page, "CashDay");
+  await tap(page, t("common.back"));
   await tap(page, t("cash.past.pick"));
   await page.getByRole("radio", { name: format.day("2027-06-13") }).click();
   await expect(text(page, t("cash.noEntriesHint"))).toBeVisible();

@@ -73,16 +73,15 @@ tour("discover", async ({ server, openPhone, look, named, t }) => {
   await look(page, "Discover-empty");
   await tap(page, t("discover.clearFilters"));
 
-  const profiles = {
-    BusinessProfile: "Estudio Alba",
-    "BusinessProfile-home": "Uñas de Luna",
-    "BusinessProfile-unbookable": "Tinta Sur",
-  };
-  for (const [state, name] of Object.entries(profiles)) {
-    await text(page, name).click();
-    await look(page, state);
-    await tap(page, t("common.back"));
-  }
+  await text(page, "Estudio Alba").click();
+  await look(page, "BusinessProfile");
+  await tap(page, t("common.back"));
+  await text(page, "Uñas de Luna").click();
+  await look(page, "BusinessProfile-home");
+  await tap(page, t("common.back"));
+  await text(page, "Tinta Sur").click();
+  await look(page, "BusinessProfile-unbookable");
+  await tap(page, t("common.back"));
 
   await tab(page, t("tabs.Profile")).click();
   await text(page, t("about.title")).click();

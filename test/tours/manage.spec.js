@@ -63,6 +63,10 @@ tour("manage", async ({ server, openPhone, look, named, t }) => {
   await look(page, "Manage-home");
   await tap(page, t("common.cancel"));
 
+  await tap(page, starting(t("manage.settings")));
+  await look(page, "Settings");
+  await tap(page, t("common.back"));
+
   await tap(page, new RegExp(t("manage.editDetails")));
   await look(page, "BusinessDetails");
   await tap(page, starting(t("details.timezone")));

@@ -6,7 +6,7 @@ import { openSalon } from "@citrine/dev/kit/salon.js";
 import { getTranslator } from "@citrine/dev/kit/webStrings.js";
 
 import { signInToConsole } from "../support/console.js";
-import { button, tab, tap, text, tour } from "../support/tour.js";
+import { button, expect, tab, tap, text, tour } from "../support/tour.js";
 
 const publishDrawing = async (salon, seed) =>
   publish(salon, {
@@ -34,16 +34,26 @@ tour("public web pages", async ({ server, page, look, named, language }) => {
     service: { name: named("Balayage") },
   });
   await Promise.all([0.1, 0.4, 0.7].map((seed) => publishDrawing(salon, seed)));
-  const pathsByName = {
-    business: `/b/${salon.business.id}`,
-    poster: `/poster/${salon.business.id}`,
-    privacy: "/privacy",
-    notFound: "/b/unknown",
+  const openPath = async (path, expectedStatus = 200) => {
+    const response = await page.goto(`${server.url}${path}?lang=${language}`);
+    expect(response.status()).toBe(expectedStatus);
   };
-  for (const [name, path] of Object.entries(pathsByName)) {
-    await page.goto(`${server.url}${path}?lang=${language}`);
-    await look(page, `Web-${name}`);
-  }
+
+  await openPath(`/b/${salon.business.id}`);
+  await look(page, "Web-b");
+  await openPath(`/poster/${salon.business.id}`);
+  await look(page, "Web-poster");
+  await openPath("/b/unknown", 404);
+  await look(page, "Web-b-notFound");
+
+  await openPath("/terms");
+  await look(page, "Web-terms");
+  await openPath("/privacy");
+  await look(page, "Web-privacy");
+  await openPath("/contact");
+  await look(page, "Web-contact");
+  await openPath("/delete-account");
+  await look(page, "Web-delete-account");
 });
 
 tour("moderation console", async ({ server, page, look, named, language }) => {
@@ -59,16 +69,16 @@ tour("moderation console", async ({ server, page, look, named, language }) => {
   await reportBusiness(secondReporter, salon.business);
 
   await page.goto(`${server.url}/admin/sign-in?lang=${language}`);
-  await look(page, "Console-signIn");
+  await look(page, "Web-admin-sign-in");
   await signInToConsole(server, page, t);
-  await look(page, "Console-queue");
+  await look(page, "Web-admin");
   await page.getByRole("link", { name: post.caption }).click();
   const hideButton = button(page, t("admin.decision.action.post"));
   await hideButton.waitFor();
-  await look(page, "Console-report");
+  await look(page, "Web-admin-reports");
   await hideButton.click();
   await button(page, t("admin.decision.undo")).waitFor();
-  await look(page, "Console-actioned");
+  await look(page, "Web-admin-reports-actioned");
   await page.goto(`${server.url}/admin/log`);
-  await look(page, "Console-log");
+  await look(page, "Web-admin-log");
 });

@@ -9,6 +9,7 @@ import OverlayHost from "../overlays/OverlayHost";
 import { selectIsRestored } from "../store/session";
 import { colors } from "../theme";
 import Home from "./Home";
+import { navigationRef } from "./navigationRef";
 import * as guestScreens from "./screens/guest";
 import * as onboardingScreens from "./screens/onboarding";
 import * as signedInScreens from "./screens/signedIn";
@@ -45,7 +46,12 @@ const Navigation = () => {
 
   return (
     // Each stage and side starts afresh, so no screen or dialog outlives the user or workplace that it relies on.
-    <NavigationContainer key={`${stage} ${workplace?.businessId}`} theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      key={`${stage} ${workplace?.businessId}`}
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+    >
       <OverlayHost>
         <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
