@@ -1,9 +1,6 @@
-const METHODS = ["get", "post", "put", "patch", "delete"];
+import { sendRequest } from "./sendRequest.js";
 
-const readBody = async (response) => {
-  const bytes = Buffer.from(await response.arrayBuffer());
-  return response.headers.get("content-type")?.includes("json") ? JSON.parse(bytes) : bytes;
-};
+const METHODS = ["get", "post", "put", "patch", "delete"];
 
 /**
  * Calls the API as one person. `get`, `post` and the rest take `(path, body, headers)`, give the reply's body and throw
@@ -11,18 +8,9 @@ const readBody = async (response) => {
  */
 export const callerFor = (server, token) => {
   const attempt = async (method, path, body, headers) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(new URL(path, server.url), {
-      method: method.toUpperCase(),
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { "content-type": "application/json" }),
-        ...headers,
-      },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const reply = await readBody(response);
-    return { status: response.status, headers: response.headers, body: reply, code: reply.error?.code };
+    const allHeaders = { ...(token && { authorization: `Bearer ${token}` }), ...headers };
+    const response = await sendRequest(new URL(path, server.url), { method, headers: allHeaders, body });
+    return { ...response, code: response.body.error?.code };
   };
 
   const succeed = async (method, path, ...rest) => {
