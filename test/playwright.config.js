@@ -12,6 +12,8 @@ if (!chromium) throw new Error("Chromium is not on PATH. Set CHROMIUM_PATH to it
 
 export default defineConfig({
   globalSetup: "./support/globalSetup.js",
+  // Node runs these as they are. Playwright would otherwise pass the whole server through Babel.
+  build: { external: ["core", "server", "dev"].map((workspace) => join(import.meta.dirname, "..", workspace, "**")) },
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

@@ -1,8 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+
 import { expect } from "@playwright/test";
 
 import { strings } from "./appWords.js";
 
+const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.min.js"), "utf8");
+const AXE_OPTIONS = { runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"], resultTypes: ["violations"] };
 const SERIOUS = ["serious", "critical"];
 const UNFINISHED = /\[missing|%\{|\bundefined\b|\bNaN\b|Invalid date/;
 const ENGLISH_DATE = /\b((Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|Tue|Wed|Thu|Fri|Sat|Sun|June?|July?)\b/;
@@ -28,13 +32,14 @@ export const expectInLanguage = async (page, language, name) => {
   expect.soft(strays, `untranslated on ${name}`).toEqual([]);
 };
 
+// Loading axe costs more than a scan, so each document loads it once.
+const findViolations = async (page) => {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE_SOURCE);
+  return page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
+};
+
 export const expectAccessible = async (page, name) => {
-  // Legacy mode scans in the page itself rather than opening another.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-    .analyze();
+  const violations = await findViolations(page);
   const serious = violations
     .filter(({ impact }) => SERIOUS.includes(impact))
     .flatMap(({ id, nodes }) =>
