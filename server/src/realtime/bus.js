@@ -4,9 +4,12 @@ import pg from "pg";
 
 import { connectionOptions } from "../db/pool.js";
 import { many } from "../db/statement.js";
+import { createPeerMonitor } from "./peerMonitor.js";
 
 const CHANNEL = "citrine_events";
 const RECONNECT_MS = 500;
+const HEARTBEAT_INTERVAL_MS = 5000;
+const PEER_TIMEOUT_MS = 20_000;
 
 const broadcast = many(`SELECT pg_notify('${CHANNEL}', message) FROM unnest($messages::text[]) message`);
 
@@ -15,54 +18,80 @@ const broadcast = many(`SELECT pg_notify('${CHANNEL}', message) FROM unnest($mes
  * "lost" when some may have been missed.
  *
  * Events go out after their transaction, not inside it: NOTIFY takes a lock that would make all commits queue up.
+ * A server that is killed or disconnected in between loses them, so the others emit "lost" when its heartbeat stops.
  */
-export const startBus = async (databaseUrl, log) => {
+export const startBus = async (databaseUrl, log, { peerTimeoutMs = PEER_TIMEOUT_MS } = {}) => {
   const bus = new EventEmitter();
-  const waiting = [];
+  const peers = createPeerMonitor(peerTimeoutMs, () => bus.emit("lost"));
+  const queue = [];
   let connection = null;
-  let sending = null;
-  let retry = null;
-  let stopped = false;
+  let pendingBatch = null;
+  let reconnectTimer = null;
+  let isStopped = false;
+
+  const publish = (message) => {
+    if (queue.push(JSON.stringify(message)) === 1) queueMicrotask(flushQueue);
+  };
+
+  const sendHeartbeat = () => {
+    if (connection && !isStopped) publish({ peerStatus: "running" });
+  };
+
+  // `peerId` is the PostgreSQL process of the sender's connection, so a server that reconnects also times out.
+  const updatePeer = (peerId, peerStatus) => {
+    if (peerStatus === "stopped") return peers.removePeer(peerId);
+    // A new peer must learn of this server before the next interval.
+    if (!peers.hasPeer(peerId)) sendHeartbeat();
+    peers.recordHeartbeat(peerId);
+  };
 
   const connect = async () => {
     const client = new pg.Client(connectionOptions(databaseUrl));
     client.on("error", (error) => log.warn({ err: error }, "event connection lost"));
-    client.on("notification", ({ payload }) => bus.emit("message", JSON.parse(payload)));
+    client.on("notification", ({ processId, payload }) => {
+      const message = JSON.parse(payload);
+      if (!message.peerStatus) bus.emit("message", message);
+      else if (processId !== client.processID) updatePeer(processId, message.peerStatus);
+    });
     await client.connect();
     await client.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`);
-    if (stopped) return client.end();
+    if (isStopped) return client.end();
     connection = client.once("end", () => {
       connection = null;
+      peers.removeAllPeers();
       bus.emit("lost");
       reconnect();
     });
+    sendHeartbeat();
   };
 
   const reconnect = () => {
-    if (!stopped) retry = setTimeout(() => connect().then(send, reconnect), RECONNECT_MS);
+    if (!isStopped) reconnectTimer = setTimeout(() => connect().then(flushQueue, reconnect), RECONNECT_MS);
   };
 
   // One batch is under way at a time, which keeps events in order.
-  const send = () => {
-    if (sending || !connection || waiting.length === 0) return;
-    sending = broadcast(connection, { messages: waiting.splice(0) })
+  const flushQueue = () => {
+    if (pendingBatch || !connection || queue.length === 0) return;
+    pendingBatch = broadcast(connection, { messages: queue.splice(0) })
       .catch((error) => log.warn({ err: error }, "events not sent"))
       .finally(() => {
-        sending = null;
-        send();
+        pendingBatch = null;
+        flushQueue();
       });
   };
 
   await connect();
+  const heartbeatTimer = setInterval(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
   return Object.assign(bus, {
     isConnected: () => connection !== null,
-    publish: (event) => {
-      if (waiting.push(JSON.stringify(event)) === 1) queueMicrotask(send);
-    },
+    publish,
     stop: async () => {
-      stopped = true;
-      clearTimeout(retry);
-      while (sending) await sending;
+      isStopped = true;
+      clearTimeout(reconnectTimer);
+      clearInterval(heartbeatTimer);
+      publish({ peerStatus: "stopped" });
+      flushQueue();
+      while (pendingBatch) await pendingBatch;
       await connection?.end();
     },
   });

@@ -36,9 +36,17 @@ export const serveSockets = (httpServer, bus, newContext) => {
   const index = createRoomIndex();
   const loadNotice = createNoticeLoader(newContext);
   const silent = new WeakSet();
+  let endedSessionCount = 0;
+
+  // A session that ends during the look-up has no socket in its room to close yet, so the look-up is repeated.
+  const authenticateToken = async (token) => {
+    const previousCount = endedSessionCount;
+    const user = await userOfToken(newContext(), token);
+    return user && endedSessionCount !== previousCount ? authenticateToken(token) : user;
+  };
 
   const signIn = async (socket, { token, watch }) => {
-    const user = token && (await userOfToken(newContext(), token));
+    const user = token && (await authenticateToken(token));
     if (!user) return socket.close(SOCKET_CLOSE.signedOut);
     if (!bus.isConnected() || socket.readyState !== socket.OPEN) return socket.close(SOCKET_CLOSE.tryAgain);
 
@@ -65,7 +73,8 @@ export const serveSockets = (httpServer, bus, newContext) => {
     });
   };
 
-  const deliver = async ({ to, event, data }) => {
+  const deliverEvent = async ({ to, event, data }) => {
+    if (event === "session_ended") endedSessionCount += 1;
     const sockets = index.socketsIn(to);
     if (sockets.size === 0) return;
     if (event === "session_ended") return sockets.forEach((socket) => socket.close(SOCKET_CLOSE.signedOut));
@@ -75,7 +84,7 @@ export const serveSockets = (httpServer, bus, newContext) => {
   };
 
   // Phones then reconnect and fetch what they missed.
-  const closeAll = () => server.clients.forEach((socket) => socket.close(SOCKET_CLOSE.tryAgain));
+  const closeSockets = (sockets) => sockets.forEach((socket) => socket.close(SOCKET_CLOSE.tryAgain));
 
   const heartbeat = setInterval(() => {
     for (const socket of server.clients) {
@@ -86,14 +95,19 @@ export const serveSockets = (httpServer, bus, newContext) => {
   }, SOCKET_HEARTBEAT_MS);
 
   httpServer.on("upgrade", (request, stream, head) => server.handleUpgrade(request, stream, head, welcome));
-  bus.on("message", (message) => deliver(message).catch((error) => log.warn({ err: error }, "event not delivered")));
-  bus.on("lost", closeAll);
+  bus.on("message", (message) =>
+    deliverEvent(message).catch((error) => {
+      log.warn({ err: error }, "event not delivered");
+      closeSockets(index.socketsIn(message.to));
+    }),
+  );
+  bus.on("lost", () => closeSockets(server.clients));
 
   return {
     close: () => {
       clearInterval(heartbeat);
       server.close();
-      closeAll();
+      closeSockets(server.clients);
     },
   };
 };

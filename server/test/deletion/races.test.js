@@ -1,26 +1,18 @@
 import assert from "node:assert/strict";
 import { readdir } from "node:fs/promises";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { fileForm } from "@citrine/dev/kit/caller.js";
 import { signUp } from "@citrine/dev/kit/people.js";
 import { jpegBytes } from "@citrine/dev/kit/pictures.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
+import { waitUntilBlocked } from "../support/locks.js";
 import { outcome } from "../support/outcome.js";
 import { serverForTests } from "../support/server.js";
 import { findTablesContaining } from "./catalogue.js";
 
-const TIMEOUT_MS = 20_000;
-const BLOCKED_QUERIES = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-
 const server = await serverForTests();
-
-const waitUntilBlocked = async (queryCount) => {
-  const signal = AbortSignal.timeout(TIMEOUT_MS);
-  while ((await server.db.query(BLOCKED_QUERIES)).rowCount < queryCount) await sleep(5, null, { signal });
-};
 
 /** Locks row `id` of `table`, sends each request once the previous one has blocked, unlocks, and returns the outcomes. */
 const interleaveRequests = async (table, id, requests) => {
@@ -31,7 +23,7 @@ const interleaveRequests = async (table, id, requests) => {
     await connection.query(`SELECT FROM ${table} WHERE id = $1 FOR UPDATE`, [id]);
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await waitUntilBlocked(responses.length);
+      await waitUntilBlocked(server, responses.length);
     }
   } finally {
     await connection.query("ROLLBACK");
