@@ -4,6 +4,8 @@ import expo from "eslint-config-expo/flat.js";
 import importSort from "eslint-plugin-simple-import-sort";
 import globals from "globals";
 
+import { phoneConfig } from "./eslint.phone.js";
+
 // Imports run one way: dev, test and bench → app or server → core.
 const mayNotImport = (workspace, others) => ({
   files: [`${workspace}/**`],
@@ -49,6 +51,7 @@ export default defineConfig([
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   { files: ["app/test/**"], languageOptions: { globals: globals.jest } },
+  phoneConfig,
   mayNotImport("core", ["app", "server"]),
   mayNotImport("server", ["app"]),
   mayNotImport("app", ["server"]),

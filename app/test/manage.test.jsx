@@ -1,4 +1,3 @@
-// A phone refuses things that a browser lets pass, such as text outside <Text>.
 import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderApp } from "./support/renderApp";

@@ -1,7 +1,8 @@
-// Events that only a phone sends: the back button, notification taps and the return from the background.
+// What only a phone has: the back button, notification taps, the background state and the launch screen.
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, BackHandler } from "react-native";
 
+import { fakeGateways } from "./support/fakeGateways";
 import { createLocalPush } from "./support/localPush";
 import { renderApp } from "./support/renderApp";
 import { OWNER } from "./support/users";
@@ -93,4 +94,17 @@ test.each([
   await act(async () => [appState, "active"].forEach(emitAppState));
 
   expect(WebSocket).toHaveBeenCalledTimes(expectedSocketCount);
+});
+
+test("a crash in the first screen hides the launch screen", async () => {
+  const logError = jest.spyOn(console, "error").mockImplementation(() => {});
+  const timezone = () => {
+    throw new Error("The time zone is unavailable.");
+  };
+
+  const { gateways } = await renderApp({ user: OWNER, gateways: { device: { ...fakeGateways().device, timezone } } });
+  logError.mockRestore();
+
+  expect(gateways.crashReports.record).toHaveBeenCalled();
+  expect(gateways.splash.hide).toHaveBeenCalled();
 });

@@ -57,14 +57,14 @@ const PhoneMap = ({
       rotateEnabled={false}
       toolbarEnabled={false}
     >
-      {radiusKm > 0 && (
+      {radiusKm > 0 ? (
         <>
           <Circle center={toCoordinate(center)} radius={radiusKm * 1000} {...circleLook} />
           <Marker coordinate={toCoordinate(center)} anchor={MIDDLE}>
             <View style={styles.centerDot} />
           </Marker>
         </>
-      )}
+      ) : null}
       {pins.map(({ id, point, icon, label }) => {
         const selected = id === selectedId;
         return (
