@@ -59,6 +59,7 @@ export const insertAppointment = one(`
     (
       SELECT count(*) FROM appointments
       WHERE client_record_id = $clientRecordId AND starts_at >= $now AND status IN ('pending', 'confirmed')
+        AND series_id IS NULL
     ) AS other_future_booking_count
   FROM (${selectAppointments("saved")}) appointment`);
 
