@@ -1,6 +1,7 @@
 import { LEGAL_PATHS } from "@citrine/core/paths";
 
 import { getPage } from "./page.js";
+import { webStrings } from "./strings/index.js";
 
 const getOperator = ({ OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL, MAIL_FROM }) => ({
   name: OPERATOR_NAME ?? "Citrine",
@@ -9,5 +10,10 @@ const getOperator = ({ OPERATOR_NAME, OPERATOR_ADDRESS, OPERATOR_EMAIL, MAIL_FRO
 });
 
 export const legalPages = Object.entries(LEGAL_PATHS).map(([documentName, path]) =>
-  getPage(path, ({ settings }) => ({ view: "legal", documentName, operator: getOperator(settings) })),
+  getPage(path, ({ settings, locale }) => ({
+    view: "legal",
+    documentName,
+    sectionKeys: Object.keys(webStrings[locale][documentName].sections),
+    operator: getOperator(settings),
+  })),
 );
