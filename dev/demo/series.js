@@ -1,15 +1,17 @@
 import { addDays, dateIn, DAY } from "@citrine/core/time";
 
 const INTERVALS_IN_WEEKS = [1, 2, 4];
+// Earlier than every other future booking of the demo, since one overlap refuses the whole series.
+const BOOKED_DAYS_AGO = 14;
 
 const findFirstStart = async (owner, search) => {
   const { items } = await owner.get(`/staff/${search.staffId}/slots?date=${search.date}&serviceId=${search.serviceId}`);
   return items[0]?.start ?? findFirstStart(owner, { ...search, date: addDays(search.date, 1) });
 };
 
-/** Gives up to three members a regular client from tomorrow. It runs before any other booking for those dates. */
+/** Gives up to three members a regular client from tomorrow. */
 export const planSeries = (timeline, { owner, business, path, services, team }) =>
-  timeline.at(timeline.now - 4 * DAY, async () => {
+  timeline.at(timeline.now - BOOKED_DAYS_AGO * DAY, async () => {
     const date = addDays(dateIn(business.timezone, timeline.now), 1);
     const clients = (await owner.get(`${path}/clients`)).items.filter(({ userId }) => !userId);
 
