@@ -11,7 +11,7 @@ let build;
 console.log("Preparing the database…");
 const server = await launchDevServer({ pages: [panelPages(() => build), exportedAppPages()] });
 
-console.log("Building the app and the demo town…");
+console.log("Preparing the app and the demo town (a minute or two the first time)…");
 await Promise.all([watchApp((name) => (build = name)), loadDemoOnce(server)]);
 
 console.log(`\nCitrine is at ${server.url}`);

@@ -5,9 +5,8 @@ import { LOGINS } from "./logins.js";
 import { uploadDrawing } from "./pictures.js";
 import { planTrade } from "./trade.js";
 
-export const DAYS_OF_HISTORY = 45;
 const DAYS_AHEAD = 7;
-const REGULARS = 90;
+const REGULARS = 48;
 
 const addRegulars = ({ owner, path, town: { people } }) =>
   Promise.all(
@@ -40,14 +39,17 @@ const planPostBookings = (timeline, { owner, path, business }, clients) => {
 };
 
 /** The salon of the demo logins: a busy agenda, a client list, and a past and a coming visit for each demo client. */
-export const planFlagship = async (server, timeline, salon, { townsfolk, demoClients }) => {
+export const planFlagship = async (server, timeline, salon, { townsfolk, demoClients, historyDays }) => {
   const { owner, business, team } = salon;
   const colleague = await signUp(server, { role: "staff", ...LOGINS.staff });
   await colleague.post("/invites/accept", await owner.post(`/staff/${team[1].id}/invite`));
   await owner.patch("/me", { avatarUrl: await uploadDrawing(owner, "hair", "Lucía") });
   await colleague.patch("/me", { avatarUrl: await uploadDrawing(colleague, "barber", "Marco") });
+  for (const client of demoClients) {
+    await client.patch("/me", { avatarUrl: await uploadDrawing(client, "hair", client.identifier) });
+  }
 
-  const days = Array.from({ length: DAYS_OF_HISTORY + DAYS_AHEAD }, (_unused, index) => index - DAYS_OF_HISTORY + 1);
+  const days = Array.from({ length: historyDays + DAYS_AHEAD }, (_unused, index) => index - historyDays + 1);
   planTrade(timeline, salon, { days, perMember: 4, clients: townsfolk, records: await addRegulars(salon) });
   planPostBookings(timeline, salon, townsfolk);
 

@@ -2,7 +2,6 @@ import { signUp } from "../kit/people.js";
 import { LOGINS } from "./logins.js";
 import { MENUS } from "./menus.js";
 import { uploadDrawing } from "./pictures.js";
-import { TOWNS } from "./towns.js";
 
 const shift = (weekdays, start, end) => weekdays.map((weekday) => ({ weekday, start, end }));
 
@@ -16,7 +15,13 @@ const openBusiness = async (server, town, row, index) => {
   const [name, category, address, postcode, lat, lng, teamNames, settings] = row;
   const [ownerName, ...colleagues] = teamNames.split(" ");
   const login = [LOGINS.owner, LOGINS.privateOwner].find(({ displayName }) => displayName === ownerName);
-  const owner = await signUp(server, { role: "business", displayName: ownerName, locale: town.locale, ...login });
+  const owner = await signUp(server, {
+    role: "business",
+    displayName: ownerName,
+    locale: town.locale,
+    notifPrefs: { messages: Boolean(login) },
+    ...login,
+  });
 
   const business = await owner.post("/businesses", {
     ...{ name, category, address, postcode, country: town.country, point: { lat, lng } },
@@ -31,18 +36,18 @@ const openBusiness = async (server, town, row, index) => {
     services.push(await owner.post(`${path}/services`, { name: serviceName, durationMin, price: String(price) }));
   }
 
-  const workOf = (place) => ({
+  const getAssignment = (memberIndex) => ({
     serviceIds: services.map(({ id }) => id),
-    weeklyHours: ROTAS[(index + place) % ROTAS.length],
+    weeklyHours: ROTAS[(index + memberIndex) % ROTAS.length],
   });
   const [ownerAsMember] = (await owner.get(`${path}/staff`)).items;
-  const team = [await owner.patch(`/staff/${ownerAsMember.id}`, workOf(0))];
+  const team = [await owner.patch(`/staff/${ownerAsMember.id}`, getAssignment(0))];
   for (const colleague of colleagues)
-    team.push(await owner.post(`${path}/staff`, { name: colleague, ...workOf(team.length) }));
+    team.push(await owner.post(`${path}/staff`, { name: colleague, ...getAssignment(team.length) }));
 
   return { town, owner, business, path, services, team };
 };
 
 /** Opens every town's businesses. The first is the one that the demo logins work at. */
-export const openBusinesses = (server) =>
-  Promise.all(TOWNS.flatMap((town) => town.businesses.map((row, index) => openBusiness(server, town, row, index))));
+export const openBusinesses = (server, towns) =>
+  Promise.all(towns.flatMap((town) => town.businesses.map((row, index) => openBusiness(server, town, row, index))));

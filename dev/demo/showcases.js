@@ -26,6 +26,7 @@ const CAPTIONS = {
 };
 
 const FOLLOWED_BY_DEMO_CLIENTS = 6;
+const PENDING_REQUEST_COUNT = 2;
 
 const planPosts = (timeline, salon, counts) => {
   const { owner, business, services, team, town } = salon;
@@ -55,12 +56,16 @@ export const planShowcases = (timeline, salons, { townsfolk, demoClients }) => {
     planPosts(
       timeline,
       salon,
-      isFollowed ? { posts: index === 0 ? 9 : 5, photos: 3, stories: 2 } : { posts: 3, photos: 1, stories: 0 },
+      isFollowed ? { posts: index === 0 ? 9 : 3, photos: 3, stories: 2 } : { posts: 3, photos: 1, stories: 0 },
     );
 
     const fans = townsfolk.get(salon.town).filter(() => random.chance(isFollowed ? 0.8 : 0.3));
     for (const fan of [...fans, ...(isFollowed ? demoClients : [])]) {
       timeline.at(timeline.now - DAY, () => fan.put(`${salon.path}/follow`));
+    }
+    const approvedFans = salon.business.isPrivate ? fans.slice(PENDING_REQUEST_COUNT) : [];
+    for (const fan of approvedFans) {
+      timeline.at(timeline.now - 20 * HOUR, () => salon.owner.put(`${salon.path}/followers/${fan.id}`));
     }
   }
 };
