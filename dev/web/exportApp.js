@@ -19,16 +19,18 @@ const EXPO_OPTIONS = {
   env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
 };
 
-export const sourcesDigest = () => {
-  const files = SOURCES.flatMap((folder) => readdirSync(join(ROOT, folder), { recursive: true, withFileTypes: true }))
+export const listSourceFiles = () => [
+  ...SOURCES.flatMap((directory) => readdirSync(join(ROOT, directory), { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name));
-  return hash("sha1", [...files, join(ROOT, "package-lock.json")].map((file) => readFileSync(file)).join());
-};
+    .map((entry) => join(entry.parentPath, entry.name)),
+  join(ROOT, "package-lock.json"),
+];
+
+const hashSources = () => hash("sha1", Buffer.concat(listSourceFiles().map((file) => readFileSync(file))));
 
 /** Builds the dev entry's production bundle, unless the last one is of the same sources. */
 export const exportApp = async () => {
-  const stamp = join(EXPORT, `.${sourcesDigest()}`);
+  const stamp = join(EXPORT, `.${hashSources()}`);
   if (existsSync(stamp)) return;
   await promisify(execFile)(process.execPath, [EXPO_CLI, "export", "-p", "web", "--output-dir", EXPORT], EXPO_OPTIONS);
   writeFileSync(stamp, "");

@@ -1,27 +1,34 @@
+import { hash } from "node:crypto";
+import { statSync } from "node:fs";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { exportApp, sourcesDigest } from "./exportApp.js";
+import { exportApp, listSourceFiles } from "./exportApp.js";
 
-const CHECK_EVERY_MS = 1000;
+const POLL_INTERVAL_MS = 1000;
 
-/** Builds the app, and again whenever its sources change. `onBuilt` gets a name for each build. */
+// Reading the contents on every poll would stall the API, which shares this process.
+const hashModificationTimes = () => {
+  const modificationTimes = listSourceFiles().map((file) => statSync(file).mtimeMs);
+  return hash("sha1", modificationTimes.join());
+};
+
+/** Builds the app, and again whenever its sources change. `onBuilt` receives each build's id. */
 export const watchApp = async (onBuilt) => {
-  let tried = sourcesDigest();
-  await exportApp();
-  onBuilt(tried);
-
-  const keepBuilding = async () => {
+  let buildId;
+  const buildIfChanged = async () => {
+    const currentId = hashModificationTimes();
+    if (currentId === buildId) return;
+    buildId = currentId;
+    await exportApp();
+    onBuilt(buildId);
+  };
+  const pollSources = async () => {
     for (;;) {
-      await sleep(CHECK_EVERY_MS);
-      try {
-        if (sourcesDigest() === tried) continue;
-        tried = sourcesDigest();
-        await exportApp();
-        onBuilt(tried);
-      } catch (error) {
-        console.error(error.message);
-      }
+      await sleep(POLL_INTERVAL_MS);
+      await buildIfChanged().catch((error) => console.error(error.message));
     }
   };
-  keepBuilding();
+
+  await buildIfChanged();
+  pollSources();
 };
