@@ -22,7 +22,7 @@ const BusinessCard = ({ business, selected }) => {
           <Text variant="heading" lines={2}>
             {name}
           </Text>
-          <Row wrap gap={0} style={styles.details}>
+          <Row wrap gap={6}>
             <Text variant="small">{joinDetails(t(`categories.${category}`), format.distance(distanceKm))}</Text>
             <RatingSummary business={business} />
           </Row>

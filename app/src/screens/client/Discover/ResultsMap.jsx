@@ -8,6 +8,7 @@ import { styles } from "./styles";
 
 const CLOSEST_VIEW_KM = 0.5;
 const ROOM_FOR_PINS = 1.2;
+const FRAMED_PIN_COUNT = 6;
 
 /** Once the map has failed there is only the list. `hidden` makes room for the offer to widen an empty search. */
 const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
@@ -17,8 +18,8 @@ const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId,
   const [works, setWorks] = useState(map.isAvailable);
   if (hidden || !works) return null;
 
-  // In a city the nearest are a few streets away, and would be one heap in a view of the whole radius.
-  const farthestKm = businesses.at(-1)?.distanceKm ?? radiusKm;
+  // In a city the nearest pins would overlap in a view of all the results.
+  const farthestKm = businesses.slice(0, FRAMED_PIN_COUNT).at(-1)?.distanceKm ?? radiusKm;
   const pins = businesses.map(({ id, name, category, point }) => ({
     id,
     point,

@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
   tallMap: { height: 300 },
   card: { flexGrow: 1, gap: 0, justifyContent: "center" },
   summary: { flexDirection: "row", alignItems: "center", gap: space.gap, margin: -space.card, padding: space.card },
-  details: { columnGap: 8 },
   aboveFreeTime: { paddingBottom: FREE_TIME_LINE },
   // It lies over the summary's last line, and reaches into the card's padding to be tall enough for a thumb.
   freeTime: {
