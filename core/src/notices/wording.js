@@ -17,7 +17,7 @@ export const wordMoment = (locale, instant, timezone) => {
 export const wordNotice = (locale, { kind, businessName, timezone, personName, personDeleted, lines, ...facts }) => {
   const t = translatorFor(locale);
   const values = {
-    business: businessName,
+    business: businessName || t(kind === "business_closed" ? "theBusiness" : "deletedBusiness"),
     person: personDeleted ? t("deletedUser") : personName || t("walkIn"),
     staff: facts.staffName || t("deletedUser"),
     visitCount: facts.visitCount,

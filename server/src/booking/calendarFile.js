@@ -20,7 +20,7 @@ export const calendarFile = async (context, appointmentId) => {
     start,
     end,
     status: EVENT_STATUSES[status] ?? ICalEventStatus.CONFIRMED,
-    summary: `${visitName(lines)} · ${businessName}`,
+    summary: [visitName(lines), businessName].filter(Boolean).join(" · "),
     description: [staffName, businessPhone, note].filter(Boolean).join("\n"),
     location: addressLine(placeOf(appointment)) || null,
   });

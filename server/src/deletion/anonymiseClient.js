@@ -3,6 +3,13 @@ import { scrubClient } from "../clients/queries.js";
 import { cashChanged } from "../realtime/events.js";
 import * as queries from "./clientQueries.js";
 
+/** Removes the personal data of the locked client record `recordId`, and its copies in the owner's other rows. */
+export const anonymiseClientRecord = async ({ db }, { recordId, ownerId }) => {
+  await scrubClient(db, { id: recordId });
+  await queries.clearCashTexts(db, { recordId });
+  await queries.deleteOwnerReplies(db, { recordId, ownerId });
+};
+
 /** Turns `userId` into "Deleted user" at every business. Appointments and cash amounts stay, and the team is notified. */
 export const anonymiseClient = async (context, userId) => {
   const { db, now, publish } = context;
@@ -11,9 +18,7 @@ export const anonymiseClient = async (context, userId) => {
   await queries.detachAppointments(db, { userId });
 
   for (const { id: recordId, businessId, ownerId } of records) {
-    await scrubClient(db, { id: recordId });
-    await queries.clearCashTexts(db, { recordId });
-    await queries.deleteOwnerReplies(db, { recordId, ownerId });
+    await anonymiseClientRecord(context, { recordId, ownerId });
     for (const appointment of await queries.findUpcomingAppointments(db, { recordId, now })) {
       await announce(context, "client_deleted", appointment);
     }

@@ -35,9 +35,14 @@ export const anonymiseClientRecords = many(`
 
 export const deleteServices = many(`DELETE FROM services WHERE business_id = $businessId`);
 
+export const findOwnerNames = many(`
+  SELECT display_name AS name FROM users WHERE id = $ownerId
+  UNION SELECT name FROM staff WHERE user_id = $ownerId AND business_id = $businessId`);
+
 export const reduceBusinessToStub = many(`
   UPDATE businesses
-  SET address = '', postcode = NULL, locality = NULL, phone = '', exact_point = 'null', lat = 0, lng = 0, geohash = '',
+  SET name = $name,
+    address = '', postcode = NULL, locality = NULL, phone = '', exact_point = 'null', lat = 0, lng = 0, geohash = '',
     hide_address = false, picture_id = NULL, search_text = '', follower_count = 0, rating_count = 0, rating_stars = 0,
     erased_at = $now
   WHERE id = $businessId`);

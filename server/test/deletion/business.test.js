@@ -7,6 +7,7 @@ import { joinTeam, removeFromTeam } from "@citrine/dev/kit/team.js";
 
 import { outcome } from "../support/outcome.js";
 import { serverForTests } from "../support/server.js";
+import { findTablesContaining } from "./catalogue.js";
 
 const server = await serverForTests();
 
@@ -79,6 +80,16 @@ test("a client still reads a completed visit, with the business's name and no wa
     { status, name, address, phone, point, bookable },
     { status: "completed", name: "Estudio Alba", address: "", phone: "", point: null, bookable: false },
   );
+});
+
+test("a business that is named after its owner loses its name", async () => {
+  const { salon, owner, client } = await createBookings();
+  await owner.patch("/me", { displayName: "Zuriñe Quixano" });
+  await owner.patch(salon.path, { name: "QUIXANO’s Nails" });
+  await owner.delete("/me");
+
+  assert.deepEqual(await findTablesContaining(server, ["QUIXANO", "quixano"]), []);
+  assert.match((await client.get("/notifications")).items[0].body, /^The business has left Citrine/);
 });
 
 test("the calendar file of an appointment at an erased business says that it is cancelled", async () => {

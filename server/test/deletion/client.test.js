@@ -43,6 +43,17 @@ test("the business is notified, and all its notices say “Deleted user” in it
   );
 });
 
+test("a cash entry keeps no name when the business had erased the client's record first", async () => {
+  const { salon, client, appointment } = await createBooking();
+  const payment = { type: "income", amount: "25", method: "card", appointmentId: appointment.id };
+  await salon.owner.post(`/appointments/${appointment.id}/status`, { status: "completed" });
+  const { dayKey } = await salon.owner.post(`${salon.path}/cash-entries`, { ...payment, description: "Elena Ruiz" });
+  await salon.owner.delete(`/clients/${appointment.clientRecordId}`);
+  await client.delete("/me");
+
+  assert.equal((await salon.owner.get(`${salon.path}/cash/${dayKey}`)).entries[0].description, "");
+});
+
 test("cash amounts stay", async () => {
   const { salon, client, appointment } = await createBooking();
   const payment = { type: "income", amount: "25", method: "card", appointmentId: appointment.id };

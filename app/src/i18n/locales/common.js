@@ -24,6 +24,7 @@ export default {
     previousMonth: "Previous month",
     nextMonth: "Next month",
     deletedUser: "Deleted user",
+    deletedBusiness: "Deleted business",
     walkIn: "Walk-in",
     cannotCall: "This device can’t make calls. The number is %{phone}.",
     discard: {
@@ -72,6 +73,7 @@ export default {
     previousMonth: "Mes anterior",
     nextMonth: "Mes siguiente",
     deletedUser: "Usuario eliminado",
+    deletedBusiness: "Negocio eliminado",
     walkIn: "Sin cita",
     cannotCall: "Este dispositivo no puede llamar. El número es %{phone}.",
     discard: {
@@ -120,6 +122,7 @@ export default {
     previousMonth: "Mois précédent",
     nextMonth: "Mois suivant",
     deletedUser: "Utilisateur supprimé",
+    deletedBusiness: "Établissement supprimé",
     walkIn: "Sans rendez-vous",
     cannotCall: "Cet appareil ne peut pas appeler. Le numéro est le %{phone}.",
     discard: {

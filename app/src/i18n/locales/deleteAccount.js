@@ -11,7 +11,7 @@ export default {
       business: {
         title: "The business is erased",
         detail:
-          "With its address, services, clients, cash book and photos. Clients keep only its name on their bookings.",
+          "With its address, services, clients, cash book and photos. Clients keep only its name on their bookings, unless it includes yours.",
       },
       cancelled: {
         title: {
@@ -66,7 +66,8 @@ export default {
     effects: {
       business: {
         title: "Se borra el negocio",
-        detail: "Con su dirección, servicios, clientes, caja y fotos. Los clientes solo verán su nombre en sus citas.",
+        detail:
+          "Con su dirección, servicios, clientes, caja y fotos. Los clientes solo verán su nombre en sus citas, salvo que incluya el tuyo.",
       },
       cancelled: {
         title: { one: "Se cancela %{count} cita futura", other: "Se cancelan %{count} citas futuras" },
@@ -122,7 +123,7 @@ export default {
       business: {
         title: "L’établissement est effacé",
         detail:
-          "Avec son adresse, ses prestations, ses clients, sa caisse et ses photos. Seul son nom reste sur les rendez-vous des clients.",
+          "Avec son adresse, ses prestations, ses clients, sa caisse et ses photos. Seul son nom reste sur les rendez-vous des clients, sauf s’il contient le vôtre.",
       },
       cancelled: {
         title: { one: "%{count} rendez-vous à venir est annulé", other: "%{count} rendez-vous à venir sont annulés" },

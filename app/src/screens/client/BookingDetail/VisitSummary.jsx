@@ -27,7 +27,7 @@ const VisitSummary = ({ start, end, timezone, status, business, staffName, serie
       <Row>
         <Avatar name={business.name} url={business.pictureUrl} />
         <Column fill gap={0}>
-          <Text variant="strong">{business.name}</Text>
+          <Text variant="strong">{business.name || t("common.deletedBusiness")}</Text>
           <Text variant="small">{who}</Text>
         </Column>
       </Row>

@@ -25,7 +25,7 @@ const BookingCard = ({ booking, isPast, onPress }) => {
       onPress={onPress}
     >
       <Text variant="strong" lines={1}>
-        {business.name}
+        {business.name || t("common.deletedBusiness")}
       </Text>
       <Text variant="small" lines={2}>
         {t("bookings.serviceWith", { service: visitName(lines), name: staffName || t("common.deletedUser") })}
