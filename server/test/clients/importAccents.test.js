@@ -75,3 +75,19 @@ test("Mac accents that decode to ordinary Windows characters get warnings", asyn
     [2, 3, 4],
   );
 });
+
+test("a Windows-1252 name in capitals that the decoder reads as Cyrillic is refused", async () => {
+  const bytes = Buffer.from("Name;Phone;Notes\r\nÍÑIGO MARTIN;612345678;", "latin1");
+  await assert.rejects(namesIn(bytes), { code: "garbled_text" });
+});
+
+// The decoder's output for Spanish lists in Windows-1252, stored as UTF-8 so that it reaches the validation unchanged.
+const MISREAD_TEXTS = {
+  "a name read as Shift JIS": "Nombre\nMARﾍA NﾚﾑEZ",
+  "a heading read as Cyrillic": "Nombre;Telйfono\nAna Ruiz;612345678",
+  "a heading read as Shift JIS": "Nombre;Tel馭ono\nAna Ruiz;612345678",
+};
+
+for (const [description, text] of Object.entries(MISREAD_TEXTS)) {
+  test(`${description} is refused`, () => assert.rejects(namesIn(Buffer.from(text)), { code: "garbled_text" }));
+}

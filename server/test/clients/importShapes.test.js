@@ -72,6 +72,19 @@ test("a phone is read however a spreadsheet wrote it, but a digit too many is no
   ]);
 });
 
+test("a label beside a phone is ignored", async () => {
+  const file = "Name;Phone\nAna;612345678 (madre)\nEva;Tel. 612345679";
+  assert.deepEqual(await read(file), ["Ana | +34612345678", "Eva | +34612345679"]);
+});
+
+test("abbreviated Spanish headings are matched", async () => {
+  assert.deepEqual(await read("Cliente;Correo-e;Obs.\nAna;ana@example.com;Tinte"), ["Ana | ana@example.com | Tinte"]);
+});
+
+test("a quoted cell after a space keeps its separators and quotes", async () => {
+  assert.deepEqual(await read('Name, Notes\nAna, "Tint, ""ash"", 6.1"'), ['Ana | Tint, "ash", 6.1']);
+});
+
 test("a list of names alone keeps their commas", async () => {
   assert.deepEqual(await read("Cliente\nMuñoz, Ana\nTorres, Hugo"), ["Muñoz, Ana", "Torres, Hugo"]);
 });
@@ -95,6 +108,7 @@ const WAYS = {
   tabs: CLEAN.replaceAll(",", "\t"),
   "spaces around its cells": CLEAN.replaceAll(",", " , "),
   "every cell quoted": CLEAN.replace(/[^,\n]+/g, '"$&"'),
+  "spaces around its quoted cells": CLEAN.replace(/[^,\n]+/g, ' "$&" '),
   "headings in capitals": CLEAN.replace(/.*/, (headings) => headings.toUpperCase()),
   "Windows line ends": CLEAN.replaceAll("\n", "\r\n"),
   "old Mac line ends": CLEAN.replaceAll("\n", "\r"),

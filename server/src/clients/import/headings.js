@@ -17,8 +17,9 @@ const KINDS = Object.entries({
   mobile: `${PHONE}?(?:mobile|cell|movil|celular|portable|cellulaire|gsm|whatsapp)${PHONE}?\\d?`,
   phone: `${PLACE}?${PHONE}${PLACE}?\\d?|landline|fijo|fixe`,
   email:
-    "(?:adresse|direccion)?(?:e?mail|correo|courriel|mel)(?:address|electronico|electronique)?\\d?|adresseelectronique",
-  notes: "notes?|notas?|memo|comments?|remarks?|comentarios?|observacion(?:es)?|commentaires?|remarques?|observations?",
+    "(?:adresse|direccion)?(?:e?mail|correo|courriel|mel)(?:address|electronico|electronique|e)?\\d?|adresseelectronique",
+  notes:
+    "notes?|notas?|memo|comments?|remarks?|comentarios?|observacion(?:es)?|commentaires?|remarques?|observations?|obs",
 }).map(([kind, pattern]) => [kind, new RegExp(`^(?:${pattern})$`)]);
 
 const LONGEST_HEADING = 60;

@@ -19,27 +19,33 @@ const refuseUndecodable = (cause) => {
   throw new Problem("garbled_text", { cause });
 };
 
-const parse = (text, delimiter, mostRows) => {
+// Papa treats a quote as literal after a space: `"Ana", "Tint, 6.1"`. Each match spans a whole cell, which stays intact.
+const trimBeforeQuotedCells = (text, delimiter) =>
+  SEPARATORS.includes(delimiter)
+    ? text.replace(new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, "g"), "$1$2")
+    : text;
+
+const parseTable = (text, delimiter, maxRows) => {
   const rows = [];
   let rowNumber = 0;
   let brokenRow;
-  Papa.parse(text, {
+  Papa.parse(trimBeforeQuotedCells(text, delimiter), {
     delimiter,
     newline: "\n",
     step: ({ data, errors }, parser) => {
       const row = rowOf(data, (rowNumber += 1));
       if (errors.some(({ type }) => type === "Quotes")) brokenRow ??= rowNumber;
-      if (row && rows.push(row) > mostRows) parser.abort();
+      if (row && rows.push(row) > maxRows) parser.abort();
     },
   });
-  return { ...tableOf(rows), brokenRow, isCutShort: rows.length > mostRows };
+  return { ...tableOf(rows), brokenRow, isCutShort: rows.length > maxRows };
 };
 
 const leavesSeparators = ({ headings }) => SEPARATORS.some((separator) => headings.join("").includes(separator));
 
 // The headings tell the separator best. Papa's own guess, which "" asks for, is thrown by a title.
 const separatorOf = (text) => {
-  const tries = SEPARATORS.map((separator) => ({ separator, ...parse(text, separator, TOP_ROWS) }));
+  const tries = SEPARATORS.map((separator) => ({ separator, ...parseTable(text, separator, TOP_ROWS) }));
   const { separator, score } = best(tries, (table) => table.score - (leavesSeparators(table) ? 0.5 : 0));
   return score > 0 ? separator : "";
 };
@@ -51,7 +57,7 @@ export const readCsv = async (bytes, encoding) => {
 
   const text = whole.replace(SEPARATOR_LINE, "");
   const separator = SEPARATOR_LINE.exec(whole)?.[1] ?? separatorOf(text);
-  const table = parse(text, separator, TOP_ROWS + LIMITS.importRows);
+  const table = parseTable(text, separator, TOP_ROWS + LIMITS.importRows);
   if (table.isCutShort) throw new Problem("list_too_long");
   if (table.brokenRow) throw problemInRow("broken_quotes", table.brokenRow);
   // Unlike a workbook, a CSV file needn't say how it is encoded.

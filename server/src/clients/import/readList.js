@@ -1,7 +1,7 @@
 import { LIMITS } from "@citrine/core/limits";
 
 import { Problem } from "../../http/problem.js";
-import { refuseGarbled } from "./garbled.js";
+import { refuseGarbledHeadings, refuseGarbledRow } from "./garbled.js";
 import { matchColumns } from "./headings.js";
 import { readCsv } from "./readCsv.js";
 import { readRow } from "./readRow.js";
@@ -28,7 +28,7 @@ const readRows = ({ headings, rows, mayBeGarbled }, columns, country) => {
 
   for (const { row, cells } of rows) {
     const valuesOf = (field) => cells.filter((cell, index) => cell && columns[index].field === field);
-    if (mayBeGarbled) refuseGarbled(row, valuesOf);
+    if (mayBeGarbled) refuseGarbledRow(row, valuesOf);
     const { client, problems } = readRow(valuesOf, country);
     const identity = JSON.stringify([client.foldedName, client.phone, client.email]);
     const strays =
@@ -52,6 +52,7 @@ export const readList = async ({ bytes, country, columns: chosen, encoding }) =>
 
   const columns = describeColumns(table, chosen);
   const { clients, ...findings } = readRows(table, columns, country);
+  if (table.mayBeGarbled) refuseGarbledHeadings(table.headings);
   return {
     ...findings,
     sheet: table.sheet ?? null,

@@ -8,13 +8,16 @@ const NOTHING = /^(?:[-–—.?]+|#?n\/?[ad]|null|none|0)$/i;
 const ONLY_STROKES = /^[-–—._=*`~#]+$/;
 const BETWEEN_VALUES = /:::|[;,/|\n]| (?:-|o|or|ou) /;
 const ROUNDED = /^\d(?:[.,]\d+)?e\+?\d+$/i;
+// "Tel. 612345678" and "612345678 (madre)".
+const PHONE_LABEL = /^\p{L}+[.:\s]+|(?<=\d)\s\D+$/gu;
 // With fewer digits, a mistyped national number could pass for a foreign one.
 const FEWEST_DIGITS_ABROAD = 11;
 
-const phoneIn = (text, country) => {
+const parsePhone = (labelledText, country) => {
+  const text = labelledText.trim().replace(PHONE_LABEL, "");
   const digits = text.replace(/\D/g, "");
   const mayHaveLostPlus = digits.length >= FEWEST_DIGITS_ABROAD;
-  return normalisePhone(text, country) ?? (mayHaveLostPlus ? normalisePhone(`+${text.trim()}`) : null);
+  return normalisePhone(text, country) ?? (mayHaveLostPlus ? normalisePhone(`+${text}`) : null);
 };
 
 const readPhone = (cell, country) => {
@@ -24,7 +27,7 @@ const readPhone = (cell, country) => {
     .replace(/^="(.*)"$/, "$1")
     .replace(/^(\d{7,})[.,]0+$/, "$1")
     .replace(/^\d{1,3}(?:,\d{3})+$/, (grouped) => grouped.replaceAll(",", ""));
-  return [...new Set([...text.split(BETWEEN_VALUES, 3), text])].map((part) => phoneIn(part, country)).find(Boolean);
+  return [...new Set([...text.split(BETWEEN_VALUES, 3), text])].map((part) => parsePhone(part, country)).find(Boolean);
 };
 
 const readEmail = (cell) =>
