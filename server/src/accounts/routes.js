@@ -3,6 +3,7 @@ import { codeAnswer, codeRequest, profileChange } from "@citrine/core/schemas/ac
 import { get, patch, post } from "../http/route.js";
 import { changeContact, requestContactCode } from "./changeContact.js";
 import { exportAccount } from "./exportAccount.js";
+import { exportPictures } from "./exportPictures.js";
 import { changeProfile, readProfile } from "./profile.js";
 import { revokeSessions, signOut } from "./sessions.js";
 import { requestSignInCode, signIn } from "./signIn.js";
@@ -24,6 +25,7 @@ export const accountRoutes = [
   get("/me", {}, (context) => readProfile(context, context.user.id)),
   patch("/me", { body: profileChange }, (context, { body }) => changeProfile(context, body)),
   get("/me/export", {}, exportAccount),
+  get("/me/pictures.zip", {}, exportPictures),
   post("/me/contact/request-code", { body: codeRequest, transaction: false }, (context, { body, ip }) =>
     requestContactCode(context, { ...body, ip }),
   ),

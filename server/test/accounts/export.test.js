@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
+import { basename } from "node:path";
 import { test } from "node:test";
 
 import { fileForm } from "@citrine/dev/kit/caller.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
+import { unzipSync } from "fflate";
 
 import { createFixture } from "../deletion/fixture.js";
 import { serverForTests } from "../support/server.js";
@@ -61,4 +63,10 @@ test("a section of more than one chunk is complete and valid JSON", async () => 
   const csv = ["Name", ...Array.from({ length: 1200 }, (_unused, index) => `Client ${index}`)].join("\n");
   await salon.owner.post(`${salon.path}/clients/import`, fileForm(csv, "clients.csv"));
   assert.equal((await salon.owner.get("/me/export")).clients.length, 1200);
+});
+
+test("the picture archive holds the user's own uploads, byte for byte", async () => {
+  const expectedFiles = {};
+  for (const url of owner.pictureUrls) expectedFiles[basename(url)] = new Uint8Array(await owner.get(url));
+  assert.deepEqual({ ...unzipSync(await owner.get("/me/pictures.zip")) }, expectedFiles);
 });

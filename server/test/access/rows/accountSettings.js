@@ -12,6 +12,7 @@ export const rows = [
     return { body: { identifier, code: lastCodeSentTo(server, identifier) } };
   }),
   row("GET /me/export", SIGNED_IN),
+  row("GET /me/pictures.zip", SIGNED_IN),
   row("GET /me/deletion-preview", SIGNED_IN),
   row("DELETE /me", SIGNED_IN),
 ];
