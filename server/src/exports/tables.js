@@ -12,7 +12,7 @@ const getClientName = (t, { clientName, clientDeleted, walkIn }) => {
 const getVisitColumns = (t) => [
   ["client", "text", (row) => getClientName(t, row)],
   ["services", "text", ({ lines }) => lines?.map(({ name }) => name).join(" + ")],
-  ["staffName", "text"],
+  ["staffName", "text", ({ staffName }) => (staffName === "" ? t("deletedUser") : staffName)],
 ];
 
 export const APPOINTMENTS_TABLE = {

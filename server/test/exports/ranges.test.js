@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { cashBookOf } from "@citrine/dev/kit/cash.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
+import { joinTeam } from "@citrine/dev/kit/team.js";
 
 import { serverForTests } from "../support/server.js";
 import { downloadCsv, downloadRows } from "./support.js";
@@ -39,6 +40,16 @@ test("an appointment's row has its local times, people, price and payment", asyn
 
   const [, line] = (await downloadCsv(salon, "appointments")).split("\r\n");
   assert.equal(line, "2027-06-08;10:00;11:00;Terminé;Inès;Cut and finish;Lucía;25,00;19,99;'+34612345678;");
+});
+
+test("a team member who deleted their account is exported as Deleted user", async () => {
+  const salon = await openSalon(server, { ...BRITISH, team: ["Lucía", "Marco"] });
+  const marco = await joinTeam(server, salon, salon.team[1]);
+  await salon.bookManually("10:00", { staffId: salon.team[1].id });
+  await marco.delete("/me");
+
+  const [row] = await downloadRows(salon, "appointments");
+  assert.equal(row["Team member"], "Deleted user");
 });
 
 test("a voided entry is marked, and its amount is outside the Income column", async () => {

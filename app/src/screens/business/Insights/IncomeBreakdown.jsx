@@ -15,7 +15,7 @@ const IncomeBreakdown = ({ unit, current, previous, grouping }) => {
     return (
       <BarRow
         key={id ?? "unlinked"}
-        title={id ? name : t("insights.income.unlinked")}
+        title={id ? name || t("common.deletedUser") : t("insights.income.unlinked")}
         detail={t(`insights.${unit}.previousValue`, { value: format.money(previousAmount, currency) })}
         value={format.money(amount, currency)}
         ratio={getRatio(amount, largestAmount)}
