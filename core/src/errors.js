@@ -73,7 +73,10 @@ export const ERRORS = {
   client_has_bookings: [409, "Cancel the client's upcoming bookings before erasing them."],
   empty_list: [400, "The file has no rows of clients."],
   no_name_column: [400, "No column is known to hold names. Head one with Name, or send `columns`."],
-  garbled_text: [400, "The accents can't be read. Save the file as CSV UTF-8 or .xlsx, or send its `encoding`."],
+  garbled_text: [
+    400,
+    "The file's character encoding was not recognised. Send it again with `encoding` set to windows-1252 or macintosh, or save it as CSV UTF-8 or .xlsx.",
+  ],
   broken_quotes: [400, "A quotation mark is out of place, so rows run together. Remove it, or save the file as .xlsx."],
   damaged_workbook: [400, "The workbook is damaged or is not .xlsx. Save it again as .xlsx or CSV."],
   list_too_long: [413, "An import is limited to 20,000 rows and 200 columns. Split the file."],

@@ -58,7 +58,8 @@ export default {
     client_has_bookings: "This client has upcoming bookings. Cancel them first.",
     empty_list: "There are no clients in this file. Check that you exported the right list.",
     no_name_column: "We can’t tell which column holds the names. Tap it below and choose “Name”.",
-    garbled_text: "Its accents come out wrong. Say below where it was saved, or save it again as “CSV UTF-8” or .xlsx.",
+    garbled_text:
+      "Its accents come out wrong, because a plain CSV doesn’t say how they are encoded. Tap where it was saved (Windows if unsure), or save it again as “CSV UTF-8” or .xlsx.",
     broken_quotes: "A quotation mark is out of place, so rows run together. Remove it, or save the file as .xlsx.",
     damaged_workbook: "It’s damaged, or isn’t an Excel workbook. Open it and save it again as .xlsx or CSV.",
     list_too_long: "It has over 20,000 rows or 200 columns. Split it and import each part.",
@@ -123,7 +124,8 @@ export default {
     client_has_bookings: "Este cliente tiene citas próximas. Cancélalas primero.",
     empty_list: "No hay clientes en este archivo. Comprueba que has exportado la lista correcta.",
     no_name_column: "No sabemos qué columna tiene los nombres. Tócala abajo y elige «Nombre».",
-    garbled_text: "Las tildes salen mal. Indica abajo dónde se guardó, o guárdalo de nuevo como «CSV UTF-8» o .xlsx.",
+    garbled_text:
+      "Las tildes y las eñes salen mal porque un CSV normal no indica su codificación. Toca dónde se guardó (Windows si no lo sabes) o guárdalo de nuevo como «CSV UTF-8» o .xlsx.",
     broken_quotes: "Hay unas comillas mal puestas que mezclan las filas. Quítalas o guarda el archivo como .xlsx.",
     damaged_workbook: "Está dañado o no es un libro de Excel. Ábrelo y guárdalo de nuevo como .xlsx o CSV.",
     list_too_long: "Tiene más de 20.000 filas o 200 columnas. Divídelo e importa cada parte.",
@@ -191,7 +193,7 @@ export default {
     empty_list: "Ce fichier ne contient aucun client. Vérifiez que vous avez exporté la bonne liste.",
     no_name_column: "La colonne des noms est introuvable. Touchez-la ci-dessous et choisissez « Prénom/nom ».",
     garbled_text:
-      "Ses accents sont illisibles. Indiquez ci-dessous d’où il vient, ou réenregistrez-le en « CSV UTF-8 » ou .xlsx.",
+      "Ses accents sont illisibles, car un CSV simple n’indique pas son encodage. Indiquez d’où il vient (Windows en cas de doute), ou réenregistrez-le en « CSV UTF-8 » ou .xlsx.",
     broken_quotes: "Un guillemet mal placé mélange les lignes. Retirez-le, ou enregistrez le fichier en .xlsx.",
     damaged_workbook: "Il est abîmé, ou ce n’est pas un classeur Excel. Ouvrez-le et réenregistrez-le en .xlsx ou CSV.",
     list_too_long: "Il dépasse 20\u00a0000 lignes ou 200 colonnes. Découpez-le et importez chaque partie.",
