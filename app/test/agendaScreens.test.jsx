@@ -23,8 +23,8 @@ const ANSWERS = {
 const layOutGrid = () =>
   fireEventAsync(screen.getByTestId("time-grid"), "layout", { nativeEvent: { layout: { width: 390, height: 600 } } });
 
-const renderAgenda = async () => {
-  await renderApp({ user: OWNER, now: toMs(APPOINTMENT.start), answers: ANSWERS });
+const renderAgenda = async (extraAnswers) => {
+  await renderApp({ user: OWNER, now: toMs(APPOINTMENT.start), answers: { ...ANSWERS, ...extraAnswers } });
   await screen.findByText("1 booking");
   await layOutGrid();
 };
@@ -43,6 +43,12 @@ test("a drop asks for confirmation of the new time", async () => {
   await renderAgenda();
   await dragOneHourDown(State.END);
   expect(await screen.findByText(/Elena Ruiz moves to Tue 15 Jun, 03:00/)).toBeOnTheScreen();
+});
+
+test("a drop warns when the member does not offer the service", async () => {
+  await renderAgenda({ "GET /businesses/business-1/staff": { items: [{ ...MEMBER, serviceIds: [] }] } });
+  await dragOneHourDown(State.END);
+  expect(await screen.findByText(/Lucía doesn’t usually offer this/)).toBeOnTheScreen();
 });
 
 test("a drag that the system cancels removes its preview and asks nothing", async () => {

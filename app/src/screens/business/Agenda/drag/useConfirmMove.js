@@ -1,7 +1,9 @@
+import { offersAll } from "@citrine/core/appointments";
 import { toIso } from "@citrine/core/time";
 
 import { useRescheduleMutation } from "../../../../api/appointments";
-import { useAction, useGateways, useI18n, useIsOnline, useOverlays } from "../../../../hooks";
+import { useTeamQuery } from "../../../../api/team";
+import { useAction, useGateways, useI18n, useIsOnline, useOverlays, useWorkplace } from "../../../../hooks";
 import { joinSentences } from "../../../../utils/joinSentences";
 import { describeClientNotice } from "../../Appointment/describeClientNotice";
 import { describeClash } from "../placement/describeClash";
@@ -14,6 +16,8 @@ export const useConfirmMove = () => {
   const { haptics } = useGateways();
   const isOnline = useIsOnline();
   const [reschedule] = useRescheduleMutation();
+  const { businessId, isOwner } = useWorkplace();
+  const team = useTeamQuery(businessId, { skip: !isOwner }).data?.items ?? [];
 
   const refuseMove = (message) => {
     haptics.warning();
@@ -26,12 +30,15 @@ export const useConfirmMove = () => {
     if (clash) return refuseMove(describeClash(i18n, clash));
 
     const when = format.moment(start, timezone);
+    const serviceIds = appointment.lines.map(({ serviceId }) => serviceId);
+    const lacksService = team.some((candidate) => candidate.id === member.id && !offersAll(candidate, serviceIds));
     const isConfirmed = await confirm({
       icon: "swap-horizontal",
-      tone: standing === "off" ? "warning" : "info",
+      tone: standing === "off" || lacksService ? "warning" : "info",
       title: t("agenda.confirmMove.title"),
       message: joinSentences(
         t("agenda.confirmMove.message", { client: wordClient(appointment), when, member: member.name }),
+        lacksService && t("placement.notOfferedBy", { member: member.name }),
         standing === "off" && t("placement.outsideHours"),
         describeClientNotice(t, appointment),
       ),
