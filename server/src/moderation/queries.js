@@ -19,8 +19,10 @@ export const lockVisiblePost = one(`
   SELECT p.business_id, p.kind AS target_type FROM posts p JOIN businesses b ON b.id = p.business_id
   WHERE p.id = $targetId AND ${POST_IS_VISIBLE} FOR KEY SHARE OF p`);
 
+// The same lock mode as `endFollow`: concurrent reports would deadlock when upgrading a shared lock.
 export const lockListedBusiness = one(`
-  SELECT id AS business_id, 'business' AS target_type FROM businesses WHERE id = $targetId AND listed FOR SHARE`);
+  SELECT id AS business_id, 'business' AS target_type FROM businesses
+  WHERE id = $targetId AND listed FOR NO KEY UPDATE`);
 
 export const insertReport = one(`
   INSERT INTO reports (reporter_id, target_type, target_id, business_id, reason, text, created_at)
@@ -33,8 +35,9 @@ export const saveSnapshot = many(`
   INSERT INTO report_photos (report_id, position, media_id)
   SELECT saved.id, position, media_id FROM saved, content, unnest(media_ids) WITH ORDINALITY photo (media_id, position)`);
 
-export const deletePostNotices = many(`
-  DELETE FROM notices WHERE user_id = $viewerId AND kind = 'new_post' AND $targetId IN (post_id, business_id)`);
+export const deleteTargetNotices = many(`
+  DELETE FROM notices
+  WHERE user_id = $viewerId AND kind IN ('new_post', 'follow_accepted', 'slot_freed') AND $targetId IN (post_id, business_id)`);
 
 export const scrubReportsByUser = many(`UPDATE reports SET reporter_id = NULL, text = '' WHERE reporter_id = $userId`);
 

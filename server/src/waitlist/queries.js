@@ -58,6 +58,9 @@ export const deleteInvalidEntries = many(`
 export const deleteUserEntry = one(`
   DELETE FROM waitlist_entries WHERE id = $entryId AND user_id = $userId RETURNING id`);
 
+export const deleteUserEntriesAtBusiness = many(`
+  DELETE FROM waitlist_entries WHERE user_id = $userId AND business_id = $businessId RETURNING id`);
+
 export const deleteEntriesForVisit = many(`
   DELETE FROM waitlist_entries WHERE user_id = $userId AND date = $date AND service_ids <@ $serviceIds::uuid[]
   RETURNING id`);

@@ -2,11 +2,21 @@ import { dateIn } from "@citrine/core/time";
 
 import { found } from "../http/problem.js";
 import { waitlistChanged } from "../realtime/events.js";
-import { deleteEntriesForVisit, deleteExpiredEntries, deleteUserEntry } from "./queries.js";
+import {
+  deleteEntriesForVisit,
+  deleteExpiredEntries,
+  deleteUserEntriesAtBusiness,
+  deleteUserEntry,
+} from "./queries.js";
 
 export const withdrawEntry = async ({ db, user, publish }, entryId) => {
   found(await deleteUserEntry(db, { entryId, userId: user.id }));
   publish(waitlistChanged(user.id));
+};
+
+export const withdrawBusinessEntries = async ({ db, user, publish }, businessId) => {
+  const removed = await deleteUserEntriesAtBusiness(db, { userId: user.id, businessId });
+  if (removed.length > 0) publish(waitlistChanged(user.id));
 };
 
 /** Removes the client's entries for the date of `appointment` whose services it includes. */

@@ -67,6 +67,25 @@ test("a reported business leaves the reporter's followed list", async () => {
   assert.deepEqual((await reporter.get("/me/follows")).items, []);
 });
 
+test("reporting a business removes the reporter from its followers", async () => {
+  const [{ owner, business, path }, reporter] = await Promise.all([openSalon(server), signUp(server)]);
+  await reporter.put(`${path}/follow`);
+  await reportBusiness(reporter, business);
+  assert.deepEqual((await owner.get(`${path}/followers`)).items, []);
+});
+
+test("a reported business leaves the reporter's muted list and notices", async () => {
+  const [{ owner, business, path }, reporter] = await Promise.all([
+    openSalon(server, { business: { isPrivate: true } }),
+    signUp(server),
+  ]);
+  await reporter.put(`${path}/follow`);
+  await Promise.all([owner.put(`${path}/followers/${reporter.id}`), reporter.put(`${path}/mute`)]);
+  await reportBusiness(reporter, business);
+  assert.deepEqual((await reporter.get("/me/mutes")).items, []);
+  assert.deepEqual((await reporter.get("/notifications")).items, []);
+});
+
 test("a reporter can open the business only while they have an upcoming booking there", async () => {
   const [salon, reporter] = await Promise.all([openSalon(server), signUp(server)]);
   const booking = await salon.book(reporter, "09:00");

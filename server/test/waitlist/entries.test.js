@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { addDays } from "@citrine/core/time";
+import { reportBusiness } from "@citrine/dev/kit/moderation.js";
 import { TUESDAY } from "@citrine/dev/kit/salon.js";
 
 import { addService, move, setStatus } from "../booking/steps.js";
@@ -97,6 +98,7 @@ test("a booking on another day keeps the entry", async () => {
 const REMOVALS = {
   "the client withdraws it": ({ client, entry }) => client.delete(`/waitlist/${entry.id}`),
   "the client is blocked": blockClient,
+  "the client reports the business": ({ client, salon }) => reportBusiness(client, salon.business),
   "the service is archived": ({ salon }) => salon.owner.patch(`/services/${salon.service.id}`, { active: false }),
   "the visit is booked on that day": async (scene) => {
     const { clientRecordId } = await bookWednesday(scene);
