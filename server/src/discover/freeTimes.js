@@ -19,10 +19,11 @@ const firstVisit = (team, days) => {
 };
 
 /** Adds `nextFreeAt` where a visit fits between two instants. Businesses where nobody could take one are left out. */
-const searchCalendars = async ({ db, now }, businesses, { earliest, latest, date }) => {
+const searchCalendars = async ({ db, now, user }, businesses, { earliest, latest, date }) => {
   const teams = await findTeamCalendars(db, {
     businessIds: businesses.map(({ id }) => id),
     serviceIds: businesses.map(({ matchedService }) => matchedService?.id),
+    viewerId: user?.id,
     earliest,
     latest,
   });

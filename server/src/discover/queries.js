@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM } from "@citrine/core/distance";
 import { MEMBER_CALENDAR, MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
 import { BUSINESS_COLUMNS } from "../businesses/queries.js";
 import { many } from "../db/statement.js";
-import { notReportedByViewer } from "../showcase/visibility.js";
+import { notBlockingViewer, notReportedByViewer } from "../showcase/visibility.js";
 
 // The haversine formula, with cosines: PostgreSQL refuses the square of a tiny sine as an underflow.
 const DISTANCE_KM = `
@@ -65,19 +65,20 @@ export const findMenus = many(`
 /**
  * A row for each of `businessIds`, in order. `lengths` are a member's [duration, clean-up] minutes for the business's
  * entry in `serviceIds`. Where that is null they are those of the shortest services, which fit wherever any does.
+ * `team` is null at a business that has blocked `viewerId`.
  */
 export const findTeamCalendars = many(`
   SELECT (
     SELECT json_agg(json_build_object('calendar', ${MEMBER_CALENDAR}, 'lengths', (
       SELECT array_agg(ARRAY[duration_min, buffer_min]) FROM (
         SELECT min(v.duration_min) AS duration_min, v.buffer_min FROM services v
-        WHERE ${OFFERS_SERVICE} AND v.id = coalesce(wanted.service_id, v.id)
+        WHERE ${OFFERS_SERVICE} AND v.id = coalesce(requested.service_id, v.id)
         GROUP BY v.buffer_min
       ) AS shortest
     )))
-    FROM staff m WHERE m.business_id = wanted.business AND ${HAS_HOURS}
+    FROM staff m WHERE m.business_id = requested.business AND ${HAS_HOURS} AND ${notBlockingViewer("m.business_id")}
   ) AS team
-  FROM unnest($businessIds::uuid[], $serviceIds::uuid[]) WITH ORDINALITY AS wanted (business, service_id, position)
+  FROM unnest($businessIds::uuid[], $serviceIds::uuid[]) WITH ORDINALITY AS requested (business, service_id, position)
   ORDER BY position`);
 
 export const findWorkingTeam = many(`

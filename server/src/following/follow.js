@@ -1,4 +1,3 @@
-import { workplaceOf } from "../businesses/access.js";
 import { found, Problem } from "../http/problem.js";
 import { notify } from "../notices/notify.js";
 import { followChanged } from "../realtime/events.js";
@@ -18,10 +17,13 @@ export const follow = async (context, businessId) => {
   const existing = await findFollow(db, pair);
   if (existing) return existing;
 
-  const mustAsk = business.isPrivate && !workplaceOf(user, businessId);
-  if (mustAsk) await notify(context, "follow_request", { userIds: [business.ownerId], businessId, personId: user.id });
+  // Team members need approval too, because a follow outlasts their membership.
+  const needsApproval = business.isPrivate && user.id !== business.ownerId;
+  if (needsApproval) {
+    await notify(context, "follow_request", { userIds: [business.ownerId], businessId, personId: user.id });
+  }
   context.publish(followChanged([user.id, business.ownerId], businessId));
-  return insertFollow(db, { ...pair, status: mustAsk ? "pending" : "active", now });
+  return insertFollow(db, { ...pair, status: needsApproval ? "pending" : "active", now });
 };
 
 /** Ends a follow or a request, from either side. */

@@ -78,6 +78,15 @@ describe("a card's next free time", () => {
     assert.equal((await card()).nextFreeAt, null);
   });
 
+  test("is null for a client whom the business has blocked", async () => {
+    const { open, card, client } = await newArea(server);
+    const { owner, path } = await open("Alba");
+    await client.put(`${path}/follow`);
+    await owner.put(`${path}/blocks/${client.id}`);
+
+    assert.equal((await card()).nextFreeAt, null);
+  });
+
   test("is null without hours, an active service, or anyone left to give it", async () => {
     const { open, search } = await newArea(server);
     await open("No hours", { weeklyHours: [] });

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { signUp } from "@citrine/dev/kit/people.js";
 import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
+import { joinTeam, removeFromTeam } from "@citrine/dev/kit/team.js";
 
 import { serverForTests } from "../support/server.js";
 
@@ -78,6 +79,23 @@ test("a blocked user loses their follow, and can neither follow nor book until u
 
   await owner.delete(`${path}/blocks/${client.id}`);
   assert.equal((await salon.book(client, "10:00")).status, "confirmed");
+});
+
+test("a blocked client cannot move an existing booking to another time", async () => {
+  const { salon, owner, client, path, at } = await setScene();
+  const { id } = await salon.book(client, "09:00");
+  await owner.put(`${path}/blocks/${client.id}`);
+
+  assert.equal((await client.attempt.post(`/appointments/${id}/reschedule`, { start: at("11:00") })).code, "blocked");
+});
+
+test("a removed team member who was never approved as a follower loses the private showcase", async () => {
+  const salon = await openSalon(server, { business: { isPrivate: true }, team: ["Lucía", "Marco"] });
+  const member = await joinTeam(server, salon, salon.team[1]);
+  await member.put(`${salon.path}/follow`);
+  await removeFromTeam(server, salon, salon.team[1]);
+
+  assert.equal((await member.get(`${salon.path}/posts`)).locked, true);
 });
 
 test("a business cannot learn a stranger's name by blocking them, nor block its own team", async () => {
