@@ -14,6 +14,7 @@ export { default as MapPin } from "./atoms/MapPin/MapPin";
 export { default as Photo } from "./atoms/Photo/Photo";
 export { default as Pill } from "./atoms/Pill/Pill";
 export { default as Row } from "./atoms/Row/Row";
+export { default as SelectionMark } from "./atoms/SelectionMark/SelectionMark";
 export { default as Skeleton } from "./atoms/Skeleton/Skeleton";
 export { default as Text } from "./atoms/Text/Text";
 export { default as TextGrid } from "./atoms/Grid/TextGrid";

@@ -10,7 +10,13 @@ const Card = ({ edge, flush, selected, style, children, ...props }) => {
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame
-      style={[styles.card, !flush && styles.padded, edge && styles.besideEdge, selected && styles.selected, style]}
+      style={[
+        styles.card,
+        !flush && styles.padded,
+        edge && (flush ? styles.flushBesideEdge : styles.besideEdge),
+        selected && styles.selected,
+        style,
+      ]}
       {...props}
     >
       {edge ? <Gradient vertical colors={gradients.edge} style={styles.edge} /> : null}

@@ -16,7 +16,11 @@ const EmptyState = ({ icon, tone, title, message, action }) => (
         {message}
       </Text>
     ) : null}
-    {action ? <Button {...action} /> : null}
+    {action ? (
+      <Column style={styles.action}>
+        <Button {...action} />
+      </Column>
+    ) : null}
   </Column>
 );
 

@@ -15,7 +15,7 @@ const PickerField = ({ label, value, placeholder, icon, disabled, onPress, ...fi
       style={[styles.box, field.error && styles.invalid]}
     >
       {icon ? <Icon name={icon} size={18} color={colors.muted} /> : null}
-      <Text color={value ? colors.body : colors.placeholder} style={styles.value}>
+      <Text color={value ? colors.body : colors.placeholder} lines={2} style={styles.value}>
         {value || placeholder}
       </Text>
       <Icon name="chevron-down" size={16} color={colors.muted} />

@@ -15,7 +15,7 @@ const Segments = ({ options, value, onChange }) => (
           role="tab"
           aria-selected={selected}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, selected && styles.selected]}
+          style={[styles.segment, options.length > 2 && styles.sizedByTitle, selected && styles.selected]}
         >
           <Text
             variant="strong"

@@ -23,7 +23,7 @@ const Sheet = ({ title, onClose, children }) => {
     >
       <View role="dialog" aria-modal aria-label={title} style={[styles.sheet, { paddingBottom: bottom }]}>
         <Row spread style={styles.top}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" lines={2} style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />

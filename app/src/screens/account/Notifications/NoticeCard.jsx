@@ -24,7 +24,7 @@ const NoticeCard = ({ notice }) => {
             {title}
           </Text>
           <Text variant={read ? "muted" : "body"}>{body}</Text>
-          <Row wrap>
+          <Row wrap rowGap={3}>
             {read ? null : <Pill tone="info" icon="ellipse" title={t("notifications.unread")} />}
             <Text variant="small">{capitalise(format.ago(createdAt, now))}</Text>
           </Row>

@@ -22,7 +22,7 @@ const UnpaidVisit = ({ visit, onPay }) => {
   });
 
   return (
-    <Card flush>
+    <Card edge flush>
       <VisitRow visit={visit} />
       <Row style={styles.actions}>
         <Button fill variant="outline" title={t("cash.noCharge.action")} disabled={!isOnline} onPress={waive} />

@@ -1,6 +1,5 @@
-import { Icon, ListRow, Section } from "../../../components";
+import { ListRow, Section, SelectionMark } from "../../../components";
 import { useI18n } from "../../../hooks";
-import { colors } from "../../../theme";
 
 const DATASET_ICONS = { clients: "people-outline", appointments: "calendar-outline", cash: "cash-outline" };
 
@@ -17,9 +16,7 @@ const DatasetPicker = ({ value, onChange }) => {
           title={t(`dataExport.${dataset}.title`)}
           detail={t(`dataExport.${dataset}.detail`)}
           chevron={false}
-          trailing={
-            <Icon name={dataset === value ? "radio-button-on" : "radio-button-off"} size={22} color={colors.primary} />
-          }
+          trailing={<SelectionMark selected={dataset === value} />}
           onPress={() => onChange(dataset)}
         />
       ))}

@@ -10,14 +10,12 @@ const RequestCard = ({ request, onOpen }) => {
   const { t, format, wordClient } = useI18n();
   const { clientName, lines, staffName, price, currency, start, timezone, note } = request;
   return (
-    <Card flush role="group" aria-label={wordClient(request)}>
-      <ListRow
-        leading={<Avatar name={clientName} />}
-        title={wordClient(request)}
-        detail={joinDetails(visitName(lines), staffName, format.money(price, currency))}
-        onPress={onOpen}
-      >
+    <Card edge flush role="group" aria-label={wordClient(request)}>
+      <ListRow leading={<Avatar name={clientName} />} title={wordClient(request)} onPress={onOpen}>
         <Text variant="heading">{format.moment(start, timezone)}</Text>
+        <Text variant="small" lines={3}>
+          {joinDetails(format.money(price, currency), visitName(lines), staffName)}
+        </Text>
         {note ? (
           <Text variant="small" lines={2}>
             {t("agenda.quotedNote", { note })}

@@ -42,7 +42,12 @@ const StoryStrip = ({ stories, onAdd }) => {
       <Text role="heading" aria-level={2} variant="overline">
         {t("showcase.stories")}
       </Text>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.storyStrip}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.storyStrip}
+        contentContainerStyle={styles.storyStripContent}
+      >
         <Touchable onPress={onAdd} style={[styles.storyTile, styles.addStory]}>
           <View style={styles.addStoryIcon}>
             <Icon name="add" size={24} />

@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 import { colors, radii, space } from "../../../theme";
 
 export const styles = StyleSheet.create({
-  storyStrip: { gap: space.gap },
+  storyStrip: { marginHorizontal: -space.card },
+  storyStripContent: { gap: space.gap, paddingHorizontal: space.card },
   storyTile: {
-    width: 96,
+    width: 104,
     height: 132,
     padding: 4,
     alignItems: "center",

@@ -1,10 +1,10 @@
-import { Card, Column, Icon, Row, Text } from "../../../components";
-import { colors, space } from "../../../theme";
+import { Card, Column, Row, SelectionMark, Text } from "../../../components";
+import { space } from "../../../theme";
 import { styles } from "./styles";
 
 /** A service or team member to tick. */
 const ChoiceCard = ({ leading, title, detail, trailing, selected, ...card }) => (
-  <Card edge selected={selected} aria-checked={selected} style={styles.choice} {...card}>
+  <Card edge aria-checked={selected} style={[styles.choice, selected && styles.selectedChoice]} {...card}>
     <Row>
       {leading}
       <Column fill gap={space.hair}>
@@ -12,11 +12,7 @@ const ChoiceCard = ({ leading, title, detail, trailing, selected, ...card }) => 
         {detail ? <Text variant="small">{detail}</Text> : null}
       </Column>
       {trailing}
-      <Icon
-        name={selected ? "checkmark-circle" : "ellipse-outline"}
-        size={26}
-        color={selected ? colors.primary : colors.placeholder}
-      />
+      <SelectionMark selected={selected} />
     </Row>
   </Card>
 );

@@ -9,6 +9,9 @@ import HeaderActions from "./HeaderActions";
 import OpeningPill from "./OpeningPill";
 import ProfileAvatar from "./ProfileAvatar";
 
+// The header of a 320-point phone truncates longer names, so the card repeats them in full.
+const MAX_HEADER_NAME_LENGTH = 22;
+
 const HeaderCard = ({ business, opening, stories }) => {
   const { t, format } = useI18n();
   const { homePoint } = useUser();
@@ -21,7 +24,8 @@ const HeaderCard = ({ business, opening, stories }) => {
       <Row gap={12}>
         <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
-          <Row wrap>
+          {business.name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{business.name}</Text> : null}
+          <Row wrap rowGap={0}>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (
               <Text variant="strong">{t("businessProfile.followers", { count, number: format.number(count) })}</Text>

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { StoryRing, Text, Touchable } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
@@ -26,15 +26,17 @@ const StoryTray = ({ stories }) => {
   );
 
   return (
-    <FlatList
-      horizontal
-      data={groups}
-      keyExtractor={({ businessId }) => businessId}
-      renderItem={renderGroup}
-      showsHorizontalScrollIndicator={false}
-      style={styles.tray}
-      contentContainerStyle={styles.trayContent}
-    />
+    <View style={styles.tray}>
+      <FlatList
+        horizontal
+        data={groups}
+        keyExtractor={({ businessId }) => businessId}
+        renderItem={renderGroup}
+        showsHorizontalScrollIndicator={false}
+        style={styles.trayList}
+        contentContainerStyle={styles.trayContent}
+      />
+    </View>
   );
 };
 

@@ -9,7 +9,8 @@ export const styles = StyleSheet.create({
   listHeader: { marginHorizontal: -LIST_PADDING, marginBottom: LIST_PADDING },
   post: centred(sizes.form),
   tray: { backgroundColor: colors.card },
+  trayList: centred(sizes.form + 2 * space.card),
   trayContent: { paddingHorizontal: space.tight, paddingVertical: space.gap },
   trayItem: { width: 82, alignItems: "center", gap: 4 },
-  trayName: { alignSelf: "stretch", paddingHorizontal: space.hair },
+  trayName: { alignSelf: "stretch", paddingHorizontal: 4 },
 });

@@ -1,9 +1,9 @@
 import { useController } from "react-hook-form";
 
 import { useSignOutMutation } from "../../../api/account";
-import { Button, Column, Icon, IconDisc, PickerField, Screen, Text, Tile } from "../../../components";
+import { Button, Column, IconDisc, PickerField, Screen, SelectionMark, Text, Tile } from "../../../components";
 import { useI18n, useLanguageSwitch } from "../../../hooks";
-import { colors, space } from "../../../theme";
+import { space } from "../../../theme";
 import { styles } from "./styles";
 
 const ROLES = {
@@ -21,7 +21,7 @@ const RoleTile = ({ role, selected, onPress }) => {
         <Text variant="heading">{t(`onboarding.role.${role}.title`)}</Text>
         <Text variant="small">{t(`onboarding.role.${role}.detail`)}</Text>
       </Column>
-      <Icon name={selected ? "checkmark-circle" : "ellipse-outline"} size={24} color={colors.primary} />
+      <SelectionMark selected={selected} />
     </Tile>
   );
 };
