@@ -59,7 +59,7 @@ test("a drag that the system cancels removes its preview and asks nothing", asyn
 
 test("a column heading opens that member's week", async () => {
   await renderAgenda();
-  await fireEventAsync.press(screen.getByLabelText("Week of Lucía"));
+  await fireEventAsync.press(screen.getByLabelText("Lucía’s week"));
   await screen.findByText("14 Jun – 20 Jun");
   await layOutGrid();
   expect(await screen.findByText("Elena")).toBeOnTheScreen();

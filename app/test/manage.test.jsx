@@ -25,7 +25,7 @@ test("on a phone without a map, the details offer the phone's position and never
   await press("Manage");
   await press(/Edit details/);
 
-  expect(await screen.findByText("Use my position")).toBeOnTheScreen();
+  expect(await screen.findByText("Use my location")).toBeOnTheScreen();
   expect(map.View).not.toHaveBeenCalled();
 });
 

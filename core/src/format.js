@@ -14,7 +14,7 @@ const SHARED_PATTERNS = { weekday: "dddd", shortWeekday: "ddd", dayOfMonth: "D",
 const DAY_FIRST = { day: "dddd D MMMM", shortDay: "ddd D MMM", fullDate: "D MMMM YYYY", month: "MMMM YYYY" };
 const PATTERNS = {
   en: DAY_FIRST,
-  fr: { ...DAY_FIRST, day: "dddd Do MMMM", fullDate: "Do MMMM YYYY" },
+  fr: { ...DAY_FIRST, day: "dddd Do MMMM", shortDay: "ddd Do MMM", shortDate: "Do MMM", fullDate: "Do MMMM YYYY" },
   es: { ...DAY_FIRST, day: "dddd D [de] MMMM", fullDate: "D [de] MMMM [de] YYYY", month: "MMMM [de] YYYY" },
 };
 

@@ -12,7 +12,7 @@ test("an owner plans a colleague's next week, then opens one of its days", async
   await salon.book(await signUp(server), "10:00", { staffId: salon.team[1].id });
   const page = await openPhone(salon.owner);
 
-  await tap(page, "Week of Lucía");
+  await tap(page, "Lucía’s week");
   await tap(page, "Choose a team member");
   await radio(page, /Marco/).click();
   await tap(page, "Next week");

@@ -66,7 +66,7 @@ test("a client opens a business at home without a map, leaves half way and switc
   await tap(page, "Continue");
 
   await expect(text(page, "The map isn’t available. If you’re at the business")).toBeVisible();
-  await tap(page, "Use my position");
+  await tap(page, "Use my location");
   await page.getByRole("switch", { name: /^This address is a home/ }).click();
   await tap(page, "Create my business");
   await expect(heading(page, "Your first service")).toBeVisible();

@@ -128,7 +128,7 @@ export const noticeStrings = {
     deletedUser: "Utilisateur supprimé",
     deletedBusiness: "Établissement supprimé",
     theBusiness: "L’établissement",
-    walkIn: "Sans rendez-vous",
+    walkIn: "Client de passage",
     business_booked: { title: "%{business} vous a fixé un rendez-vous", body: "%{service} avec %{staff}, le %{when}." },
     business_confirmed: { title: "Rendez-vous confirmé", body: "%{business} vous attend le %{when} : %{service}." },
     business_moved: {

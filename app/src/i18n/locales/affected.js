@@ -22,7 +22,7 @@ export default {
     keep: "Keep it as it is",
     cancel: "Cancel the booking",
     none: "Nothing left to rearrange",
-    noneHint: "Bookings show here when time off, new hours or a leaver affects them.",
+    noneHint: "Bookings show here when time off, new hours or someone leaving affects them.",
     shareOut: {
       action: "Share out among the team",
       title: "Share these bookings out?",

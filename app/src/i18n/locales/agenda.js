@@ -25,7 +25,7 @@ export default {
     timeOff: "Time off",
     leftTeam: "Has left",
     requests: "Requests",
-    noRequests: "No request is waiting for you",
+    noRequests: "No requests waiting",
     backToAgenda: "Back to the agenda",
     quotedNote: "“%{note}”",
     emptyDay: "Nothing is booked on this day",

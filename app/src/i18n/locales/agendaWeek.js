@@ -1,7 +1,7 @@
 export default {
   en: {
     title: "Week",
-    open: "Week of %{name}",
+    open: "%{name}’s week",
     previous: "Previous week",
     next: "Next week",
     changeMember: "Choose a team member",

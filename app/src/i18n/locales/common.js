@@ -123,7 +123,7 @@ export default {
     nextMonth: "Mois suivant",
     deletedUser: "Utilisateur supprimé",
     deletedBusiness: "Établissement supprimé",
-    walkIn: "Sans rendez-vous",
+    walkIn: "De passage",
     cannotCall: "Cet appareil ne peut pas appeler. Le numéro est le %{phone}.",
     discard: {
       title: "Abandonner les modifications ?",
@@ -142,7 +142,7 @@ export default {
       pending: "En attente",
       confirmed: "Confirmé",
       completed: "Terminé",
-      no_show: "Absence",
+      no_show: "Non honoré",
       cancelled: "Annulé",
     },
   },

@@ -99,6 +99,6 @@ export default {
     publish: "Publier",
     saveDraft: "Enregistrer comme brouillon",
     draftSaved: "Brouillon enregistré",
-    failed: "L’envoi n’a pas abouti. Votre brouillon est dans Vitrine.",
+    failed: "L’envoi n’a pas abouti. Votre brouillon est dans l’onglet Vitrine.",
   },
 };

@@ -43,7 +43,7 @@ export default {
     from: "Du",
     to: "Au",
     formatHint:
-      "Vous obtenez un fichier CSV qui s’ouvre dans Excel. Il contient les données de vos clients, partagez-le avec prudence.",
+      "Vous obtenez un fichier CSV qui s’ouvre dans Excel. Il contient les données de vos clients : partagez-le avec prudence.",
     share: "Partager le fichier",
   },
 };

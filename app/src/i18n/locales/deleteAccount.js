@@ -164,7 +164,8 @@ export default {
     submit: "Supprimer mon compte",
     question: "Supprimer définitivement votre compte ?",
     message: "Vos données seront effacées immédiatement, sans retour possible.",
-    ownerMessage: "Vos données seront effacées immédiatement, ainsi que %{businesses}, sans retour possible.",
+    ownerMessage:
+      "Vos données et celles de votre activité (%{businesses}) seront effacées immédiatement, sans retour possible.",
     yes: "Supprimer",
     no: "Le garder",
     done: "Votre compte a été supprimé",

@@ -13,7 +13,7 @@ export default {
     },
     all: "All",
     freeToday: "Free today",
-    otherDay: "Other day",
+    otherDay: "Another day",
     freeWhen: "When would you like to go?",
     freeAt: "Free %{day} %{time}",
     new: "New",
@@ -63,7 +63,7 @@ export default {
     distance: "Distance maximale",
     location: {
       denied:
-        "Citrine n’a pas accès à votre position. Autorisez-le dans les réglages du téléphone ou saisissez un lieu.",
+        "Citrine n’a pas accès à votre position. Autorisez l’accès dans les réglages du téléphone ou saisissez un lieu.",
       unavailable: "Position introuvable. Vérifiez que la localisation est activée ou saisissez un lieu.",
     },
     all: "Tout",

@@ -111,7 +111,7 @@ export default {
       done: "Has desbloqueado a %{name}",
     },
     blocked: {
-      tab: "Bloqueos",
+      tab: "Bloqueados",
       status: "Cuenta bloqueada",
       empty: "No has bloqueado a nadie",
       emptyHint: "Puedes bloquear a alguien desde tus seguidores o desde su ficha de cliente.",

@@ -35,7 +35,7 @@ export default {
   fr: {
     title: "Abonnements",
     empty: "Vous ne suivez encore personne",
-    status: { none: "Suivre", pending: "Demandé", active: "Suivi" },
+    status: { none: "Suivre", pending: "En attente", active: "Suivi" },
     unfollow: {
       active: { title: "Ne plus suivre %{name} ?", yes: "Ne plus suivre", no: "Continuer à suivre" },
       pending: { title: "Retirer votre demande à %{name} ?", yes: "Retirer", no: "La garder" },

@@ -59,7 +59,7 @@ export default {
     occupancy: { title: "Horas reservadas", hours: "%{booked} de %{working}" },
     clients: { title: "Clientes atendidos", newCount: "Clientes nuevos", returningCount: "Clientes que repiten" },
     noShows: {
-      title: "Ausencias",
+      title: "Plantones",
       share: { one: "%{missed} de %{count} cita", other: "%{missed} de %{count} citas" },
       lost: "%{amount} perdidos",
     },
@@ -104,7 +104,7 @@ export default {
     occupancy: { title: "Heures réservées", hours: "%{booked} sur %{working}" },
     clients: { title: "Clients reçus", newCount: "Nouveaux clients", returningCount: "Clients déjà venus" },
     noShows: {
-      title: "Absences",
+      title: "RDV non honorés",
       share: { one: "%{missed} sur %{count} rendez-vous", other: "%{missed} sur %{count} rendez-vous" },
       lost: "%{amount} perdus",
     },

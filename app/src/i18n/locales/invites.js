@@ -15,7 +15,7 @@ export default {
       title: "Make a new code?",
       message: "The last one will stop working.",
       yes: "New code",
-      no: "Keep the last",
+      no: "Keep it",
     },
     joinTitle: "Join a team",
     joinRowHint: "With an invite code",
@@ -74,7 +74,7 @@ export default {
   },
   fr: {
     invite: "Inviter sur l’appli",
-    inviteHint: "Avec accès à son seul agenda",
+    inviteHint: "Cette personne ne verra que son agenda",
     inviteAgain: "Créer une autre invitation",
     validUntil: "La dernière est valable jusqu’au %{day}, %{time}",
     inviteName: "Inviter %{name}",

@@ -22,7 +22,7 @@ export default {
       type: "Enter a city or postcode",
       problem: {
         denied: "Citrine can’t use your location. Enter a city or postcode instead.",
-        unavailable: "We couldn’t find your position. Enter a city or postcode instead.",
+        unavailable: "We couldn’t find your location. Enter a city or postcode instead.",
       },
     },
   },

@@ -27,7 +27,7 @@ export default {
     searchCountry: "Chercher un autre pays",
     noCountry: "Aucun pays ne porte ce nom",
     search: "Ville ou code postal",
-    startTyping: "Commencez à écrire",
+    startTyping: "Saisissez un lieu",
     noPlace: "Ce lieu est introuvable",
     noPlaceHint: "Vérifiez le pays ou essayez une ville voisine.",
     credit: "Données géographiques : GeoNames et Etalab",

@@ -7,7 +7,7 @@ export default {
     addColleague: "Add a colleague",
     standing: {
       owner: "Owner",
-      joined: "Uses the app",
+      joined: "Uses Citrine",
       invited: "Invited",
       uninvited: "Not invited",
     },
@@ -42,7 +42,7 @@ export default {
     addColleague: "Añadir a alguien",
     standing: {
       owner: "Titular",
-      joined: "Usa la app",
+      joined: "Usa Citrine",
       invited: "Invitación pendiente",
       uninvited: "Sin invitar",
     },
@@ -76,7 +76,7 @@ export default {
     addColleague: "Ajouter quelqu’un",
     standing: {
       owner: "Responsable",
-      joined: "Utilise l’appli",
+      joined: "Utilise Citrine",
       invited: "Invitation en attente",
       uninvited: "Sans invitation",
     },
