@@ -1,27 +1,10 @@
-import { keysOfPhone } from "@citrine/dev/app/phoneKeys.js";
+import { createStorageState } from "@citrine/dev/kit/storageState.js";
 import { startThrowawayServer } from "@citrine/dev/kit/throwawayServer.js";
 import { exportedAppPages } from "@citrine/dev/web/exportApp.js";
 import { expect, test as base } from "@playwright/test";
 
 // The browser logs every refused request, and react-native-modal listens for Android's back button.
 const EXPECTED_IN_CONSOLE = /^Failed to load resource|^WebSocket connection to|^BackHandler is not supported/;
-
-// A notification banner would cover the header's buttons.
-const DEFAULT_HANDSET = { doNotDisturb: true };
-
-const savedOnPhone = async (person, handset) => {
-  const keys = keysOfPhone();
-  const session = person && {
-    [keys.token]: person.token,
-    [keys.stored("session")]: JSON.stringify({ user: await person.get("/me") }),
-  };
-  return Object.entries({ [keys.handset]: JSON.stringify({ ...DEFAULT_HANDSET, ...handset }), ...session }).map(
-    ([name, value]) => ({
-      name,
-      value,
-    }),
-  );
-};
 
 export const test = base.extend({
   /** Options for `startThrowawayServer`. */
@@ -48,8 +31,8 @@ export const test = base.extend({
   openPhone: async ({ browser, server, pageErrors }, provide) => {
     const contexts = [];
     await provide(async (person, { handset = {}, link, ...options } = {}) => {
-      const origins = [{ origin: server.url, localStorage: await savedOnPhone(person, handset) }];
-      const context = await browser.newContext({ storageState: { cookies: [], origins }, ...options });
+      const storageState = await createStorageState(server, person, handset);
+      const context = await browser.newContext({ storageState, ...options });
       contexts.push(context);
       context.on("weberror", (thrown) => pageErrors.push(thrown.error().stack));
       context.on("console", (entry) => {
