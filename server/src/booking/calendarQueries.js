@@ -1,12 +1,14 @@
-import { spans } from "../db/fragments.js";
+import { selectSpans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
 /** When `staff m` is away or their business is closed, between $earliest and $latest. */
-export const MEMBER_TIME_OFF = `(
-  SELECT ${spans("starts_at", "ends_at")} FROM time_off
+export const MEMBER_TIME_OFF = selectSpans(
+  "starts_at",
+  "ends_at",
+  `time_off
   WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
-    AND ends_at > $earliest AND starts_at < $latest
-)`;
+    AND ends_at > $earliest AND starts_at < $latest`,
+);
 
 /** The `staff m` row as the slot engine takes it, between $earliest and $latest, leaving out appointment $movingId. */
 export const MEMBER_CALENDAR = `
@@ -14,12 +16,14 @@ export const MEMBER_CALENDAR = `
     'id', m.id,
     'weeklyHours', m.weekly_hours,
     'timeOff', ${MEMBER_TIME_OFF},
-    'booked', (
-      SELECT ${spans("starts_at", "blocked_until")} FROM appointments
+    'booked', ${selectSpans(
+      "starts_at",
+      "blocked_until",
+      `appointments
       WHERE staff_id = m.id AND status <> 'cancelled' AND id IS DISTINCT FROM $movingId
         AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < $latest
-        AND blocked_until > $earliest
-    )
+        AND blocked_until > $earliest`,
+    )}
   )`;
 
 // Whoever has an appointment may keep it when it moves, even if they no longer offer its services.

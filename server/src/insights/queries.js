@@ -1,5 +1,5 @@
 import { MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
-import { epochMs, spans } from "../db/fragments.js";
+import { epochMs, selectSpans } from "../db/fragments.js";
 import { one } from "../db/statement.js";
 
 const INCOME_IN_PERIOD = `
@@ -29,11 +29,13 @@ const TEAM = `
     'firstBookingAt', (
       SELECT ${epochMs("min(starts_at)")} FROM appointments WHERE staff_id = m.id AND status <> 'cancelled'
     ),
-    'booked', (
-      SELECT ${spans("starts_at", "ends_at")} FROM appointments
+    'booked', ${selectSpans(
+      "starts_at",
+      "ends_at",
+      `appointments
       WHERE staff_id = m.id AND status <> 'cancelled'
-        AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < $latest
-    )
+        AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < $latest`,
+    )}
   ) ORDER BY m.seq), '[]')
   FROM staff m WHERE m.business_id = $businessId`;
 

@@ -1,6 +1,6 @@
 import { MEMBER_CALENDAR } from "../booking/calendarQueries.js";
 import { selectAppointments } from "../booking/queries.js";
-import { spans } from "../db/fragments.js";
+import { selectSpans } from "../db/fragments.js";
 import { many } from "../db/statement.js";
 
 const COMING = `
@@ -8,10 +8,12 @@ const COMING = `
 
 export const findSchedules = many(`
   SELECT m.id, m.user_id, m.weekly_hours, b.timezone,
-    (
-      SELECT ${spans("starts_at", "ends_at")} FROM time_off
-      WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id AND ends_at > $now
-    ) AS time_off
+    ${selectSpans(
+      "starts_at",
+      "ends_at",
+      `time_off
+      WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id AND ends_at > $now`,
+    )} AS time_off
   FROM staff m JOIN businesses b ON b.id = m.business_id
   WHERE m.business_id = $businessId AND m.id = coalesce($staffId, m.id) AND m.removed_at IS NULL`);
 

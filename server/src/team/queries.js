@@ -1,12 +1,10 @@
-import { spans } from "../db/fragments.js";
+import { selectSpans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
 const MEMBER = `
   SELECT m.id, m.business_id, m.user_id, m.name, m.service_ids::text[], m.weekly_hours, u.avatar_id,
     (SELECT expires_at FROM invites WHERE staff_id = m.id) AS invite_expires_at,
-    (
-      SELECT ${spans("starts_at", "ends_at")} FROM time_off WHERE business_id = m.business_id AND staff_id = m.id
-    ) AS time_off
+    ${selectSpans("starts_at", "ends_at", `time_off WHERE business_id = m.business_id AND staff_id = m.id`)} AS time_off
   FROM staff m LEFT JOIN users u ON u.id = m.user_id
   WHERE m.removed_at IS NULL`;
 
