@@ -19,6 +19,7 @@ import { scanner } from "./src/gateways/scanner";
 import { sharing } from "./src/gateways/sharing";
 import { createSplash } from "./src/gateways/splash";
 import { storage } from "./src/gateways/storage";
+import { temporaryFiles } from "./src/gateways/temporaryFiles";
 import { tokenStore } from "./src/gateways/tokenStore";
 import { syncInBackground } from "./src/notifications/syncInBackground";
 
@@ -43,6 +44,7 @@ const gateways = {
   sharing,
   splash: createSplash(),
   storage,
+  temporaryFiles,
   tokenStore,
   WebSocket,
 };

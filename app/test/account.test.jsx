@@ -1,12 +1,12 @@
 import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderApp } from "./support/renderApp";
-import { CLIENT } from "./support/users";
+import { CLIENT, OWNER } from "./support/users";
 
 const pressControl = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const openDeletionDialog = async () => {
-  const { requests } = await renderApp({
+  const { gateways, requests } = await renderApp({
     user: CLIENT,
     answers: { "GET /me/deletion-preview": { upcomingCount: 2, workplaces: [] }, "DELETE /me": "" },
   });
@@ -14,7 +14,7 @@ const openDeletionDialog = async () => {
   await pressControl(/Delete account/);
   // `fireEventAsync` would await the handler, which is pending until the dialog is answered.
   fireEvent.press(await screen.findByRole("button", { name: "Delete my account" }));
-  return { countDeletions: () => requests.mock.calls.filter(([{ method }]) => method === "delete").length };
+  return { gateways, countDeletions: () => requests.mock.calls.filter(([{ method }]) => method === "delete").length };
 };
 
 test("declining the second step deletes nothing", async () => {
@@ -29,6 +29,28 @@ test("accepting the second step deletes the account and says so", async () => {
   await pressControl("Yes, delete");
   expect(await screen.findByText("Your account has been deleted")).toBeOnTheScreen();
   expect(countDeletions()).toBe(1);
+});
+
+test("deletion removes the cached copies of exported and picked files", async () => {
+  const { gateways } = await openDeletionDialog();
+  await pressControl("Yes, delete");
+  await screen.findByText("Your account has been deleted");
+  expect(gateways.temporaryFiles.clear).toHaveBeenCalled();
+});
+
+test("a user who has not finished onboarding can reach deletion", async () => {
+  await renderApp({
+    user: { ...CLIENT, displayName: "" },
+    answers: { "GET /me/deletion-preview": { upcomingCount: 0, workplaces: [] } },
+  });
+  await pressControl("Delete account");
+  expect(await screen.findByRole("button", { name: "Delete my account" })).toBeEnabled();
+});
+
+test("an owner's agenda is fetched for offline reading on the client side too", async () => {
+  const { requests } = await renderApp({ user: { ...OWNER, role: "client" } });
+  await screen.findByRole("tab", { name: "Bookings" });
+  expect(requests.mock.calls.map(([{ url }]) => url)).toContain("/businesses/business-1/agenda");
 });
 
 test("a phone confirmed by code shows on the Account screen", async () => {

@@ -5,6 +5,7 @@ import { reconcileReminders } from "../src/notifications/localReminders";
 import { showNotice } from "../src/notifications/showNotice";
 import { syncInBackground } from "../src/notifications/syncInBackground";
 import { fakeGateways } from "./support/fakeGateways";
+import { fakeServer } from "./support/fakeServer";
 import { CLIENT } from "./support/users";
 
 const REMINDER = {
@@ -73,4 +74,21 @@ test("the background task removes the reminders when the session was revoked", a
   failRequests({ status: 401, data: { error: { code: "signed_out" } } });
   await syncInBackground(gateways);
   expect(await getScheduledIds()).toEqual([]);
+});
+
+test("the background task removes the offline cache when the session was revoked", async () => {
+  await gateways.storage.write("offlineCache", { userId: CLIENT.id });
+  failRequests({ status: 401, data: { error: { code: "signed_out" } } });
+  await syncInBackground(gateways);
+  expect(await gateways.storage.read("offlineCache")).toBeNull();
+});
+
+test("the background task displays nothing when the user signs out during its requests", async () => {
+  fakeServer({
+    "GET /notifications": { items: [NOTICE] },
+    "GET /notifications/unread": { count: 1 },
+    "GET /me/reminders": { items: [] },
+  });
+  await Promise.all([syncInBackground(gateways), gateways.tokenStore.clear()]);
+  expect(gateways.notifier.show).not.toHaveBeenCalled();
 });

@@ -1,13 +1,16 @@
+import { addDays } from "@citrine/core/time";
+
 import { restoreOfflineCache } from "../src/store/offlineCache";
 import { pickOfflineEntries } from "../src/store/offlineEntries";
+
+const NOW = Date.parse("2027-06-10T08:00:00Z");
 
 const buildQuery = (overrides) => ({
   endpointName: "agenda",
   data: { items: [] },
-  fulfilledTimeStamp: 0,
   ...overrides,
 });
-const pickArguments = (queries) => pickOfflineEntries({ ...queries }).map(({ arg }) => arg);
+const pickArguments = (queries) => pickOfflineEntries({ ...queries }, NOW).map(({ arg }) => arg);
 
 test("only Feed, Bookings and Agenda queries are stored", () => {
   const endpointNames = ["agenda", "bookings", "feed", "stories", "clients", "cashDay"];
@@ -22,17 +25,17 @@ test("data survives a connectivity error but not a refusal", () => {
   expect(pickArguments(queries)).toEqual(["unreachable"]);
 });
 
-test("the 20 most recently fetched entries are stored", () => {
-  const indexes = Array.from({ length: 30 }, (_value, index) => index);
-  const queries = indexes.map((index) => buildQuery({ originalArgs: index, fulfilledTimeStamp: index }));
+test("after browsing a month of the agenda, the 20 days nearest to today are stored", () => {
+  const dates = Array.from({ length: 30 }, (_value, index) => addDays("2027-06-10", index));
+  const queries = dates.map((date) => buildQuery({ originalArgs: { date } })).reverse();
 
-  expect(pickArguments(queries)).toEqual(indexes.slice(10).reverse());
+  expect(pickArguments(queries).map(({ date }) => date)).toEqual(dates.slice(0, 20));
 });
 
 test("an infinite query is truncated to two pages", () => {
   const data = { pages: ["first", "second", "third"], pageParams: ["", "a", "b"] };
 
-  const [entry] = pickOfflineEntries({ feed: buildQuery({ endpointName: "feed", data }) });
+  const [entry] = pickOfflineEntries({ feed: buildQuery({ endpointName: "feed", data }) }, NOW);
 
   expect(entry.value).toEqual({ pages: ["first", "second"], pageParams: ["", "a"] });
 });

@@ -41,6 +41,7 @@ const gateways = {
   sharing,
   splash: { hide: doNothing },
   storage,
+  temporaryFiles: { clear: doNothing },
   tokenStore,
   WebSocket,
 };

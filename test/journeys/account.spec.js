@@ -1,6 +1,8 @@
 import { readFile } from "node:fs/promises";
+import { basename } from "node:path";
 
 import { codeOtherThan, lastCodeSentTo, signIn, signUp } from "@citrine/dev/kit/people.js";
+import { uploadPicture } from "@citrine/dev/kit/pictures.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
 import { button, expect, field, heading, tab, tap, test, text } from "../support/journey.js";
@@ -12,10 +14,12 @@ const openAccountScreen = async (page) => {
   await tap(page, /Sign-in and data/);
 };
 
-const downloadData = async (page) => {
-  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, /Download my data/)]);
-  return JSON.parse(await readFile(await file.path()));
+const downloadFile = async (page, rowName) => {
+  const [file] = await Promise.all([page.waitForEvent("download"), tap(page, rowName)]);
+  return readFile(await file.path(), "utf8");
 };
+
+const downloadData = async (page) => JSON.parse(await downloadFile(page, /Download my data/));
 
 const confirmDeletion = async (page) => {
   await tap(page, "Delete my account");
@@ -61,8 +65,9 @@ test("an owner downloads the business's data, deletes it, and its client is told
   await expect(text(clientPage, "Calle del Pez 12")).toHaveCount(0);
 });
 
-test("a client downloads their data", async ({ server, openPhone }) => {
+test("a client downloads their data and photos", async ({ server, openPhone }) => {
   const client = await signUp(server);
+  const pictureUrl = await uploadPicture(client);
   await (await openSalon(server)).book(client, "10:00");
   const page = await openPhone(client);
   await openAccountScreen(page);
@@ -71,6 +76,7 @@ test("a client downloads their data", async ({ server, openPhone }) => {
     profile: { displayName: "Elena Ruiz" },
     bookings: [{ businessName: "Estudio Alba", price: "25.00" }],
   });
+  expect(await downloadFile(page, /Download my photos/)).toContain(basename(pictureUrl));
 });
 
 test("signing out other devices returns them to the sign-in screen", async ({ server, openPhone }) => {

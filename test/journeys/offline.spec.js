@@ -1,19 +1,27 @@
 import { signUp } from "@citrine/dev/kit/people.js";
+import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
+import { createFollower } from "../support/feed.js";
 import { button, expect, tab, tap, test, text } from "../support/journey.js";
 import { blockApi, readOfflineCache, restartOffline } from "../support/offline.js";
 
 const TODAY = "2027-06-10";
 const TOMORROW = "2027-06-11";
 
-test("a client reads a booking after a cold start with the server unreachable", async ({ server, openPhone }) => {
+test("a client reads the feed and a booking after a cold start with the server unreachable", async ({
+  server,
+  openPhone,
+}) => {
   const salon = await openSalon(server);
-  const client = await signUp(server);
+  const post = await publish(salon, { caption: "Soft layers" });
+  const client = await createFollower(server, salon);
   const booking = await salon.book(client, "10:00");
   const page = await openPhone(client);
 
-  await restartOffline(page, [booking.id]);
+  await restartOffline(page, [booking.id, post.id]);
+  await tab(page, "Feed").click();
+  await expect(text(page, "Soft layers")).toBeVisible();
   await tab(page, "Bookings").click();
   await tap(page, /Estudio Alba/);
 

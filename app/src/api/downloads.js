@@ -1,3 +1,4 @@
+import { selectToken } from "../store/session";
 import { api } from "./api";
 import { get } from "./http";
 
@@ -15,7 +16,7 @@ const AS_FILE = {
   },
 };
 
-export const { useShareDownloadMutation } = api.injectEndpoints({
+export const { useShareDownloadMutation, useShareLargeDownloadMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     shareDownload: build.mutation({
       queryFn: async ({ path, params, name }, { extra }, _options, send) => {
@@ -23,6 +24,19 @@ export const { useShareDownloadMutation } = api.injectEndpoints({
         if (error) return { error };
         await extra.gateways.sharing.shareFile({ name, ...data });
         return { data: null };
+      },
+    }),
+    shareLargeDownload: build.mutation({
+      queryFn: async ({ path, name, mimeType }, { extra: { gateways }, getState }) => {
+        const url = `${gateways.config.apiUrl}${path}`;
+        const headers = { Authorization: `Bearer ${selectToken(getState())}` };
+        try {
+          await gateways.sharing.shareRemoteFile({ name, mimeType, url, headers });
+          return { data: null };
+        } catch (error) {
+          if (error.code !== "unreachable") throw error;
+          return { error: { code: error.code } };
+        }
       },
     }),
   }),

@@ -3,10 +3,9 @@ import { addDays } from "@citrine/core/time";
 import { useAgendaQuery } from "../api/agenda";
 import { useBookingsInfiniteQuery } from "../api/appointments";
 import { useFeedInfiniteQuery, useStoriesQuery } from "../api/posts";
-import { useToday, useWorkplace } from "../hooks";
+import { useToday, useUser, useWorkplace } from "../hooks";
 
-const ClientPrefetch = () => {
-  useBookingsInfiniteQuery("upcoming");
+const FeedPrefetch = () => {
   useFeedInfiniteQuery();
   useStoriesQuery();
   return null;
@@ -22,8 +21,18 @@ const AgendaPrefetch = ({ businessId, timezone }) => {
 /** Subscribes to the queries that must be readable offline, so that they stay current even if their tab is never opened. */
 const OfflinePrefetch = () => {
   const workplace = useWorkplace();
-  if (!workplace) return <ClientPrefetch />;
-  return <AgendaPrefetch businessId={workplace.businessId} timezone={workplace.timezone} />;
+  const { workplaces } = useUser();
+  // On every side of the app, since a reconnection evicts the queries that have no subscriber.
+  useBookingsInfiniteQuery("upcoming");
+
+  return (
+    <>
+      {workplace ? null : <FeedPrefetch />}
+      {workplaces.map(({ businessId, timezone }) => (
+        <AgendaPrefetch key={businessId} businessId={businessId} timezone={timezone} />
+      ))}
+    </>
+  );
 };
 
 export default OfflinePrefetch;

@@ -1,6 +1,7 @@
 import axios from "axios";
 
 import { createHttp } from "../api/http";
+import { removeOfflineCache } from "../store/offlineCache";
 import { clearLocalNotifications, reconcileReminders } from "./localReminders";
 import { readLastAlertedAt, showNotice } from "./showNotice";
 
@@ -23,6 +24,8 @@ const syncWithServer = async (gateways, token) => {
     http.get("/notifications/unread", options),
     http.get("/me/reminders", options),
   ]);
+  // The user can open the app and sign out while these requests are in flight.
+  if ((await gateways.tokenStore.read()) !== token) return;
 
   await showMissedNotices(gateways, notices.data.items);
   await gateways.notifier.setBadgeCount(unread.data.count);
@@ -38,6 +41,7 @@ export const syncInBackground = async (gateways) => {
   } catch (error) {
     if (!axios.isAxiosError(error)) throw error;
     // After any other failed request, the local reminders stay until the next run.
-    if (error.response?.data?.error?.code === "signed_out") await clearLocalNotifications(gateways);
+    if (error.response?.data?.error?.code !== "signed_out") return;
+    await Promise.all([clearLocalNotifications(gateways), removeOfflineCache(gateways.storage)]);
   }
 };

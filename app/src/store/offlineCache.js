@@ -9,8 +9,9 @@ const WRITE_DEBOUNCE_MS = 200;
 const selectQueries = (state) => state[api.reducerPath].queries;
 
 /** Mirrors the Feed, Bookings and Agenda responses to storage. `keepSession` clears storage on sign-out. */
-export const persistOfflineCache = ({ listen, gateways: { images, storage } }) => {
+export const persistOfflineCache = ({ listen, gateways: { images, storage, temporaryFiles } }) => {
   listen({ actionCreator: signedOut, effect: () => images.clearCache() });
+  listen({ actionCreator: signedOut, effect: () => temporaryFiles.clear() });
 
   listen({
     predicate: (_action, state, previousState) => selectQueries(state) !== selectQueries(previousState),
@@ -22,7 +23,7 @@ export const persistOfflineCache = ({ listen, gateways: { images, storage } }) =
       const user = selectUser(state);
       if (!user) return;
       const { clock, lastResponseAt } = state.connection;
-      const entries = pickOfflineEntries(selectQueries(state));
+      const entries = pickOfflineEntries(selectQueries(state), Date.now() + clock.offset);
       await storage.write(STORAGE_KEY, { userId: user.id, clock, lastResponseAt, entries });
     },
   });
@@ -35,3 +36,5 @@ export const restoreOfflineCache = async (store, storage, userId) => {
   store.dispatch(connectionRestored({ clock: cache.clock, lastResponseAt: cache.lastResponseAt }));
   store.dispatch(api.util.upsertQueryEntries(cache.entries));
 };
+
+export const removeOfflineCache = (storage) => storage.remove(STORAGE_KEY);

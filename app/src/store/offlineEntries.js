@@ -1,3 +1,5 @@
+import { DAY } from "@citrine/core/time";
+
 const OFFLINE_ENDPOINT_NAMES = ["agenda", "bookings", "feed", "stories", "waitlist"];
 const CONNECTIVITY_ERROR_CODES = ["unreachable", "unavailable"];
 
@@ -17,14 +19,18 @@ const truncatePages = (data) =>
     ? { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) }
     : data;
 
+// Measured from noon UTC of an agenda's date. A list without a date is always current.
+const getDistanceMs = ({ originalArgs }, now) =>
+  originalArgs?.date ? Math.abs(Date.parse(originalArgs.date) + DAY / 2 - now) : 0;
+
 /**
- * Picks the `{endpointName, arg, value}` entries to store from RTK Query's `queries` state, most recently fetched
- * first, within MAX_ENTRY_COUNT and MAX_TOTAL_CHARACTERS.
+ * Picks the `{endpointName, arg, value}` entries to store from RTK Query's `queries` state, nearest to `now` first,
+ * within MAX_ENTRY_COUNT and MAX_TOTAL_CHARACTERS.
  */
-export const pickOfflineEntries = (queries) => {
+export const pickOfflineEntries = (queries, now) => {
   const candidates = Object.values(queries)
     .filter(isStorable)
-    .sort((first, second) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
+    .sort((first, second) => getDistanceMs(first, now) - getDistanceMs(second, now))
     .slice(0, MAX_ENTRY_COUNT);
 
   const entries = [];

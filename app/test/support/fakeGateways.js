@@ -45,9 +45,14 @@ export const fakeGateways = (user) => ({
   network: { onChange: jest.fn(() => () => {}) },
   notifier: createFakeNotifier(),
   scanner: { askForCamera: jest.fn(async () => true), View },
-  sharing: { shareFile: jest.fn(async () => {}), shareLink: jest.fn(async () => {}) },
+  sharing: {
+    shareFile: jest.fn(async () => {}),
+    shareRemoteFile: jest.fn(async () => {}),
+    shareLink: jest.fn(async () => {}),
+  },
   splash: { hide: jest.fn() },
   storage: fakeStorage(user ? { session: { user } } : {}),
+  temporaryFiles: { clear: jest.fn() },
   tokenStore: fakeTokenStore(user && "token"),
   WebSocket,
 });

@@ -7,6 +7,11 @@ export const sharing = {
     Object.assign(document.createElement("a"), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  async shareRemoteFile({ name, mimeType, url, headers }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw Object.assign(new Error(`GET ${url} gave ${response.status}.`), { code: "unreachable" });
+    await sharing.shareFile({ name, mimeType, bytes: await response.blob() });
+  },
   async shareLink(link) {
     window.sharedLinks.push(link);
   },

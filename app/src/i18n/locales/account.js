@@ -31,7 +31,9 @@ export default {
     download: {
       title: "Download my data",
       hint: "Profile, bookings and follows, in one JSON file",
-      ownerHint: "Profile, agenda, clients and cash, in one JSON file. Photos aren’t included.",
+      ownerHint: "Profile, agenda, clients and cash, in one JSON file",
+      photos: "Download my photos",
+      photosHint: "Everything you’ve uploaded, in one ZIP file",
     },
   },
   es: {
@@ -66,7 +68,9 @@ export default {
     download: {
       title: "Descargar mis datos",
       hint: "Perfil, citas y cuentas que sigues, en un archivo JSON",
-      ownerHint: "Perfil, agenda, clientes y caja, en un archivo JSON. No incluye las fotos.",
+      ownerHint: "Perfil, agenda, clientes y caja, en un archivo JSON",
+      photos: "Descargar mis fotos",
+      photosHint: "Todas las que has subido, en un archivo ZIP",
     },
   },
   fr: {
@@ -101,7 +105,9 @@ export default {
     download: {
       title: "Télécharger mes données",
       hint: "Profil, rendez-vous et abonnements, dans un fichier JSON",
-      ownerHint: "Profil, agenda, clients et caisse, dans un fichier JSON. Photos non incluses.",
+      ownerHint: "Profil, agenda, clients et caisse, dans un fichier JSON",
+      photos: "Télécharger mes photos",
+      photosHint: "Toutes celles que vous avez ajoutées, dans un fichier ZIP",
     },
   },
 };

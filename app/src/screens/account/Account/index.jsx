@@ -2,6 +2,7 @@ import { Screen, Section } from "../../../components";
 import { useI18n } from "../../../hooks";
 import ContactSection from "./ContactSection";
 import DownloadDataRow from "./DownloadDataRow";
+import DownloadPhotosRow from "./DownloadPhotosRow";
 import SignOutOthersRow from "./SignOutOthersRow";
 
 const Account = () => {
@@ -14,6 +15,7 @@ const Account = () => {
       </Section>
       <Section title={t("account.data")}>
         <DownloadDataRow />
+        <DownloadPhotosRow />
       </Section>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { Section } from "../../../components";
 import { useI18n, useShareDownload, useToday } from "../../../hooks";
 import DownloadDataRow from "../Account/DownloadDataRow";
+import DownloadPhotosRow from "../Account/DownloadPhotosRow";
 import RequestRow from "../Account/RequestRow";
 
 const ClientListRow = ({ businessId, name }) => {
@@ -22,14 +23,14 @@ const ClientListRow = ({ businessId, name }) => {
 
 const BackupSection = ({ workplaces }) => {
   const { t } = useI18n();
+  const businesses = workplaces.filter(({ isOwner }) => isOwner);
   return (
     <Section title={t("deleteAccount.backup")}>
       <DownloadDataRow />
-      {workplaces
-        .filter(({ isOwner }) => isOwner)
-        .map((business) => (
-          <ClientListRow key={business.businessId} {...business} />
-        ))}
+      {businesses.length > 0 ? <DownloadPhotosRow /> : null}
+      {businesses.map((business) => (
+        <ClientListRow key={business.businessId} {...business} />
+      ))}
     </Section>
   );
 };

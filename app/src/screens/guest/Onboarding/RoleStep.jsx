@@ -29,7 +29,7 @@ const RoleTile = ({ role, selected, onPress }) => {
 const RoleStep = ({ form, navigation, progress }) => {
   const { t } = useI18n();
   const { language, switchLanguage } = useLanguageSwitch();
-  const [signOut, { isLoading: leaving }] = useSignOutMutation();
+  const [signOut, { isLoading: isSigningOut }] = useSignOutMutation();
   const { field } = useController({ control: form.control, name: "role" });
 
   return (
@@ -50,7 +50,10 @@ const RoleStep = ({ form, navigation, progress }) => {
         ))}
       </Column>
       <PickerField label={t("profile.language")} icon="language-outline" value={language} onPress={switchLanguage} />
-      <Button variant="link" title={t("onboarding.role.otherAccount")} busy={leaving} onPress={signOut} />
+      <Column gap={0}>
+        <Button variant="link" title={t("onboarding.role.otherAccount")} busy={isSigningOut} onPress={signOut} />
+        <Button variant="link" title={t("deleteAccount.title")} onPress={() => navigation.navigate("DeleteAccount")} />
+      </Column>
     </Screen>
   );
 };
