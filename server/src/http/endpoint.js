@@ -1,6 +1,5 @@
 import { userOfToken } from "../accounts/sessions.js";
 import { requireAccess } from "../businesses/access.js";
-import { transact } from "../db/transact.js";
 import { readJson, uploadReader } from "./bodies.js";
 import { createOnce } from "./idempotency.js";
 import { networkOf } from "./network.js";
@@ -20,7 +19,7 @@ const run = (route, context, input) => {
   const work = (workContext) => route.handler(workContext, input);
   if (!route.transaction) return work(context);
   const key = route.creates && input.headers["idempotency-key"];
-  return key ? createOnce(context, { route: route.name, key, input }, work) : transact(context, work);
+  return createOnce(context, { route: route.name, key, input }, work);
 };
 
 /** The Express handler for a declared route: who is asking, may they, is it valid, do it, answer. */

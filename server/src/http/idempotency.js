@@ -20,9 +20,10 @@ const deleteRepliesBefore = many(`DELETE FROM saved_replies WHERE created_at < $
 
 /**
  * Runs a create in a transaction that also saves its reply. A repeat cannot commit, at the latest because its key is
- * taken, and gets the saved reply instead. So a first try pays for no look-up.
+ * taken, and gets the saved reply instead. So a first try pays for no look-up. Without a `key` nothing is saved.
  */
 export const createOnce = async (context, { route, key, input }, work) => {
+  if (!key) return transact(context, work);
   if (key.length > LONGEST_KEY) throw invalid({ "Idempotency-Key": `too_long:${LONGEST_KEY}` });
   const requestHash = hash("sha256", JSON.stringify([input.params, input.body]), "base64url");
   const entry = { userId: context.user.id, route, key, requestHash, now: context.now };

@@ -9,8 +9,8 @@ import { uploadImage } from "./uploadImage.js";
 const imageSize = z.object({ size: z.enum(SIZES).default("full") });
 
 export const mediaRoutes = [
-  post("/media", { upload: LIMITS.imageBytes, creates: true, transaction: false }, (context, { file }) =>
-    uploadImage(context, file.buffer),
+  post("/media", { upload: LIMITS.imageBytes, creates: true, transaction: false }, (context, { file, headers }) =>
+    uploadImage(context, file.buffer, headers["idempotency-key"]),
   ),
 
   get("/media/:mediaId.jpg", { access: "public", counted: false, query: imageSize }, async (context, request) => {

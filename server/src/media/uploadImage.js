@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 
 import { LIMITS } from "@citrine/core/limits";
 import { DAY, later } from "@citrine/core/time";
 import sharp from "sharp";
 
-import { transact } from "../db/transact.js";
+import { createOnce } from "../http/idempotency.js";
 import { Problem } from "../http/problem.js";
 import { fileName, removeFiles, SIZES } from "./files.js";
 import { insertMedia } from "./queries.js";
@@ -35,18 +35,27 @@ const renderSizes = async (bytes) => {
   return { full, thumb: await fitTo(full.data, THUMBNAIL_EDGE) };
 };
 
-export const uploadImage = async (context, bytes) => {
-  const { mediaStore, now, user } = context;
+const saveMedia = async (context, { id, width, height }) => {
+  const { db, now, user } = context;
+  await insertMedia(db, { id, ownerId: user.id, width, height, now, checkAt: later(now, KEPT_UNUSED_MS) });
+  return { url: mediaUrl(context, id), width, height };
+};
+
+/** Decodes outside the transaction, so it applies the optional idempotency `key` itself. */
+export const uploadImage = async (context, bytes, key) => {
   const images = await renderSizes(bytes);
-  const { width, height } = images.full.info;
   const id = randomUUID();
+  const request = { route: "POST /media", key, input: { body: hash("sha256", bytes) } };
   try {
-    for (const size of SIZES) await mediaStore.save(fileName(id, size), images[size].data);
-    const media = { id, ownerId: user.id, width, height, now, checkAt: later(now, KEPT_UNUSED_MS) };
-    await transact(context, ({ db }) => insertMedia(db, media));
+    for (const size of SIZES) await context.mediaStore.save(fileName(id, size), images[size].data);
+    const reply = await createOnce(context, request, (transaction) =>
+      saveMedia(transaction, { ...images.full.info, id }),
+    );
+    const isRepeat = reply.url !== mediaUrl(context, id);
+    if (isRepeat) await removeFiles(context, id);
+    return reply;
   } catch (cause) {
     await Promise.allSettled([removeFiles(context, id)]);
     throw cause instanceof Problem ? cause : new Problem("unavailable", { cause });
   }
-  return { url: mediaUrl(context, id), width, height };
 };

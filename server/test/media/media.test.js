@@ -51,6 +51,24 @@ test("an upload that is no usable JPEG is refused with the reason, and leaves no
   assert.deepEqual(readdirSync(server.settings.MEDIA_DIR), fileNamesBefore);
 });
 
+test("an upload that repeats its Idempotency-Key returns the first URL and stores no more files", async () => {
+  const [person, bytes] = await Promise.all([signUp(server), jpegBytes()]);
+  const sendUpload = () => person.post("/media", fileForm(bytes), { "idempotency-key": "photo-1" });
+  const firstReply = await sendUpload();
+  const fileNamesBefore = readdirSync(server.settings.MEDIA_DIR);
+
+  assert.deepEqual(await sendUpload(), firstReply);
+  assert.deepEqual(readdirSync(server.settings.MEDIA_DIR), fileNamesBefore);
+});
+
+test("an Idempotency-Key is refused with another file", async () => {
+  const person = await signUp(server);
+  const headers = { "idempotency-key": "photo-1" };
+  await person.post("/media", fileForm(await jpegBytes(64, 48)), headers);
+
+  assert.equal((await person.attempt.post("/media", fileForm(await jpegBytes(48, 64)), headers)).code, "key_reused");
+});
+
 test("a picture of exactly 5 MB is taken", async () => {
   const bytes = Buffer.concat([await jpegBytes()], LIMITS.imageBytes);
   assert.equal((await (await signUp(server)).attempt.post("/media", fileForm(bytes))).status, 201);
