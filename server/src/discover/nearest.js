@@ -13,7 +13,7 @@ const ringRadii = (fromKm, radiusKm) => [
 export const rankOf = ({ distanceKm, id }) => [distanceKm, id];
 
 /** The `count` nearest businesses that match a search, past the rank `after`. `words` are letters and digits. */
-export const nearest = (db, { lat, lng, radiusKm, category, words, viewerId }, { after = [], count }) => {
+export const findNearestBusinesses = (db, { lat, lng, radiusKm, category, words, viewerId }, { after = [], count }) => {
   const [afterKm, afterId] = after;
   const radii = ringRadii(afterKm ?? 0, radiusKm);
   const covers = radii.map((km) => cellsCovering({ lat, lng }, km).join(" "));

@@ -8,7 +8,7 @@ import { cursorAt, pageOf, readCursor } from "../http/paging.js";
 import { wordsOf } from "../places/keys.js";
 import { thoseFreeOn, withFreeTimes } from "./freeTimes.js";
 import { withMatchedServices } from "./matchServices.js";
-import { nearest, rankOf } from "./nearest.js";
+import { findNearestBusinesses, rankOf } from "./nearest.js";
 
 const CURSOR = z.tuple([z.number().min(0), id]);
 
@@ -26,7 +26,10 @@ const presentCard = (context, row) => ({
 const pageOfRows = (rows, limit) => pageOf(rows, { limit, keyOf: rankOf, present: (row) => row });
 
 const nearestPage = async (context, { after, limit, ...search }) => {
-  const { items, nextCursor } = pageOfRows(await nearest(context.db, search, { after, count: limit + 1 }), limit);
+  const { items, nextCursor } = pageOfRows(
+    await findNearestBusinesses(context.db, search, { after, count: limit + 1 }),
+    limit,
+  );
   const matched = await withMatchedServices(context.db, items, search.words);
   return { items: await withFreeTimes(context, matched), nextCursor };
 };
@@ -36,7 +39,7 @@ const freePage = async (context, { after: pageStart, limit, freeOn, ...search })
   const free = [];
   let after = pageStart;
   for (const count of [2 * limit, LIMITS.calendarsPerSearch - 2 * limit]) {
-    const tried = await nearest(context.db, search, { after, count });
+    const tried = await findNearestBusinesses(context.db, search, { after, count });
     free.push(...(await thoseFreeOn(context, await withMatchedServices(context.db, tried, search.words), freeOn)));
     if (free.length > limit || tried.length < count) return pageOfRows(free, limit);
     after = rankOf(tried.at(-1));

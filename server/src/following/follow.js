@@ -7,7 +7,7 @@ export const refuseBlocked = async ({ db, user }, businessId) => {
   if (await findBlock(db, { userId: user.id, businessId })) throw new Problem("blocked");
 };
 
-export const follow = async (context, businessId) => {
+export const followBusiness = async (context, businessId) => {
   const { db, now, user } = context;
   const business = await lockFollowed(db, { businessId });
   found(business?.listed);

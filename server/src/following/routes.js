@@ -3,7 +3,7 @@ import { followerSearch, pageSearch } from "@citrine/core/schemas/showcase";
 import { del, get, put } from "../http/route.js";
 import { approveFollower } from "./approve.js";
 import { block, unblock } from "./block.js";
-import { endFollow, follow } from "./follow.js";
+import { endFollow, followBusiness } from "./follow.js";
 import { listBlocked, listFollowed, listFollowers, listMuted } from "./lists.js";
 import { mute, unmute } from "./mute.js";
 
@@ -19,7 +19,7 @@ const onPerson =
 
 export const followingRoutes = [
   get("/me/follows", { query: pageSearch }, (context, { query }) => listFollowed(context, query)),
-  put("/businesses/:businessId/follow", {}, onBusiness(follow)),
+  put("/businesses/:businessId/follow", {}, onBusiness(followBusiness)),
   del("/businesses/:businessId/follow", {}, (context, { params }) =>
     endFollow(context, params.businessId, context.user.id),
   ),

@@ -10,15 +10,15 @@ import { serverForTests } from "../support/server.js";
 
 const server = await serverForTests();
 
-const setScene = async (business) => {
+const createFixture = async (business) => {
   const [salon, client] = await Promise.all([openSalon(server, { business }), signUp(server)]);
   const followerCount = async () => (await salon.owner.get(salon.path)).followerCount;
   return { ...salon, salon, client, followerCount, follow: `${salon.path}/follow` };
 };
-const noticeTypesOf = async (person) => (await person.get("/notifications")).items.map(({ type }) => type);
+const listNoticeTypes = async (person) => (await person.get("/notifications")).items.map(({ type }) => type);
 
 test("following and unfollowing count once, however often they are sent", async () => {
-  const { client, follow, followerCount, path } = await setScene();
+  const { client, follow, followerCount, path } = await createFixture();
 
   const follows = await Promise.all([1, 2, 3].map(() => client.put(follow)));
   assert.deepEqual(
@@ -34,41 +34,41 @@ test("following and unfollowing count once, however often they are sent", async 
 });
 
 test("a private business gets a request, and its approval tells the follower once", async () => {
-  const { owner, client, follow, followerCount, path } = await setScene({ isPrivate: true });
+  const { owner, client, follow, followerCount, path } = await createFixture({ isPrivate: true });
 
   assert.equal((await client.put(follow)).status, "pending");
-  assert.deepEqual(await noticeTypesOf(owner), ["follow_request"]);
+  assert.deepEqual(await listNoticeTypes(owner), ["follow_request"]);
   assert.deepEqual([await followerCount(), (await owner.get(path)).followRequestCount], [0, 1]);
   assert.equal((await owner.get(`${path}/followers?status=pending`)).items[0].name, "Elena Ruiz");
 
   await Promise.all([1, 2].map(() => owner.put(`${path}/followers/${client.id}`)));
-  assert.deepEqual(await noticeTypesOf(client), ["follow_accepted"]);
+  assert.deepEqual(await listNoticeTypes(client), ["follow_accepted"]);
   assert.equal(await followerCount(), 1);
   assert.deepEqual((await owner.get(`${path}/followers?status=pending`)).items, []);
 });
 
 test("a request that is withdrawn leaves no notice, and cannot be approved", async () => {
-  const { owner, client, follow, path } = await setScene({ isPrivate: true });
+  const { owner, client, follow, path } = await createFixture({ isPrivate: true });
   await client.put(follow);
   await client.delete(follow);
 
-  assert.deepEqual(await noticeTypesOf(owner), []);
+  assert.deepEqual(await listNoticeTypes(owner), []);
   assert.equal((await owner.attempt.put(`${path}/followers/${client.id}`)).status, 404);
 });
 
 test("going public accepts every request, also those sent at that moment", async () => {
-  const { owner, client, follow, followerCount, path } = await setScene({ isPrivate: true });
+  const { owner, client, follow, followerCount, path } = await createFixture({ isPrivate: true });
   const others = await Promise.all([1, 2, 3, 4].map(() => signUp(server)));
   await client.put(follow);
 
   await Promise.all([...others.map((other) => other.put(follow)), owner.patch(path, { isPrivate: false })]);
 
   assert.equal(await followerCount(), 5);
-  assert.deepEqual(await noticeTypesOf(client), ["follow_accepted"]);
+  assert.deepEqual(await listNoticeTypes(client), ["follow_accepted"]);
 });
 
 test("a blocked user loses their follow, and can neither follow nor book until unblocked", async () => {
-  const { salon, owner, client, follow, followerCount, path, request } = await setScene();
+  const { salon, owner, client, follow, followerCount, path, request } = await createFixture();
   await client.put(follow);
   await owner.put(`${path}/blocks/${client.id}`);
 
@@ -82,7 +82,7 @@ test("a blocked user loses their follow, and can neither follow nor book until u
 });
 
 test("a blocked client cannot move an existing booking to another time", async () => {
-  const { salon, owner, client, path, at } = await setScene();
+  const { salon, owner, client, path, at } = await createFixture();
   const { id } = await salon.book(client, "09:00");
   await owner.put(`${path}/blocks/${client.id}`);
 
@@ -99,7 +99,7 @@ test("a removed team member who was never approved as a follower loses the priva
 });
 
 test("a business cannot learn a stranger's name by blocking them, nor block its own team", async () => {
-  const { owner, client, follow, path } = await setScene();
+  const { owner, client, follow, path } = await createFixture();
   await owner.put(follow);
 
   assert.equal((await owner.attempt.put(`${path}/blocks/${client.id}`)).status, 404);
@@ -107,7 +107,7 @@ test("a business cannot learn a stranger's name by blocking them, nor block its 
 });
 
 test("of a muted business's post, story and cancellation, only the cancellation arrives", async () => {
-  const { salon, owner, client, follow, path } = await setScene();
+  const { salon, owner, client, follow, path } = await createFixture();
   const booking = await salon.book(client, "10:00");
   await client.put(follow);
   await client.put(`${path}/mute`);
@@ -117,7 +117,7 @@ test("of a muted business's post, story and cancellation, only the cancellation 
   await owner.post(`/appointments/${booking.id}/status`, { status: "cancelled" });
   await server.settle();
 
-  assert.deepEqual(await noticeTypesOf(client), ["booking_change"]);
+  assert.deepEqual(await listNoticeTypes(client), ["booking_change"]);
   assert.deepEqual([(await client.get("/feed")).items, (await client.get("/stories")).items], [[], []]);
   const { followStatus, muted } = await client.get(path);
   assert.deepEqual([followStatus, muted, (await client.get("/me/mutes")).items.length], ["active", true, 1]);
@@ -127,7 +127,7 @@ test("of a muted business's post, story and cancellation, only the cancellation 
 });
 
 test("going private hides earlier posts from everyone but the current followers", async () => {
-  const { salon, owner, path, client: follower, follow } = await setScene();
+  const { salon, owner, path, client: follower, follow } = await createFixture();
   const nonFollower = await signUp(server);
   await Promise.all([publish(salon), follower.put(follow)]);
   await owner.patch(path, { isPrivate: true });
@@ -137,7 +137,7 @@ test("going private hides earlier posts from everyone but the current followers"
 });
 
 test("a client record is marked as blocked only at the business that blocked its account", async () => {
-  const { salon, client } = await setScene();
+  const { salon, client } = await createFixture();
   const otherSalon = await openSalon(server);
   await salon.book(client, "09:00");
   await otherSalon.book(client, "11:00");

@@ -65,9 +65,9 @@ test("another business's service or team member is not found", async () => {
 });
 
 test("a blocked client is refused", async () => {
-  const scene = await createFullDay(server);
-  await blockClient(scene);
-  assert.equal(outcome(await scene.attemptJoin()), "403 blocked");
+  const fixture = await createFullDay(server);
+  await blockClient(fixture);
+  assert.equal(outcome(await fixture.attemptJoin()), "403 blocked");
 });
 
 test("a client holds at most 20 entries", async () => {
@@ -89,10 +89,10 @@ test("an entry lapses at midnight in the business's time zone", async () => {
 });
 
 test("a booking on another day keeps the entry", async () => {
-  const scene = await createFullDay(server);
-  const entry = await scene.joinWaitlist();
-  await bookWednesday(scene);
-  assert.deepEqual(await listEntries(scene.client), [entry]);
+  const fixture = await createFullDay(server);
+  const entry = await fixture.joinWaitlist();
+  await bookWednesday(fixture);
+  assert.deepEqual(await listEntries(fixture.client), [entry]);
 });
 
 const REMOVALS = {
@@ -100,23 +100,23 @@ const REMOVALS = {
   "the client is blocked": blockClient,
   "the client reports the business": ({ client, salon }) => reportBusiness(client, salon.business),
   "the service is archived": ({ salon }) => salon.owner.patch(`/services/${salon.service.id}`, { active: false }),
-  "the visit is booked on that day": async (scene) => {
-    const { clientRecordId } = await bookWednesday(scene);
-    await scene.salon.bookManually("10:00", { clientRecordId });
+  "the visit is booked on that day": async (fixture) => {
+    const { clientRecordId } = await bookWednesday(fixture);
+    await fixture.salon.bookManually("10:00", { clientRecordId });
   },
-  "the visit is moved to that day": async (scene) =>
-    move(scene.salon.owner, await bookWednesday(scene), { start: scene.salon.at("10:00") }),
+  "the visit is moved to that day": async (fixture) =>
+    move(fixture.salon.owner, await bookWednesday(fixture), { start: fixture.salon.at("10:00") }),
 };
 
 for (const [reason, removeEntry] of Object.entries(REMOVALS)) {
   test(`an entry is removed without a notice when ${reason}`, async () => {
-    const scene = await createFullDay(server);
-    await removeEntry({ ...scene, entry: await scene.joinWaitlist() });
-    assert.deepEqual(await listEntries(scene.client), []);
+    const fixture = await createFullDay(server);
+    await removeEntry({ ...fixture, entry: await fixture.joinWaitlist() });
+    assert.deepEqual(await listEntries(fixture.client), []);
 
-    await setStatus(scene.salon.owner, scene.booking, "cancelled");
+    await setStatus(fixture.salon.owner, fixture.booking, "cancelled");
     await server.settle();
-    assert.deepEqual(await listNoticesOfType(scene.client, "slot_freed"), []);
+    assert.deepEqual(await listNoticesOfType(fixture.client, "slot_freed"), []);
   });
 }
 

@@ -43,12 +43,12 @@ const FREEING_CHANGES = {
 
 for (const [change, applyChange] of Object.entries(FREEING_CHANGES)) {
   test(`a time freed by ${change} sends a notice`, async () => {
-    const scene = await createFullDay(server, { weeklyHours: everyDay("09:00", "10:30") });
-    await scene.joinWaitlist();
-    assert.equal(await countNotices(scene.client), 0);
+    const fixture = await createFullDay(server, { weeklyHours: everyDay("09:00", "10:30") });
+    await fixture.joinWaitlist();
+    assert.equal(await countNotices(fixture.client), 0);
 
-    await applyChange(scene);
-    assert.equal(await countNotices(scene.client), 1);
+    await applyChange(fixture);
+    assert.equal(await countNotices(fixture.client), 1);
   });
 }
 
@@ -65,11 +65,11 @@ test("a time freed by removed time off sends a notice", async () => {
 });
 
 test("the notice is pushed without a sweep, and targets the picker on that service, member and date", async () => {
-  const scene = await createFullDay(server, { client: { locale: "fr" } });
-  const { business, service, team } = scene.salon;
-  await scene.joinWaitlist({ staffId: team[0].id });
-  const socket = await listenAs(server, scene.client);
-  await cancelBooking(scene);
+  const fixture = await createFullDay(server, { client: { locale: "fr" } });
+  const { business, service, team } = fixture.salon;
+  await fixture.joinWaitlist({ staffId: team[0].id });
+  const socket = await listenAs(server, fixture.client);
+  await cancelBooking(fixture);
 
   const { type, title, body, targetPath } = await socket.next("notification");
   assert.deepEqual(
@@ -84,76 +84,76 @@ test("the notice is pushed without a sweep, and targets the picker on that servi
 });
 
 test("the notice is copied by e-mail", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist();
-  await cancelBooking(scene);
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist();
+  await cancelBooking(fixture);
   await server.settle();
-  assert.equal(server.outbox.sentTo(scene.client.identifier)[0].subject, "A time opened up at Estudio Alba");
+  assert.equal(server.outbox.sentTo(fixture.client.identifier)[0].subject, "A time opened up at Estudio Alba");
 });
 
 test("everyone waiting is told, and only one can book the time", async () => {
-  const scene = await createFullDay(server);
-  const clients = [scene.client, await signUp(server), await signUp(server)];
-  for (const client of clients) await scene.joinWaitlist({}, client);
-  await cancelBooking(scene);
+  const fixture = await createFullDay(server);
+  const clients = [fixture.client, await signUp(server), await signUp(server)];
+  for (const client of clients) await fixture.joinWaitlist({}, client);
+  await cancelBooking(fixture);
 
   assert.deepEqual(await Promise.all(clients.map(countNotices)), [1, 1, 1]);
-  const bookFreedTime = (index) => clients[index].attempt.post("/appointments", scene.salon.request("09:00"));
+  const bookFreedTime = (index) => clients[index].attempt.post("/appointments", fixture.salon.request("09:00"));
   assert.deepEqual(await outcomesOf(3, bookFreedTime), { 201: 1, "409 slot_taken": 2 });
 });
 
 test("an entry yields one notice however many times are freed", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist();
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist();
   await Promise.all(
-    ["a cancellation", "longer hours", "a new team member"].map((name) => FREEING_CHANGES[name](scene)),
+    ["a cancellation", "longer hours", "a new team member"].map((name) => FREEING_CHANGES[name](fixture)),
   );
 
-  assert.equal(await countNotices(scene.client), 1);
-  assert.deepEqual(await listEntries(scene.client), []);
+  assert.equal(await countNotices(fixture.client), 1);
+  assert.deepEqual(await listEntries(fixture.client), []);
 });
 
 test("a client who missed the time can join again and is told again", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist();
-  await cancelBooking(scene);
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist();
+  await cancelBooking(fixture);
   await server.settle();
 
-  const booking = await scene.salon.bookManually("09:00");
-  await scene.joinWaitlist();
-  await cancelBooking({ ...scene, booking });
-  assert.equal(await countNotices(scene.client), 2);
+  const booking = await fixture.salon.bookManually("09:00");
+  await fixture.joinWaitlist();
+  await cancelBooking({ ...fixture, booking });
+  assert.equal(await countNotices(fixture.client), 2);
 });
 
 test("a freed time that is too short for all the services sends no notice", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist({ extraServiceIds: [(await addService(scene.salon)).id] });
-  await cancelBooking(scene);
-  assert.equal(await countNotices(scene.client), 0);
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist({ extraServiceIds: [(await addService(fixture.salon)).id] });
+  await cancelBooking(fixture);
+  assert.equal(await countNotices(fixture.client), 0);
 });
 
 test("a freed time without room for the clean-up sends no notice", async () => {
-  const scene = await createFullDay(server);
-  await scene.salon.bookManually("10:00");
-  await updateService(scene.salon, { bufferMin: 10 });
-  await scene.joinWaitlist();
-  await cancelBooking(scene);
-  assert.equal(await countNotices(scene.client), 0);
+  const fixture = await createFullDay(server);
+  await fixture.salon.bookManually("10:00");
+  await updateService(fixture.salon, { bufferMin: 10 });
+  await fixture.joinWaitlist();
+  await cancelBooking(fixture);
+  assert.equal(await countNotices(fixture.client), 0);
 });
 
 test("a time freed with another team member sends no notice", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist({ staffId: scene.salon.team[0].id });
-  await FREEING_CHANGES["a new team member"](scene);
-  assert.equal(await countNotices(scene.client), 0);
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist({ staffId: fixture.salon.team[0].id });
+  await FREEING_CHANGES["a new team member"](fixture);
+  assert.equal(await countNotices(fixture.client), 0);
 });
 
 test("a freed time that has already passed sends no notice", async () => {
-  const scene = await createFullDay(server);
-  await scene.joinWaitlist();
-  server.clock.set(scene.salon.at("09:05"));
-  await cancelBooking(scene);
-  assert.equal(await countNotices(scene.client), 0);
+  const fixture = await createFullDay(server);
+  await fixture.joinWaitlist();
+  server.clock.set(fixture.salon.at("09:05"));
+  await cancelBooking(fixture);
+  assert.equal(await countNotices(fixture.client), 0);
 });
 
 test("a cancellation that commits just after the client joined is found by the delayed check", async () => {
