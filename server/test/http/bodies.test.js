@@ -72,3 +72,9 @@ test("a reply tells the server's time and stays out of caches", async () => {
   assert.equal(headers.get("server-time"), START_OF_TESTS);
   assert.equal(headers.get("cache-control"), "no-store");
 });
+
+test("a field nested 50,000 levels deep gets a 400 that names it", async () => {
+  const { fields } = await sendRaw(`{"homePoint": ${"[".repeat(50_000)}${"]".repeat(50_000)}}`);
+
+  assert.deepEqual(Object.keys(fields), ["homePoint"]);
+});

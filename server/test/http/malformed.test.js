@@ -9,6 +9,7 @@ import { routes } from "../../src/features.js";
 import { call, rows } from "../access/requests.js";
 import { setScene } from "../access/scene.js";
 import { serverForTests } from "../support/server.js";
+import { generateBadRequests } from "./generatedInput.js";
 
 const server = await serverForTests({ settings: { RATE_LIMIT_PER_MINUTE: 100_000 } });
 const readOnlyScene = await setScene(server);
@@ -44,8 +45,8 @@ const withField = (fields, name, value) => {
   return fileForm(file, file.name, { ...others, [name]: value });
 };
 
-/** Spoils one field at a time of the valid request in the route's access row. */
-const spoilEachField = async (route, fields) => {
+/** Sends the valid request of the route's access row, with one of `fields` or one path parameter replaced at a time. */
+const sendMalformedRequests = async (route, fields) => {
   const { allowed, prepare, alone } = rows.find((row) => row.route === route.name && row.allowed.length > 0);
   const scene = alone ? await setScene(server) : readOnlyScene;
   const who = allowed.at(-1);
@@ -65,12 +66,16 @@ const spoilEachField = async (route, fields) => {
       assert.ok(status < 500, `${field.join(".")} = ${JSON.stringify(value).slice(0, 40)} gave ${status}`);
     }
   }
+  for (const request of generateBadRequests(route.path, valid ?? {})) {
+    const { status } = await call(scene, who, route.name, request);
+    assert.ok(status < 500, `${JSON.stringify(request).slice(0, 300)} gave ${status}`);
+  }
 };
 
 describe("a malformed field gets a 400 that names it, and an awkward one never a 500", { concurrency: 4 }, () => {
   for (const route of routes) {
     const schemas = CHECKED_LATER[route.name] ?? route;
     const fields = ["query", "body"].flatMap((part) => fieldsOf(schemas[part]).map((name) => [part, name]));
-    if (fields.length > 0) test(route.name, () => spoilEachField(route, fields));
+    if (fields.length > 0 || route.path.includes(":")) test(route.name, () => sendMalformedRequests(route, fields));
   }
 });
