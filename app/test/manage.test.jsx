@@ -12,6 +12,7 @@ const answers = {
     address: "Calle del Pez 12",
     phone: "+34910000000",
     point: { lat: 40.4168, lng: -3.7038 },
+    followerCount: 0,
   },
   [`${PATH}/services`]: { items: [] },
   [`${PATH}/staff`]: { items: [{ id: "staff-1", name: "Lucía", weeklyHours: [] }] },
