@@ -40,5 +40,5 @@ export const refuseGarbledHeadings = (headings) => {
   }
 };
 
-export const looksDamaged = (name) =>
+export const isSuspiciousName = (name) =>
   [INVALID_TEXT, INVALID_NAME, SUSPICIOUS_NAME].some((pattern) => pattern.test(name));

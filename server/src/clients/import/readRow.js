@@ -2,7 +2,7 @@ import { normaliseEmail, normalisePhone } from "@citrine/core/contact";
 import { LIMITS } from "@citrine/core/limits";
 
 import { fold } from "../../db/fold.js";
-import { looksDamaged } from "./garbled.js";
+import { isSuspiciousName } from "./garbled.js";
 
 const NOTHING = /^(?:[-–—.?]+|#?n\/?[ad]|null|none|0)$/i;
 const ONLY_STROKES = /^[-–—._=*`~#]+$/;
@@ -67,7 +67,7 @@ export const readRow = (valuesOf, country) => {
     [...valuesOf("name"), ...valuesOf("lastName")].filter((cell) => !ONLY_STROKES.test(cell)).join(" "),
   );
   const name = within(LIMITS.nameLength, "name_shortened", wholeName.replace(/\s+/g, " ").trim());
-  if (looksDamaged(name)) problems.push({ code: "odd_name", value: name });
+  if (isSuspiciousName(name)) problems.push({ code: "odd_name", value: name });
 
   const client = {
     name,
