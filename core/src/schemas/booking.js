@@ -3,7 +3,7 @@ import * as z from "zod";
 import { MOST_STARS, STATUSES } from "../appointments.js";
 import { LIMITS } from "../limits.js";
 import { dayNumberOf, MINUTES_PER_DAY } from "../time.js";
-import { commaList, date, id, instant, numeric, page, paragraph } from "./fields.js";
+import { acceptNullAsEmpty, commaList, date, id, instant, numeric, page, paragraph } from "./fields.js";
 import { PHOTOS_PER_KIND } from "./showcase.js";
 
 const LONGEST_RANGE_DAYS = 92;
@@ -12,7 +12,7 @@ const extraServiceIds = z
   .array(id)
   .max(LIMITS.servicesPerVisit - 1)
   .default([]);
-const note = paragraph(LIMITS.noteLength).default("");
+const note = acceptNullAsEmpty(paragraph(LIMITS.noteLength)).default("");
 const durationMin = numeric(z.int().min(5).max(MINUTES_PER_DAY).multipleOf(5).optional());
 
 const visitSearch = { serviceId: id, extraServiceIds: commaList(extraServiceIds), moving: id.optional() };

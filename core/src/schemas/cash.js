@@ -3,7 +3,7 @@ import * as z from "zod";
 import { ENTRY_TYPES, PAYMENT_METHODS } from "../cash.js";
 import { LIMITS } from "../limits.js";
 import { toCents } from "../money.js";
-import { amount, date, id, line, page, requiredLine } from "./fields.js";
+import { acceptNullAsEmpty, amount, date, id, line, page, requiredLine } from "./fields.js";
 
 const isBlank = (typed) => typeof typed === "string" && typed.trim() === "";
 const optionalAmount = z.preprocess((typed) => (isBlank(typed) ? null : typed), amount.nullish());
@@ -12,7 +12,7 @@ export const newCashEntry = z.object({
   type: z.enum(ENTRY_TYPES),
   amount: amount.refine((value) => toCents(value) > 0, "zero_amount"),
   method: z.enum(PAYMENT_METHODS),
-  description: line(LIMITS.noteLength).default(""),
+  description: acceptNullAsEmpty(line(LIMITS.noteLength)).default(""),
   appointmentId: id.nullish(),
   // What the sender saw as paid for that appointment. It tells a second part from the same payment entered twice.
   paidBefore: optionalAmount,

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { normalisePhone } from "../contact.js";
 import { LIMITS } from "../limits.js";
-import { commaList, id, line, name, optionalEmail, page, paragraph, refuse } from "./fields.js";
+import { acceptNullAsEmpty, commaList, id, line, name, optionalEmail, page, paragraph, refuse } from "./fields.js";
 
 const typedPhone = line(40).nullable();
 
@@ -10,7 +10,7 @@ export const newClient = z.object({
   name,
   phone: typedPhone.optional(),
   email: optionalEmail.optional(),
-  notes: paragraph(LIMITS.clientNotesLength).optional(),
+  notes: acceptNullAsEmpty(paragraph(LIMITS.clientNotesLength)).optional(),
 });
 
 export const clientChange = newClient.partial();

@@ -42,10 +42,13 @@ export const line = (most) => boundedText(most, (value) => value.replace(/\s+/g,
 export const requiredLine = (most) => line(most).refine(Boolean, "required");
 export const name = requiredLine(LIMITS.nameLength);
 
-/** A number, or a string of one, as query strings and text fields give it. */
+/** Parses null as "" for a text `schema`, since many JSON encoders send null for an unset optional field. */
+export const acceptNullAsEmpty = (schema) => z.preprocess((value) => (value === null ? "" : value), schema);
+
+/** A number, or a string of one, as query strings and text fields give it. Null and "" parse as undefined. */
 export const numeric = (schema) =>
   z.preprocess((value) => {
-    if (typeof value !== "string") return value;
+    if (typeof value !== "string") return value ?? undefined;
     return value.trim() === "" ? undefined : Number(value.replace(",", "."));
   }, schema);
 

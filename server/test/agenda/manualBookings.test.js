@@ -110,3 +110,9 @@ test("a booking takes only the business's own services, clients and present team
   assert.deepEqual(await faultsOf(salon, "10:00", { staffId: salon.team[1].id }), { staffId: "invalid" });
   assert.equal((await tryBooking(salon, "10:00", { serviceId: rival.service.id })).status, 404);
 });
+
+test("null optional fields take their defaults", async () => {
+  const salon = await openSalon(server);
+  const { end, note } = await salon.bookManually("10:00", { clientRecordId: null, durationMin: null, note: null });
+  assert.deepEqual([end, note], [salon.at("11:00"), ""]);
+});

@@ -126,3 +126,8 @@ test("the owner's other phones hear of each change", async (context) => {
     assert.deepEqual(await socket.next("cash_changed"), { businessId: salon.business.id });
   }
 });
+
+test("a null description is saved as empty", async () => {
+  const book = await newBook();
+  assert.equal((await book.add({ description: null })).description, "");
+});

@@ -48,3 +48,10 @@ test("a faulty field is named, and nothing is saved", async () => {
   assert.deepEqual(await faults({ name: "Noa", notes: "x".repeat(5001) }), { notes: "too_long:5000" });
   assert.deepEqual(await salon.names(), []);
 });
+
+test("null clears the notes, as it does the phone", async () => {
+  const salon = await openSalonWithList(server);
+  const { id } = await salon.add("Ana", { phone: "612345678", notes: "Tint 6.1" });
+  const { phone, notes } = await salon.owner.patch(`/clients/${id}`, { phone: null, notes: null });
+  assert.deepEqual([phone, notes], [null, ""]);
+});
