@@ -3,7 +3,7 @@ import { requireAccess } from "../businesses/access.js";
 import { readJson, uploadReader } from "./bodies.js";
 import { createOnce } from "./idempotency.js";
 import { networkOf } from "./network.js";
-import { parseId, parseInput, Problem } from "./problem.js";
+import { parseId, parseIgnoringBlanks, parseInput, Problem } from "./problem.js";
 
 const bearerToken = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1];
 
@@ -14,6 +14,10 @@ const readParams = (route, request) => {
   }
   return route.params ? { ...params, ...parseInput(route.params, params) } : params;
 };
+
+// In a PATCH, null asks to clear the field, so ignoring it would report a change that was not made.
+const parseBody = (route, body) =>
+  route.method === "PATCH" ? parseInput(route.body, body) : parseIgnoringBlanks(route.body, body, null);
 
 const run = (route, context, input) => {
   const work = (workContext) => route.handler(workContext, input);
@@ -43,8 +47,8 @@ export const endpoint = (route, newContext, countRequest) => {
     if (readBody) await readBody(request, response);
     const reply = await run(route, context, {
       params,
-      query: route.query && parseInput(route.query, request.query),
-      body: route.body && parseInput(route.body, request.body ?? {}),
+      query: route.query && parseIgnoringBlanks(route.query, request.query, ""),
+      body: route.body && parseBody(route, request.body ?? {}),
       file: request.file,
       headers: request.headers,
       get ip() {

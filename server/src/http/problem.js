@@ -25,6 +25,15 @@ export const parseInput = (schema, input) => {
   return data;
 };
 
+/** Like `parseInput`, but a field that equals `blankValue` counts as absent where `schema` rejects that value. */
+export const parseIgnoringBlanks = (schema, input, blankValue) => {
+  if (!Object.values(input).includes(blankValue)) return parseInput(schema, input);
+  const { error } = schema.safeParse(input);
+  const rejectedNames = error ? Object.keys(fieldErrors(error)) : [];
+  const fields = Object.entries(input).filter(([name, value]) => value !== blankValue || !rejectedNames.includes(name));
+  return parseInput(schema, Object.fromEntries(fields));
+};
+
 /** The record, or a 404. */
 export const found = (record) => {
   if (!record) throw new Problem("not_found");
