@@ -37,9 +37,14 @@ const answers = {
   "GET /appointments/a": booking,
 };
 
-const openLink = (link) => {
+const openLink = (link, answerOverrides) => {
   const links = { ...fakeGateways().links, initialUrl: async () => link };
-  return renderApp({ user: CLIENT, now: Date.parse("2027-06-15T05:00Z"), answers, gateways: { links } });
+  return renderApp({
+    user: CLIENT,
+    now: Date.parse("2027-06-15T05:00Z"),
+    answers: { ...answers, ...answerOverrides },
+    gateways: { links },
+  });
 };
 
 const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
@@ -65,5 +70,18 @@ test.each(["date=2027-06-15", "staffId=any", "date=2020-01-01"])(
   async (query) => {
     await openLink(`citrine://book/b?serviceId=cut&${query}`);
     expect(await screen.findByRole("radio", { name: "10:00" })).toBeOnTheScreen();
+  },
+);
+
+test.each(["citrine://b/b", "citrine://book/b?serviceId=cut"])(
+  "%s tells a blocked client that they cannot book",
+  async (link) => {
+    await openLink(link, {
+      "GET /businesses/b": { ...business, category: "hair", blocked: true },
+      "GET /businesses/b/opening": { weeklyHours: [], opensAt: null, closesAt: null, bookableServiceIds: ["cut"] },
+    });
+
+    expect(await screen.findByText(/can’t follow or book/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Book" })).toBeNull();
   },
 );

@@ -1,7 +1,7 @@
 import { useBusinessQuery } from "../../../api/businesses";
 import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
-import { LoadedScreen } from "../../../components";
+import { EmptyState, LoadedScreen, Screen } from "../../../components";
 import { useI18n } from "../../../hooks";
 import BookingFlow from "./BookingFlow";
 
@@ -9,10 +9,20 @@ import BookingFlow from "./BookingFlow";
  * Params: `{businessId, serviceId?, extraServiceIds?, staffId?, date?, postId?, photoIndex?}`. It opens on the first
  * step that they leave unanswered. A `staffId` of "any", or a `date`, also answers who.
  */
-const Book = ({ route: { params } }) => {
+const Book = ({ navigation, route: { params } }) => {
   const { t } = useI18n();
   const { businessId } = params;
-  const queries = [useBusinessQuery(businessId), useServicesQuery(businessId), useTeamQuery(businessId)];
+  const businessQuery = useBusinessQuery(businessId);
+  const queries = [businessQuery, useServicesQuery(businessId), useTeamQuery(businessId)];
+
+  if (businessQuery.currentData?.blocked) {
+    const backAction = { title: t("common.back"), variant: "outline", onPress: navigation.goBack };
+    return (
+      <Screen title={t("book.title")} narrow>
+        <EmptyState icon="ban-outline" title={t("errors.blocked")} action={backAction} />
+      </Screen>
+    );
+  }
 
   return (
     <LoadedScreen title={t("book.title")} query={queries}>

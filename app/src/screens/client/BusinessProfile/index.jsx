@@ -23,10 +23,10 @@ const BusinessProfile = ({ navigation, route }) => {
   const storiesQuery = useBusinessStoriesQuery(businessId);
   useRefetchAfter(openingQuery, openingQuery.currentData?.closesAt);
 
-  const { name, suspended } = businessQuery.currentData ?? {};
+  const { name, suspended, blocked } = businessQuery.currentData ?? {};
   const isGone = businessQuery.error?.code === "not_found";
-  const canBook = !isGone && !suspended && openingQuery.currentData?.bookableServiceIds.length > 0;
-  const book = (serviceId) => navigation.navigate("Book", { businessId, serviceId });
+  const canBook = !isGone && !suspended && !blocked && openingQuery.currentData?.bookableServiceIds.length > 0;
+  const openBooking = (serviceId) => navigation.navigate("Book", { businessId, serviceId });
 
   return (
     <Screen
@@ -39,14 +39,17 @@ const BusinessProfile = ({ navigation, route }) => {
           </>
         ) : null
       }
-      footer={canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={book} /> : null}
+      footer={
+        canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={openBooking} /> : null
+      }
     >
       <Loaded query={[businessQuery, servicesQuery, openingQuery]}>
         {(business, services, opening) => (
           <>
             <HeaderCard business={business} opening={opening} stories={storiesQuery.currentData?.items} />
             {suspended ? <SuspendedBanner /> : null}
-            {canBook || suspended ? null : (
+            {blocked ? <Banner icon="ban-outline" message={t("errors.blocked")} /> : null}
+            {canBook || suspended || blocked ? null : (
               <Banner
                 icon="calendar-outline"
                 title={t("businessProfile.notBookable")}
@@ -64,7 +67,7 @@ const BusinessProfile = ({ navigation, route }) => {
               <ServicesSection
                 services={services.items}
                 bookableIds={canBook ? opening.bookableServiceIds : []}
-                onBook={book}
+                onBook={openBooking}
               />
               <ShowcaseSection business={business} query={postsQuery} />
             </SideBySide>
