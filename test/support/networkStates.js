@@ -2,18 +2,19 @@ import { keysOfPhone } from "@citrine/dev/app/phoneKeys.js";
 import { expect } from "@playwright/test";
 
 import { text } from "./locators.js";
+import { waitForImages, waitForResponses } from "./requests.js";
 
 const SERVER_ERROR = { status: 500, json: { error: { code: "internal" } } };
 
-/** A new context with the session of `page` but no offline cache, so that every query starts without data. */
-const cloneContext = async (page) => {
+const isApiRequest = (request) => request.resourceType() === "xhr";
+
+/** A blank page in a new context, with the session and clock of `page` but no cached responses. */
+const createClonedPage = async (page) => {
   const storageState = await page.context().storageState();
-  const cacheKey = keysOfPhone().stored("offlineCache");
-  for (const origin of storageState.origins) {
-    origin.localStorage = origin.localStorage.filter(({ name }) => name !== cacheKey);
-  }
+  const cache = storageState.origins[0].localStorage.find(({ name }) => name === keysOfPhone().stored("offlineCache"));
+  if (cache) cache.value = JSON.stringify({ ...JSON.parse(cache.value), entries: [] });
   const locale = await page.evaluate(() => navigator.language);
-  return page.context().browser().newContext({ storageState, locale });
+  return page.context().browser().newPage({ storageState, locale });
 };
 
 const openSameRoute = async (sourcePage, targetPage) => {
@@ -23,40 +24,44 @@ const openSameRoute = async (sourcePage, targetPage) => {
   await targetPage.evaluate((state) => window.navigationRef.resetRoot(state), navigationState);
 };
 
-/** Leaves the API requests of `page` pending. Resolves to the function that fails them, and later ones, with a 500. */
-const suspendApi = async (page) => {
+const visitLoadingAndError = async (page, t, visit) => {
+  const clonedPage = await createClonedPage(page);
   let failRequests;
   const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route("**", (route) =>
-    route.request().resourceType() === "xhr" ? failure.then(() => route.fulfill(SERVER_ERROR)) : route.fallback(),
+  await clonedPage.route("**", (route) =>
+    isApiRequest(route.request()) ? failure.then(() => route.fulfill(SERVER_ERROR)) : route.fallback(),
   );
-  return failRequests;
-};
-
-/**
- * Opens the current route of `page` on a second phone and calls `visit(clonedPage, state)` with the states "loading",
- * "error" and "offline". `page` is not affected.
- */
-export const visitNetworkStates = async (page, t, visit) => {
-  const context = await cloneContext(page);
-  const clonedPage = await context.newPage();
-
-  const failRequests = await suspendApi(clonedPage);
   await openSameRoute(page, clonedPage);
   await visit(clonedPage, "loading");
 
   failRequests();
+  await waitForResponses(clonedPage, isApiRequest);
   await visit(clonedPage, "error");
   await expect.soft(text(clonedPage, t("common.crashedHint"))).toHaveCount(0);
+  await clonedPage.close();
+};
 
-  await clonedPage.unrouteAll({ behavior: "wait" });
+const visitOffline = async (page, t, visit) => {
+  const clonedPage = await createClonedPage(page);
   await openSameRoute(page, clonedPage);
   await clonedPage.waitForLoadState("networkidle");
   await expect(clonedPage.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+  // A late response would put the app back online.
+  await waitForResponses(clonedPage, isApiRequest);
+  await waitForImages(clonedPage);
+
   const healthCheck = clonedPage.waitForEvent("requestfailed", (request) => request.url().endsWith("/health"));
-  await context.setOffline(true);
+  await clonedPage.context().setOffline(true);
   await healthCheck;
   await visit(clonedPage, "offline");
+  await clonedPage.close();
+};
 
-  await context.close();
+/**
+ * Opens the current route of `page` on other phones and calls `visit(clonedPage, state)` with the states "loading",
+ * "error" and "offline". `page` is not affected.
+ */
+export const visitNetworkStates = async (page, t, visit) => {
+  await visitLoadingAndError(page, t, visit);
+  await visitOffline(page, t, visit);
 };
