@@ -1,3 +1,4 @@
+import { LIMITS } from "@citrine/core/limits";
 import { createApi } from "@reduxjs/toolkit/query/react";
 
 import { sendRequest } from "./http";
@@ -32,10 +33,17 @@ export const api = createApi({
 export const OFFLINE_RETENTION_SECONDS = 24 * 60 * 60;
 
 /** The options of an infinite query over `{items, nextCursor}` pages, from the request for its first page. */
-export const paged = (firstPage) => ({
+export const paged = (firstPage, laterPageParams) => ({
   infiniteQueryOptions: { initialPageParam: "", getNextPageParam: ({ nextCursor }) => nextCursor },
   query: ({ queryArg, pageParam }) => {
     const request = firstPage(queryArg);
-    return { ...request, params: { ...request.params, cursor: pageParam || undefined } };
+    const pageParams = pageParam ? { ...laterPageParams, cursor: pageParam } : {};
+    return { ...request, params: { ...request.params, ...pageParams } };
   },
 });
+
+/**
+ * `paged` for a list that can be scrolled to thousands of items. A refetch requests the loaded pages one after another,
+ * and RTK Query defers every other invalidation until it ends, so the pages after the first are as large as possible.
+ */
+export const pagedInBulk = (firstPage) => paged(firstPage, { limit: LIMITS.largestPage });

@@ -1,10 +1,10 @@
-import { api, paged } from "./api";
+import { api, pagedInBulk } from "./api";
 import { get, post } from "./http";
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     notices: build.infiniteQuery({
-      ...paged((sideId) => get("/notifications", { sideId })),
+      ...pagedInBulk((sideId) => get("/notifications", { sideId })),
       providesTags: ["Notices"],
     }),
     unreadNotices: build.query({ query: () => get("/notifications/unread"), providesTags: ["Notices"] }),

@@ -1,6 +1,6 @@
 import { LIMITS } from "@citrine/core/limits";
 
-import { api, OFFLINE_RETENTION_SECONDS, paged } from "./api";
+import { api, OFFLINE_RETENTION_SECONDS, pagedInBulk } from "./api";
 import { dispatchOnSuccess, evictPost, updateCachedItems } from "./cacheUpdates";
 import { del, get, put } from "./http";
 
@@ -30,7 +30,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     feed: build.infiniteQuery({
-      ...paged(() => get("/feed")),
+      ...pagedInBulk(() => get("/feed")),
       providesTags,
       keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
     }),
@@ -41,7 +41,7 @@ export const {
     }),
     /** Each page has `locked: true` when the viewer may not see the showcase. */
     businessPosts: build.infiniteQuery({
-      ...paged((businessId) => get(`/businesses/${businessId}/posts`)),
+      ...pagedInBulk((businessId) => get(`/businesses/${businessId}/posts`)),
       providesTags,
     }),
     businessStories: build.query({

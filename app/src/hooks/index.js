@@ -11,7 +11,7 @@ export { useDiscardGuard } from "./useDiscardGuard";
 export { useI18n } from "./useI18n";
 export { useLanguageSwitch } from "./useLanguageSwitch";
 export { useBottomInset, useIsInTabs, useIsTablet } from "./useLayout";
-export { useNow, useToday } from "./useNow";
+export { useNow, useTimeAgo, useToday } from "./useNow";
 export { useReportError } from "./useReportError";
 export { useSchemaForm } from "./useSchemaForm";
 export { useIsOnline, useSideId, useUser, useWorkplace } from "./useSession";

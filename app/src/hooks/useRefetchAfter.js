@@ -1,12 +1,11 @@
 import { toMs } from "@citrine/core/time";
 import { useEffect } from "react";
 
-import { useNow } from "./useNow";
+import { useTimeSelector } from "./useNow";
 
 /** Fetches a query again once an instant in its answer has passed. */
 export const useRefetchAfter = ({ refetch }, instant) => {
-  const now = useNow();
-  const passed = instant && toMs(instant) < now ? instant : null;
+  const passed = useTimeSelector((now) => (instant && toMs(instant) < now ? instant : null));
   useEffect(() => {
     if (passed) refetch();
   }, [passed, refetch]);

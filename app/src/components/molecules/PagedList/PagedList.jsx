@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { ActivityIndicator, FlatList, View } from "react-native";
 
 import { useAction, useI18n, useIsTablet } from "../../../hooks";
@@ -11,6 +11,7 @@ import { styles } from "./styles";
 /**
  * The `items` of a query, infinite or not, as the body of a `<Screen scroll={false}>`. It draws only what is near the
  * screen, pulls to refresh, and takes two columns on a tablet. `empty` shows when there are no items.
+ * While `renderItem` keeps its identity, a refetch or a new page does not re-render the unchanged rows.
  */
 const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap, keyOf = ({ id }) => id, ...list }) => {
   const { t } = useI18n();
@@ -20,6 +21,10 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
   const [refresh, refreshing] = useAction(() => query.refetch());
   const spaced = { padding: gap / 2 };
+  const renderCell = useCallback(
+    ({ item }) => <View style={{ padding: gap / 2, width: `${100 / columnCount}%` }}>{renderItem(item)}</View>,
+    [columnCount, gap, renderItem],
+  );
 
   const more = isError ? (
     <Button variant="link" title={t("common.retry")} onPress={fetchNextPage} />
@@ -34,7 +39,9 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
       numColumns={columnCount}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[spaced, { width: `${100 / columnCount}%` }]}>{renderItem(item)}</View>}
+      renderItem={renderCell}
+      // Without it, FlatList wraps `renderItem` in a new function on each render, and every cell re-renders.
+      strictMode
       ListHeaderComponent={header ? <Column style={spaced}>{header}</Column> : null}
       ListEmptyComponent={
         <View style={spaced}>

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useI18n } from "../../../hooks";
@@ -30,4 +31,4 @@ const PostTile = ({ post }) => {
   );
 };
 
-export default PostTile;
+export default memo(PostTile);

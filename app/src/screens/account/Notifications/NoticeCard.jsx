@@ -2,17 +2,17 @@ import { capitalise } from "@citrine/core/format";
 import { useDispatch } from "react-redux";
 
 import { Card, Column, Icon, IconDisc, Pill, Row, Text } from "../../../components";
-import { useI18n, useNow } from "../../../hooks";
+import { useI18n, useTimeAgo } from "../../../hooks";
 import { hasTargetScreen, markAsRead, openNotice } from "../../../notifications/openNotice";
 import { colors } from "../../../theme";
 import { getNoticeIcon } from "./noticeIcons";
 import { styles } from "./styles";
 
 const NoticeCard = ({ notice }) => {
-  const { t, format } = useI18n();
+  const { t } = useI18n();
   const dispatch = useDispatch();
-  const now = useNow();
-  const { title, body, read, createdAt } = notice;
+  const timeAgo = useTimeAgo(notice.createdAt);
+  const { title, body, read } = notice;
   const hasTarget = hasTargetScreen(notice);
 
   return (
@@ -26,7 +26,7 @@ const NoticeCard = ({ notice }) => {
           <Text variant={read ? "muted" : "body"}>{body}</Text>
           <Row wrap rowGap={3}>
             {read ? null : <Pill tone="info" icon="ellipse" title={t("notifications.unread")} />}
-            <Text variant="small">{capitalise(format.ago(createdAt, now))}</Text>
+            <Text variant="small">{capitalise(timeAgo)}</Text>
           </Row>
         </Column>
         {hasTarget ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null}

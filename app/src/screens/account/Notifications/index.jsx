@@ -6,6 +6,8 @@ import NoticeCard from "./NoticeCard";
 import OtherSideBanners from "./OtherSideBanners";
 import PermissionBanner from "./PermissionBanner";
 
+const renderNotice = (notice) => <NoticeCard notice={notice} />;
+
 const Notifications = ({ navigation }) => {
   const { t } = useI18n();
   const isOnline = useIsOnline();
@@ -49,7 +51,7 @@ const Notifications = ({ navigation }) => {
             <OtherSideBanners />
           </>
         }
-        renderItem={(notice) => <NoticeCard notice={notice} />}
+        renderItem={renderNotice}
         empty={<EmptyInbox />}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useClientsInfiniteQuery } from "../../../api/clients";
 import { EmptyState, IconButton, NotificationsButton, PagedList, Screen, SearchBox } from "../../../components";
@@ -12,6 +12,17 @@ const Clients = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const q = useDebounced(search.trim());
   const clients = useClientsInfiniteQuery({ businessId, q });
+
+  const renderClient = useCallback(
+    (client) => (
+      <ClientCard
+        client={client}
+        today={today}
+        onPress={() => navigation.navigate("ClientDetail", { clientRecordId: client.id })}
+      />
+    ),
+    [navigation, today],
+  );
 
   const startImport = () => navigation.navigate("ImportClients");
   const empty = q ? (
@@ -43,18 +54,7 @@ const Clients = ({ navigation }) => {
       belowTitle={<SearchBox label={t("clients.search")} value={search} onChange={setSearch} />}
       scroll={false}
     >
-      <PagedList
-        query={clients}
-        keyboardDismissMode="on-drag"
-        renderItem={(client) => (
-          <ClientCard
-            client={client}
-            today={today}
-            onPress={() => navigation.navigate("ClientDetail", { clientRecordId: client.id })}
-          />
-        )}
-        empty={empty}
-      />
+      <PagedList query={clients} keyboardDismissMode="on-drag" renderItem={renderClient} empty={empty} />
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { useBookingsInfiniteQuery } from "../../../api/appointments";
 import { useWaitlistQuery } from "../../../api/waitlist";
@@ -12,6 +12,17 @@ const Bookings = ({ navigation }) => {
   const [when, setWhen] = useState("upcoming");
   const bookings = useBookingsInfiniteQuery(when);
   const waitlistEntries = useWaitlistQuery().data?.items ?? [];
+
+  const renderBooking = useCallback(
+    (booking) => (
+      <BookingCard
+        booking={booking}
+        isPast={when === "past"}
+        onPress={() => navigation.navigate("BookingDetail", { appointmentId: booking.id })}
+      />
+    ),
+    [navigation, when],
+  );
 
   const lists = [
     { value: "upcoming", title: t("bookings.upcoming") },
@@ -35,13 +46,7 @@ const Bookings = ({ navigation }) => {
       <PagedList
         query={bookings}
         header={waitlist}
-        renderItem={(booking) => (
-          <BookingCard
-            booking={booking}
-            isPast={when === "past"}
-            onPress={() => navigation.navigate("BookingDetail", { appointmentId: booking.id })}
-          />
-        )}
+        renderItem={renderBooking}
         empty={
           <EmptyState
             icon="calendar-outline"

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { ChipRow, IconButton, PagedList, Screen, SearchBox, Skeleton } from "../../../components";
 import { useDebounced, useI18n, useOverlays } from "../../../hooks";
@@ -38,6 +38,11 @@ const Discover = () => {
   const isWaiting = area.point ? !query.currentData : area.isLocating;
   const refetch = area.point ? query.refetch : () => area.change({ place: null });
 
+  const renderBusiness = useCallback(
+    (business) => <BusinessCard business={business} selected={business.id === selectedId} />,
+    [selectedId],
+  );
+
   const header = (
     <>
       <ChipRow>
@@ -72,7 +77,7 @@ const Discover = () => {
       <PagedList
         query={{ ...query, refetch, currentData: isWaiting ? undefined : { items } }}
         header={header}
-        renderItem={(business) => <BusinessCard business={business} selected={isSelected(business)} />}
+        renderItem={renderBusiness}
         empty={query.hasNextPage && !query.isError ? <Skeleton /> : noResults}
         keyboardDismissMode="on-drag"
       />

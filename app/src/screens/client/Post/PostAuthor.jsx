@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Avatar, Column, Text, Touchable } from "../../../components";
-import { useI18n, useNow } from "../../../hooks";
+import { useTimeAgo } from "../../../hooks";
 import { colors } from "../../../theme";
 import { styles } from "./styles";
 
 /** The author and age of a post, as a link to the author's profile. */
 const PostAuthor = ({ post, onDark }) => {
-  const { format } = useI18n();
   const navigation = useNavigation();
-  const now = useNow();
-  const { author, authorBusinessId: businessId, createdAt } = post;
+  const timeAgo = useTimeAgo(post.createdAt);
+  const { author, authorBusinessId: businessId } = post;
   const textColor = onDark ? colors.inverse : undefined;
 
   return (
@@ -21,7 +20,7 @@ const PostAuthor = ({ post, onDark }) => {
           {author.name}
         </Text>
         <Text variant="small" color={textColor} lines={1}>
-          {format.ago(createdAt, now)}
+          {timeAgo}
         </Text>
       </Column>
     </Touchable>
