@@ -20,7 +20,7 @@ const visitSearch = { serviceId: id, extraServiceIds: commaList(extraServiceIds)
 export const slotSearch = z.object({ ...visitSearch, date });
 
 export const availabilitySearch = z
-  .object({ ...visitSearch, staffId: id.optional(), from: date, to: date })
+  .object({ ...visitSearch, staffId: id.optional(), from: date, to: date, withFirstSlots: z.stringbool().optional() })
   .refine(({ from, to }) => from <= to, { message: "ends_before_start", path: ["to"] })
   .refine(({ from, to }) => !(dayNumberOf(to) - dayNumberOf(from) >= LONGEST_RANGE_DAYS), {
     message: `range_too_long:${LONGEST_RANGE_DAYS}`,

@@ -24,13 +24,21 @@ export const prepareSearch = async (context, { businessId, staffId, serviceId, e
   return { team, search: { ...visit, timezone, from, to, now: context.now } };
 };
 
-export const listSlots = async (context, { date, ...wanted }) => {
-  const { team, search } = await prepareSearch(context, { ...wanted, from: date, to: date });
+const computeSlots = (team, search) => {
   const duration = search.durationMin * MINUTE;
-  return { items: teamStarts(team, search).map((start) => ({ start: toIso(start), end: toIso(start + duration) })) };
+  return teamStarts(team, search).map((start) => ({ start: toIso(start), end: toIso(start + duration) }));
 };
 
-export const listAvailability = async (context, wanted) => {
-  const { team, search } = await prepareSearch(context, wanted);
-  return { items: availability(team, search) };
+export const listSlots = async (context, { date, ...criteria }) => {
+  const { team, search } = await prepareSearch(context, { ...criteria, from: date, to: date });
+  return { items: computeSlots(team, search) };
+};
+
+export const listAvailability = async (context, { withFirstSlots, ...criteria }) => {
+  const { team, search } = await prepareSearch(context, criteria);
+  const items = availability(team, search);
+  if (!withFirstSlots) return { items };
+
+  const { date } = items.find(({ slotCount }) => slotCount > 0) ?? items[0];
+  return { items, firstSlots: { date, items: computeSlots(team, { ...search, from: date, to: date }) } };
 };

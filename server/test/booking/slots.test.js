@@ -19,6 +19,21 @@ const slotsOn = async ({ team, service }, date) =>
 const daysOf = async ({ path, service }, from, to) =>
   (await client.get(`${path}/availability?serviceId=${service.id}&from=${from}&to=${to}`)).items;
 
+const getFirstSlots = async ({ path, service }, from, to) =>
+  (await client.get(`${path}/availability?serviceId=${service.id}&from=${from}&to=${to}&withFirstSlots=true`))
+    .firstSlots;
+
+test("availability can include the slots of the first date that has any", async () => {
+  const salon = await openSalon(server, onTuesdays(["09:00", "12:00"]));
+  const expected = { date: TUESDAY, items: await slotsOn(salon, TUESDAY) };
+  assert.deepEqual(await getFirstSlots(salon, "2027-06-12", "2027-06-30"), expected);
+});
+
+test("the first slots are empty when no date has any", async () => {
+  const salon = await openSalon(server, onTuesdays(["09:00", "12:00"]));
+  assert.deepEqual(await getFirstSlots(salon, WEDNESDAY, "2027-06-18"), { date: WEDNESDAY, items: [] });
+});
+
 test("hours follow the wall clock when it changes", async () => {
   const salon = await openSalon(server, { weeklyHours: everyDay("13:00", "18:00") });
   server.clock.set("2027-03-20T08:00:00Z");

@@ -21,7 +21,7 @@ export const useFreeTimes = (search, timezone, preferredDate) => {
   // A link can carry any text as its date.
   const isBookable = dateField.safeParse(date).success && date >= from && date <= to;
 
-  const days = useAvailabilityQuery({ ...search, from, to });
+  const days = useAvailabilityQuery({ ...search, from, to, withFirstSlots: true });
   const slots = useSlotsQuery({ ...search, date }, { skip: !isBookable });
   // Kept as state, so that the day does not change under the thumb when its last time is taken.
   if (!isBookable && days.currentData) setDate(days.currentData.items.find(hasSlots)?.date ?? from);
@@ -33,5 +33,9 @@ export const useFreeTimes = (search, timezone, preferredDate) => {
     }, [businessId, dispatch]),
   );
 
-  return { days, slots, date: isBookable ? date : from, setDate };
+  // The first free date's slots come with the days, so that the screen need not wait for a second round of requests.
+  const firstSlots = days.isSuccess && !days.isFetching ? days.currentData?.firstSlots : undefined;
+  const currentData = slots.currentData ?? (firstSlots?.date === date ? firstSlots : undefined);
+
+  return { days, slots: { ...slots, currentData }, date: isBookable ? date : from, setDate };
 };
