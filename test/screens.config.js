@@ -6,6 +6,7 @@ const album = (name, use) => ({ name, testDir: "tours", use: { ...use, album: na
 
 export default {
   ...config,
+  testMatch: /\.(spec|album)\.js$/,
   timeout: 600_000,
   projects: [
     ...LOCALES.map((language) => album(language, { language, withNetworkStates: true })),

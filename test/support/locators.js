@@ -14,3 +14,4 @@ export const text = (scope, words) =>
   scope.getByText(words).filter({ visible: true }).locator("xpath=self::*[not(ancestor::*[@aria-hidden='true'])]");
 
 export const tap = (scope, name) => button(scope, name).click();
+export const tapPartialName = (scope, name) => scope.getByRole("button", { name }).click();

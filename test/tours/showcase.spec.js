@@ -4,7 +4,7 @@ import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
 import { choosePhotos } from "../support/photos.js";
-import { button, expect, field, radio, tab, tap, text, tour } from "../support/tour.js";
+import { button, expect, field, radio, tab, tap, tapPartialName, text, tour } from "../support/tour.js";
 
 const showcaseTour = tour.extend({
   salon: async ({ server, named }, provide) =>
@@ -16,8 +16,6 @@ const showcaseTour = tour.extend({
       }),
     ),
 });
-
-const tapPartialName = (page, name) => page.getByRole("button", { name }).click();
 
 showcaseTour("showcase, composer and drafts", async ({ server, salon, openPhone, look, t }) => {
   const page = await openPhone(salon.owner);

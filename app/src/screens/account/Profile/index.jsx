@@ -8,14 +8,14 @@ import FeedSection from "./FeedSection";
 import PreferencesSection from "./PreferencesSection";
 import SidesSection from "./SidesSection";
 
-const Profile = ({ navigation }) => {
+const Profile = ({ navigation, route }) => {
   const { t } = useI18n();
   const { config } = useGateways();
   const user = useUser();
   const workplace = useWorkplace();
 
   return (
-    <Screen title={t("tabs.Profile")} narrow>
+    <Screen title={t(route.name === "Settings" ? "manage.settings" : "tabs.Profile")} narrow>
       <ListCard
         label={t("profile.edit")}
         leading={<Avatar name={user.displayName} url={user.avatarUrl} size={64} />}
