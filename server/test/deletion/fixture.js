@@ -88,7 +88,7 @@ const addSocialActivity = async (server, { salon, post, story }, client) => {
 
   const stranger = await signUp(server);
   await stranger.put(`${salon.path}/follow`);
-  await reportBusiness(stranger, salon.business);
+  await reportBusiness(await signUp(server), salon.business);
   await salon.owner.put(`${salon.path}/blocks/${stranger.id}`);
 
   const otherSalon = await openSalon(server);
