@@ -1,0 +1,3 @@
+import { runTestFiles } from "@citrine/dev/kit/runTestFiles.js";
+
+await runTestFiles(import.meta.dirname);
