@@ -11,6 +11,9 @@ const UNCOMPILED = [
 
 const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
+  // Jest keeps one transform cache per id.
+  id: "citrine",
+  transform: { "\\.[jt]sx?$": ["<rootDir>/test/support/babelTransformer.js", { platform }] },
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/build/"],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`, "/node_modules/@react-native/babel-preset/"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setUp.js"],

@@ -11,3 +11,6 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 globalThis.WebSocket = class SilentSocket {
   close() {}
 };
+
+// React captures a stack trace for each element that it creates, and Jest raises this limit from Node's 10 to 100.
+Error.stackTraceLimit = 10;
