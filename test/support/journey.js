@@ -6,6 +6,12 @@ import { expect, test as base } from "@playwright/test";
 // The browser logs every refused request, and react-native-modal listens for Android's back button.
 const EXPECTED_IN_CONSOLE = /^Failed to load resource|^WebSocket connection to|^BackHandler is not supported/;
 
+// Runs in the page. Playwright's `storageState` option would open an extra page in each context to do the same.
+const seedLocalStorage = ({ origin, localStorage: items }) => {
+  if (location.origin !== origin || localStorage.length > 0) return;
+  for (const { name, value } of items) localStorage.setItem(name, value);
+};
+
 export const test = base.extend({
   /** Options for `startThrowawayServer`. */
   serverOptions: [{}, { option: true }],
@@ -32,8 +38,9 @@ export const test = base.extend({
     const contexts = [];
     await provide(async (person, { handset = {}, link, ...options } = {}) => {
       const storageState = await createStorageState(server, person, handset);
-      const context = await browser.newContext({ storageState, ...options });
+      const context = await browser.newContext(options);
       contexts.push(context);
+      await context.addInitScript(seedLocalStorage, storageState.origins[0]);
       context.on("weberror", (thrown) => pageErrors.push(thrown.error().stack));
       context.on("console", (entry) => {
         if (entry.type() === "error" && !EXPECTED_IN_CONSOLE.test(entry.text())) pageErrors.push(entry.text());
