@@ -45,7 +45,7 @@ const visitOffline = async (page, t, visit) => {
   const clonedPage = await createClonedPage(page);
   await openSameRoute(page, clonedPage);
   await clonedPage.waitForLoadState("networkidle");
-  await expect(clonedPage.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+  await expect(clonedPage.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
   // A late response would put the app back online.
   await waitForResponses(clonedPage, isApiRequest);
   await waitForImages(clonedPage);

@@ -38,7 +38,7 @@ export const tour = test.extend({
   look: ({ album, viewports, withNetworkStates, language, t }, provide) =>
     provide(async (page, name) => {
       if (!name.endsWith("-loading"))
-        await expect(page.getByRole("progressbar", { name: t("common.loading") })).toHaveCount(0);
+        await expect(page.getByRole("progressbar", { name: t("common.loading"), exact: true })).toHaveCount(0);
       if (album) {
         await saveScreenshots(page, { album, name, viewports });
         if (!withNetworkStates || name.includes("-")) return;

@@ -7,7 +7,7 @@ import { joinDetails } from "../../../utils/joinDetails";
 import { styles } from "./styles";
 import { useRemedies } from "./useRemedies";
 
-const REASON_ICONS = { time_off: "sunny", outside_hours: "time", member_removed: "person-remove" };
+const REASON_ICONS = { time_off: "airplane", outside_hours: "time", member_removed: "person-remove" };
 
 // In a large team, the others are reached through "Move or reassign".
 const MOST_SUGGESTED = 6;

@@ -35,7 +35,7 @@ const EditMember = ({ member, services }) => {
           onPress={() => navigation.navigate("Hours", { staffId })}
         />
         <ListRow
-          icon="sunny-outline"
+          icon="airplane-outline"
           title={t("timeOff.title")}
           detail={t("team.timeOffHint")}
           onPress={() => navigation.navigate("TimeOff", { staffId })}

@@ -27,7 +27,7 @@ const TimeOff = ({ navigation, route }) => {
         renderItem={(period) => <TimeOffCard period={period} member={memberWith(period.staffId)} />}
         empty={
           <EmptyState
-            icon="sunny-outline"
+            icon="airplane-outline"
             title={t("timeOff.none")}
             message={t("timeOff.noneHint")}
             action={{ title: t("timeOff.plan"), icon: "add", onPress: add }}
