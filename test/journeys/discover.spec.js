@@ -1,9 +1,11 @@
 import { MADRID, signUp } from "@citrine/dev/kit/people.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
+import { expectBooked, TUESDAYS_ONLY } from "../support/booking.js";
 import { button, expect, radio, tap, test, text } from "../support/journey.js";
 
 const KM_PER_DEGREE = 111.2;
+const TOMORROW = "2027-06-11";
 
 const salonAt = (server, km, business, options) =>
   openSalon(server, {
@@ -65,6 +67,26 @@ test("a client narrows the search, widens it when nothing is left, and looks in 
   await page.getByRole("searchbox", { name: "City or postcode" }).fill("paris");
   await tap(page, "Paris, France");
   await expect(cards(page)).toHaveText([/Atelier Marais/]);
+});
+
+test("a client filters by tomorrow and books the free time that a card offers", async ({ server, openPhone }) => {
+  const [salon] = await Promise.all([
+    salonAt(server, 1, { name: "Estudio Alba" }),
+    salonAt(server, 2, { name: "Rizo y Luz" }, TUESDAYS_ONLY),
+  ]);
+  await salon.bookManually("09:00", { date: TOMORROW });
+  const page = await openPhone(await signUp(server));
+
+  await page.getByRole("searchbox").fill("cut");
+  await expect(cards(page)).toHaveText([/Estudio Alba.*Cut and finish/, /Rizo y Luz/]);
+  await page.getByRole("checkbox", { name: "Tomorrow" }).click();
+  await expect(cards(page)).toHaveText([/Estudio Alba/]);
+
+  await tap(page, "Free tomorrow 10:00");
+  await radio(page, "10:00").click();
+  await tap(page, "Confirm booking");
+  await expectBooked(page, "10:00 to 11:00");
+  expect((await salon.owner.get(`${salon.path}/agenda?date=${TOMORROW}`)).items).toHaveLength(2);
 });
 
 test("without a map or a position, the list around the client's home still scrolls to its end", async ({
