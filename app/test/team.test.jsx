@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { renderApp } from "./support/renderApp";
 import { OWNER } from "./support/users";
@@ -27,7 +27,8 @@ test("a member's invite and hours draw with a phone's own components", async () 
   await press(/^Team/);
   await press(/Marco/);
 
-  await press(/Invite to the app/);
+  // fireEventAsync would await the handler, which resolves only when the sheet closes.
+  fireEvent.press(await screen.findByRole("button", { name: /Invite to the app/ }));
   await press("Send the invite");
   expect(screen.getByLabelText("QR code of the invite")).toBeOnTheScreen();
   expect(gateways.sharing.shareLink).toHaveBeenCalledWith({
