@@ -32,6 +32,8 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
     newContext,
     sweep: () => runSweeps(sweeps, newContext()),
     stop: async () => {
+      // `httpServer.close` ends only idle connections. A busy one could otherwise send requests indefinitely.
+      httpServer.prependListener("request", (_request, response) => response.setHeader("Connection", "close"));
       sockets.close();
       await Promise.all([once(httpServer.close(), "close"), worker.stop(), copyEnqueuer.stop()]);
       await bus.stop();

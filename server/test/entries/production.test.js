@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
+import { Agent, request } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, test } from "node:test";
@@ -73,6 +75,24 @@ test("signing out on one server closes the socket held by another", async () => 
   const socket = await listenAs(second, person);
   await person.post("/auth/sign-out");
   assert.equal(await socket.closed, SOCKET_CLOSE.signedOut);
+});
+
+test("after SIGTERM, a keep-alive connection that was busy is closed with its next response", async (t) => {
+  const stoppingServer = await start();
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  t.after(() => agent.destroy());
+  const socket = await listenAs(stoppingServer, await signUp(stoppingServer));
+  const headers = { "Content-Type": "application/json", Expect: "100-continue" };
+  const pendingRequest = request(`${stoppingServer.url}/auth/request-code`, { agent, method: "POST", headers });
+  await once(pendingRequest, "continue");
+
+  const exitCode = stoppingServer.stop();
+  await socket.closed;
+  pendingRequest.end("{}");
+  const [response] = await once(request(`${stoppingServer.url}/health`, { agent }).end(), "response");
+
+  assert.equal(response.resume().headers.connection, "close");
+  assert.equal(await exitCode, 0);
 });
 
 test("a server's whole run", async (context) => {
