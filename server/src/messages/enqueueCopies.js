@@ -15,7 +15,10 @@ export const startEnqueueingCopies = (context) => {
   let currentRun = null;
   const timer = setInterval(() => {
     currentRun ??= enqueuePendingCopies(context)
-      .catch((error) => context.log.debug({ err: error }, "pending copies not enqueued"))
+      .catch((error) => {
+        // The pool already logs a database outage.
+        if (error.code !== "unavailable") context.log.error({ err: error }, "pending copies not enqueued");
+      })
       .finally(() => {
         currentRun = null;
       });
