@@ -1,7 +1,8 @@
-import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { AppState } from "react-native";
 
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { CLIENT } from "./support/users";
 
@@ -27,7 +28,6 @@ const POST = buildPost("layers", "Alba");
 const STORIES = [buildStory("second", "Alba"), buildStory("first", "Alba")];
 const ACCOUNTS = { items: [{ businessId: "Alba", name: "Alba", category: "hair", status: "active" }] };
 
-const pressControl = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const emitAppState = (appState) => act(async () => AppState.addEventListener.mock.calls.at(-1)[1](appState));
@@ -48,12 +48,12 @@ const openTab = async (tabName, stories = STORIES) => {
     "GET /me/mutes": ACCOUNTS,
   };
   await renderApp({ user: CLIENT, now: NOW, answers });
-  await pressControl("tab", tabName);
+  await pressControl(tabName, "tab");
 };
 
 const openStories = async (stories) => {
   await openTab(/Feed/, stories);
-  await pressControl("button", "New stories from Alba");
+  await pressControl("New stories from Alba");
 };
 
 test("the feed renders a post with its look", async () => {
@@ -67,7 +67,7 @@ test.each([
   ["Muted accounts", "Unmute"],
 ])("%s renders an account with its action", async (listName, expectedAction) => {
   await openTab(/Profile/);
-  await pressControl("button", listName);
+  await pressControl(listName);
 
   expect(await screen.findByRole("button", { name: expectedAction })).toBeOnTheScreen();
 });

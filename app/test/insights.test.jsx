@@ -1,10 +1,9 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { INSIGHTS } from "./support/insights";
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { OWNER } from "./support/users";
-
-const pressControl = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 test("the daily chart gives a screen reader the amounts of both weeks", async () => {
   await renderApp({ user: OWNER, answers: { "GET /businesses/business-1/insights": INSIGHTS } });

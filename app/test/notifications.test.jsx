@@ -2,6 +2,7 @@ import { act, fireEvent, fireEventAsync, screen, waitFor } from "@testing-librar
 
 import { createFakeNotifier } from "./support/fakeNotifier";
 import { createLocalPush, LOCAL_PUSH_TOKEN } from "./support/localPush";
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { CLIENT, OWNER } from "./support/users";
 
@@ -18,7 +19,6 @@ const NOTICE_TYPES = [
 const REMINDER_NOTICE = { type: "reminder", targetPath: "/bookings/appointment-1" };
 const WITH_REMINDER = { "GET /me/reminders": { items: [{ id: "reminder-1", dueAt: "2027-06-14T08:00:00.000Z" }] } };
 
-const pressControl = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 const findRequests = (requests, route) =>
   requests.mock.calls.flat().filter(({ method, url }) => `${method.toUpperCase()} ${url}` === route);
 
@@ -43,14 +43,14 @@ test("the list renders every type of notice", async () => {
     createdAt: NOW,
   }));
   await renderApp({ user: CLIENT, answers: { "GET /notifications": { items, nextCursor: null } } });
-  await pressControl("tab", "Notifications");
+  await pressControl("Notifications", "tab");
   expect(await screen.findAllByText(/^Title of/)).toHaveLength(NOTICE_TYPES.length);
 });
 
 test("an owner reaches the four toggles from the bell", async () => {
   await renderApp({ user: OWNER });
-  await pressControl("button", "Notifications");
-  await pressControl("button", "Notification settings");
+  await pressControl("Notifications");
+  await pressControl("Notification settings");
   expect(await screen.findAllByRole("switch", { checked: true })).toHaveLength(4);
 });
 
@@ -77,7 +77,7 @@ test("a notice opened while signed out navigates after sign-in", async () => {
   await act(async () => push.emitOpen(REMINDER_NOTICE));
 
   await fireEventAsync.changeText(await screen.findByLabelText("E-mail address"), CLIENT.email);
-  await pressControl("button", "Send me a code");
+  await pressControl("Send me a code");
   await fireEventAsync.changeText(await screen.findByLabelText("Code"), "123456");
   expect(await screen.findByRole("heading", { name: "Booking" })).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test("the Android channels are named in the user's language", async () => {
 
 test("a client without a booking is not prompted for permission", async () => {
   const notifier = await renderBeforePermissionPrompt({ user: CLIENT });
-  await pressControl("tab", "Notifications");
+  await pressControl("Notifications", "tab");
   expect(await screen.findByText("Turn on notifications")).toBeOnTheScreen();
   expect(notifier.requestPermission).not.toHaveBeenCalled();
 });
@@ -116,11 +116,11 @@ test("signing out removes the scheduled reminders", async () => {
   const { gateways } = await renderApp({ user: CLIENT, now: Date.parse(NOW), answers });
   await waitFor(() => expect(gateways.notifier.schedule).toHaveBeenCalled());
 
-  await pressControl("tab", "Profile");
+  await pressControl("Profile", "tab");
   // fireEventAsync would await the handler, which resolves only when the dialog is answered.
   fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
   await screen.findByRole("button", { name: "Stay" });
-  await pressControl("button", "Sign out");
+  await pressControl("Sign out");
   await screen.findByLabelText("E-mail address");
   expect(await gateways.notifier.getScheduledIds()).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { OWNER } from "./support/users";
 
@@ -11,8 +12,6 @@ const FOLLOW = {
   name: "Hugo Torres",
   createdAt: "2027-06-08T08:00:00Z",
 };
-
-const pressControl = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const openShowcase = async () => {
   const app = await renderApp({

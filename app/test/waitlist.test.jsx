@@ -1,5 +1,6 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { CLIENT } from "./support/users";
 
@@ -32,12 +33,10 @@ const answers = {
   "GET /staff/lucia/slots": { items: [] },
 };
 
-const pressControl = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
-
 beforeEach(async () => {
   await renderApp({ user: CLIENT, now: Date.parse("2027-06-15T05:00Z"), answers });
-  await pressControl("tab", /Bookings/);
-  await pressControl("button", /Cut with Lucía/);
+  await pressControl(/Bookings/, "tab");
+  await pressControl(/Cut with Lucía/);
   await screen.findByText("You’re on the waitlist");
 });
 
@@ -46,11 +45,11 @@ test("an entry in Bookings opens the picker on its day", () => {
 });
 
 test("another full day offers to join its waitlist", async () => {
-  await pressControl("radio", "Wednesday 16 June, Full");
+  await pressControl("Wednesday 16 June, Full", "radio");
   expect(await screen.findByRole("button", { name: /Join the waitlist/ })).toBeOnTheScreen();
 });
 
 test("a closed day has no waitlist", async () => {
-  await pressControl("radio", "Thursday 17 June, Closed");
+  await pressControl("Thursday 17 June, Closed", "radio");
   expect(screen.queryByText(/waitlist/)).toBeNull();
 });
