@@ -11,7 +11,7 @@ import { OWNER } from "./support/users";
 
 const AGENDA = { team: [MEMBER], items: [APPOINTMENT], carriedOver: [] };
 
-const ANSWERS = {
+const RESPONSES = {
   "GET /businesses/business-1/agenda": AGENDA,
   "GET /businesses/business-1/agenda/week": AGENDA,
   "GET /appointments/appointment-1": APPOINTMENT,
@@ -23,8 +23,8 @@ const ANSWERS = {
 const layOutGrid = () =>
   fireEventAsync(screen.getByTestId("time-grid"), "layout", { nativeEvent: { layout: { width: 390, height: 600 } } });
 
-const renderAgenda = async (extraAnswers) => {
-  await renderApp({ user: OWNER, now: toMs(APPOINTMENT.start), answers: { ...ANSWERS, ...extraAnswers } });
+const renderAgenda = async (extraResponses) => {
+  await renderApp({ user: OWNER, now: toMs(APPOINTMENT.start), answers: { ...RESPONSES, ...extraResponses } });
   await screen.findByText("1 booking");
   await layOutGrid();
 };

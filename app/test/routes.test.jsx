@@ -5,7 +5,7 @@ import * as onboardingScreens from "../src/navigation/screens/onboarding";
 import * as signedInScreens from "../src/navigation/screens/signedIn";
 import * as tabScreens from "../src/navigation/screens/tabs";
 import { renderRoute } from "./support/renderRoute";
-import { NOW, SALON_ANSWERS, TODAY } from "./support/salonAnswers";
+import { NOW, SALON_RESPONSES, TODAY } from "./support/salonResponses";
 import { CLIENT, OWNER } from "./support/users";
 
 const SCREENS = { ...guestScreens, ...onboardingScreens, ...signedInScreens, ...tabScreens };
@@ -98,7 +98,7 @@ test.each(Object.entries(ROUTE_CASES))("%s renders its data inside <Text>", asyn
     params,
     user,
     now: Date.parse(NOW),
-    answers: SALON_ANSWERS,
+    answers: SALON_RESPONSES,
   });
 
   expect(unansweredRequests).toEqual([]);

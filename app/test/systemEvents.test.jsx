@@ -9,7 +9,7 @@ import { OWNER } from "./support/users";
 
 const CLIENT_SIDE_NOTICE = { type: "reminder", side: "client", targetPath: "/bookings/appointment-1" };
 const SAME_SIDE_NOTICE = { type: "reminder", targetPath: "/bookings/appointment-1" };
-const ANSWERS = {
+const RESPONSES = {
   "GET /businesses/business-1/staff": { items: [] },
   "GET /businesses/business-1/services": {
     items: [{ id: "cut", name: "Cut", durationMin: 30, price: "25.00", currency: "EUR", active: true, staffIds: [] }],
@@ -25,7 +25,7 @@ const pressControl = async (name, role = "button") => {
 const renderAsOwner = async () => {
   const push = createLocalPush();
   const addBackListener = jest.spyOn(BackHandler, "addEventListener");
-  await renderApp({ user: OWNER, answers: ANSWERS, gateways: { createPush: () => push } });
+  await renderApp({ user: OWNER, answers: RESPONSES, gateways: { createPush: () => push } });
   return {
     tapNotification: (notice) => act(async () => push.emitOpen(notice)),
     // Android calls the most recent listener first.

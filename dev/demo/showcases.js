@@ -59,13 +59,13 @@ export const planShowcases = (timeline, salons, { townsfolk, demoClients }) => {
       isFollowed ? { posts: index === 0 ? 9 : 3, photos: 3, stories: 2 } : { posts: 3, photos: 1, stories: 0 },
     );
 
-    const fans = townsfolk.get(salon.town).filter(() => random.chance(isFollowed ? 0.8 : 0.3));
-    for (const fan of [...fans, ...(isFollowed ? demoClients : [])]) {
-      timeline.at(timeline.now - DAY, () => fan.put(`${salon.path}/follow`));
+    const followerAccounts = townsfolk.get(salon.town).filter(() => random.chance(isFollowed ? 0.8 : 0.3));
+    for (const follower of [...followerAccounts, ...(isFollowed ? demoClients : [])]) {
+      timeline.at(timeline.now - DAY, () => follower.put(`${salon.path}/follow`));
     }
-    const approvedFans = salon.business.isPrivate ? fans.slice(PENDING_REQUEST_COUNT) : [];
-    for (const fan of approvedFans) {
-      timeline.at(timeline.now - 20 * HOUR, () => salon.owner.put(`${salon.path}/followers/${fan.id}`));
+    const approvedFollowers = salon.business.isPrivate ? followerAccounts.slice(PENDING_REQUEST_COUNT) : [];
+    for (const follower of approvedFollowers) {
+      timeline.at(timeline.now - 20 * HOUR, () => salon.owner.put(`${salon.path}/followers/${follower.id}`));
     }
   }
 };

@@ -28,7 +28,7 @@ export const planTrade = (
 
   // Each list is used in rotation, so that nobody has two visits in a row.
   const [clientQueue, recordQueue] = [[...clients], [...records]];
-  const takeNext = (queue) => {
+  const takeNextPerson = (queue) => {
     const [person] = queue.splice(random.below(Math.ceil(queue.length / 2)), 1);
     queue.push(person);
     return person;
@@ -39,12 +39,12 @@ export const planTrade = (
     const { items } = await owner.get(`/staff/${staffId}/slots?date=${date}&serviceId=${serviceId}`);
     if (items.length === 0) return;
     const request = { serviceId, staffId, start: random.pick(items).start };
-    const client = records.length > 0 && random.chance(0.7) ? null : takeNext(clientQueue);
+    const client = records.length > 0 && random.chance(0.7) ? null : takeNextPerson(clientQueue);
     const appointment = await (client
       ? client.post("/appointments", request)
       : owner.post(`${path}/appointments`, {
           ...request,
-          clientRecordId: random.chance(0.9) ? takeNext(recordQueue).id : null,
+          clientRecordId: random.chance(0.9) ? takeNextPerson(recordQueue).id : null,
         }));
     if (appointment.status === "pending") {
       if (date > today) return;

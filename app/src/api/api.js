@@ -46,4 +46,4 @@ export const paged = (firstPage, laterPageParams) => ({
  * `paged` for a list that can be scrolled to thousands of items. A refetch requests the loaded pages one after another,
  * and RTK Query defers every other invalidation until it ends, so the pages after the first are as large as possible.
  */
-export const pagedInBulk = (firstPage) => paged(firstPage, { limit: LIMITS.largestPage });
+export const buildBulkPagedEndpoint = (firstPage) => paged(firstPage, { limit: LIMITS.largestPage });

@@ -1,4 +1,4 @@
-import { api, paged, pagedInBulk } from "./api";
+import { api, buildBulkPagedEndpoint, paged } from "./api";
 import { del, get, patch, post } from "./http";
 
 // A record's totals follow its appointments and their payments.
@@ -17,7 +17,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     clients: build.infiniteQuery({
-      ...pagedInBulk(({ businessId, ...search }) => get(`/businesses/${businessId}/clients`, search)),
+      ...buildBulkPagedEndpoint(({ businessId, ...search }) => get(`/businesses/${businessId}/clients`, search)),
       providesTags,
     }),
     client: build.query({ query: (clientRecordId) => get(`/clients/${clientRecordId}`), providesTags }),

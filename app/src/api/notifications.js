@@ -1,10 +1,10 @@
-import { api, pagedInBulk } from "./api";
+import { api, buildBulkPagedEndpoint } from "./api";
 import { get, post } from "./http";
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
     notices: build.infiniteQuery({
-      ...pagedInBulk((sideId) => get("/notifications", { sideId })),
+      ...buildBulkPagedEndpoint((sideId) => get("/notifications", { sideId })),
       providesTags: ["Notices"],
     }),
     unreadNotices: build.query({ query: () => get("/notifications/unread"), providesTags: ["Notices"] }),

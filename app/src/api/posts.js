@@ -1,6 +1,6 @@
 import { LIMITS } from "@citrine/core/limits";
 
-import { api, OFFLINE_RETENTION_SECONDS, pagedInBulk } from "./api";
+import { api, buildBulkPagedEndpoint, OFFLINE_RETENTION_SECONDS } from "./api";
 import { dispatchOnSuccess, evictPost, updateCachedItems } from "./cacheUpdates";
 import { del, get, put } from "./http";
 
@@ -30,7 +30,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: (build) => ({
     feed: build.infiniteQuery({
-      ...pagedInBulk(() => get("/feed")),
+      ...buildBulkPagedEndpoint(() => get("/feed")),
       providesTags,
       keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
     }),
@@ -41,7 +41,7 @@ export const {
     }),
     /** Each page has `locked: true` when the viewer may not see the showcase. */
     businessPosts: build.infiniteQuery({
-      ...pagedInBulk((businessId) => get(`/businesses/${businessId}/posts`)),
+      ...buildBulkPagedEndpoint((businessId) => get(`/businesses/${businessId}/posts`)),
       providesTags,
     }),
     businessStories: build.query({

@@ -9,11 +9,11 @@ const testFiles = readdirSync(TEST_DIRECTORY, { recursive: true })
   .sort();
 
 // Gateway tests also reconfigure the mocks that setUp.js and the presets install.
-const mocksModules = (file) =>
+const hasModuleMocks = (file) =>
   path.basename(path.dirname(file)) === "gateways" || /\bjest\.(mock|doMock)\(/.test(readFileSync(file, "utf8"));
 
 module.exports = {
   /** A module mock applies to the whole module registry, so each of these files needs its own. */
-  isolatedFiles: testFiles.filter(mocksModules),
-  groupedFiles: testFiles.filter((file) => !mocksModules(file)),
+  isolatedFiles: testFiles.filter(hasModuleMocks),
+  groupedFiles: testFiles.filter((file) => !hasModuleMocks(file)),
 };

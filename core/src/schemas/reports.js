@@ -2,10 +2,10 @@ import * as z from "zod";
 
 import { id, paragraph } from "./fields.js";
 
-export const REPORT_TARGET_TYPES = ["post", "story", "business"];
+const REPORT_TARGET_TYPES = ["post", "story", "business"];
 export const REPORT_REASONS = ["spam", "offensive", "fake", "other"];
 export const REPORT_STATUSES = ["open", "reviewed", "actioned"];
-export const REPORT_TEXT_MAX_LENGTH = 1000;
+const REPORT_TEXT_MAX_LENGTH = 1000;
 
 /** The fields that the reporter fills in. */
 export const reportDetails = z.object({

@@ -5,7 +5,7 @@ window.openedLinks = [];
 
 const open = async (url) => {
   window.openedLinks.push(url);
-  // Only our own pages really open: a browser has no dialler, and nothing may leave this machine.
+  // Only the server's own pages open: a browser has no dialler, and tests must not reach external hosts.
   return url.startsWith(window.location.origin) && Boolean(window.open(url));
 };
 

@@ -4,7 +4,7 @@ import { rethrowFromDatabase } from "./pool.js";
 import { one } from "./statement.js";
 
 const DEADLOCK = "40P01";
-const TRIES = 3;
+const MAX_ATTEMPT_COUNT = 3;
 
 const lockSession = one(`SELECT id FROM sessions WHERE id = $sessionId FOR KEY SHARE`);
 
@@ -17,7 +17,7 @@ const runTransaction = async (context, work, saveResult) => {
   const db = await context.db.connect().catch(rethrowFromDatabase);
   const events = [];
   const runWork = async () => work({ ...context, db, publish: (event) => events.push(event) });
-  let connectionFault;
+  let connectionError;
   try {
     const [, , result] = await awaitPipeline([
       db.query("BEGIN").catch(rethrowFromDatabase),
@@ -29,10 +29,10 @@ const runTransaction = async (context, work, saveResult) => {
     events.forEach((event) => context.publish(event));
     return result;
   } catch (error) {
-    await db.query("ROLLBACK").catch((fault) => (connectionFault = fault));
+    await db.query("ROLLBACK").catch((rollbackError) => (connectionError = rollbackError));
     throw error;
   } finally {
-    db.release(connectionFault);
+    db.release(connectionError);
   }
 };
 
@@ -42,12 +42,12 @@ const runTransaction = async (context, work, saveResult) => {
  * `saveResult(db, result)` may send one last statement, which it must do synchronously.
  */
 export const transact = async (context, work, { saveResult } = {}) => {
-  for (let tries = 1; ; tries += 1) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
     try {
       return await runTransaction(context, work, saveResult);
     } catch (error) {
-      if (error.code !== DEADLOCK || tries === TRIES) throw error;
-      context.log.warn({ tries }, "deadlock, trying again");
+      if (error.code !== DEADLOCK || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      context.log.warn({ attemptCount }, "deadlock, trying again");
     }
   }
 };

@@ -1,7 +1,7 @@
 import { lockBusiness } from "../businesses/queries.js";
 import { fold } from "../db/fold.js";
 import { storeNotices } from "../notices/notify.js";
-import { appointmentChanged, teamChanged, waitlistChanged } from "../realtime/events.js";
+import { appointmentChanged, buildWaitlistChangedEvent, teamChanged } from "../realtime/events.js";
 import * as queries from "./businessQueries.js";
 import { anonymiseMembers, deleteRepliesContaining, lockAllMembers } from "./teamQueries.js";
 
@@ -43,7 +43,7 @@ export const eraseBusiness = async (context, businessId, ownerId) => {
 
   // First, or each change below would queue a waitlist check.
   const waitlistEntries = await queries.deleteWaitlistEntries(db, { businessId });
-  waitlistEntries.forEach(({ userId }) => publish(waitlistChanged(userId)));
+  waitlistEntries.forEach(({ userId }) => publish(buildWaitlistChangedEvent(userId)));
 
   await queries.deleteBusinessRows(db, { businessId });
   await queries.deleteTeamNotices(db, { businessId, teamUserIds });

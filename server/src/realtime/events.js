@@ -41,6 +41,10 @@ export const followChanged = (userIds, businessId) => ({
   data: { businessId },
 });
 
-export const waitlistChanged = (userId) => ({ to: [rooms.user(userId)], event: "waitlist_changed", data: {} });
+export const buildWaitlistChangedEvent = (userId) => ({
+  to: [rooms.user(userId)],
+  event: "waitlist_changed",
+  data: {},
+});
 
 export const sessionEnded = (sessionId) => ({ to: [rooms.session(sessionId)], event: "session_ended" });

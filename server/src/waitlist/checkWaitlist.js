@@ -5,7 +5,7 @@ import { later, spanOfDates } from "@citrine/core/time";
 import { LONGEST_VISIT } from "../booking/offer.js";
 import { transact } from "../db/transact.js";
 import { storeNotices } from "../notices/notify.js";
-import { waitlistChanged } from "../realtime/events.js";
+import { buildWaitlistChangedEvent } from "../realtime/events.js";
 import { deleteEntries, deleteInvalidEntries, findSearches, findTeamCalendars } from "./queries.js";
 
 const hasFreeStart = (team, { date, serviceIds, services, staffId, timezone }, now) => {
@@ -42,6 +42,6 @@ export const checkWaitlist = (outerContext, { businessId }) =>
     const invalidEntries = await deleteInvalidEntries(db, { businessId, now });
     // Of two concurrent checks, only the one that deletes an entry sends its notice.
     const bookableEntries = await deleteEntries(db, { entryIds: await findBookableEntryIds(context, businessId) });
-    for (const { userId } of [...invalidEntries, ...bookableEntries]) publish(waitlistChanged(userId));
+    for (const { userId } of [...invalidEntries, ...bookableEntries]) publish(buildWaitlistChangedEvent(userId));
     await storeNotices(context, bookableEntries.map(buildNotice));
   });

@@ -6,7 +6,7 @@ import { prepareSearch } from "../booking/listSlots.js";
 import { refuseBlocked } from "../following/follow.js";
 import { found, Problem } from "../http/problem.js";
 import { enqueue } from "../jobs/enqueue.js";
-import { waitlistChanged } from "../realtime/events.js";
+import { buildWaitlistChangedEvent } from "../realtime/events.js";
 import { listEntries } from "./listEntries.js";
 import { lockUser, upsertEntry } from "./queries.js";
 
@@ -45,6 +45,6 @@ export const joinWaitlist = async (context, businessId, request) => {
 
   // The trigger of a concurrent cancellation cannot see this entry yet, and so queues no check.
   await enqueue(context, "checkWaitlist", { businessId }, { delaySeconds: RECHECK_DELAY_SECONDS });
-  publish(waitlistChanged(user.id));
+  publish(buildWaitlistChangedEvent(user.id));
   return found(entries.find((entry) => entry.id === id));
 };

@@ -1,7 +1,7 @@
 import { dateIn } from "@citrine/core/time";
 
 import { found } from "../http/problem.js";
-import { waitlistChanged } from "../realtime/events.js";
+import { buildWaitlistChangedEvent } from "../realtime/events.js";
 import {
   deleteEntriesForVisit,
   deleteExpiredEntries,
@@ -11,12 +11,12 @@ import {
 
 export const withdrawEntry = async ({ db, user, publish }, entryId) => {
   found(await deleteUserEntry(db, { entryId, userId: user.id }));
-  publish(waitlistChanged(user.id));
+  publish(buildWaitlistChangedEvent(user.id));
 };
 
 export const withdrawBusinessEntries = async ({ db, user, publish }, businessId) => {
   const removed = await deleteUserEntriesAtBusiness(db, { userId: user.id, businessId });
-  if (removed.length > 0) publish(waitlistChanged(user.id));
+  if (removed.length > 0) publish(buildWaitlistChangedEvent(user.id));
 };
 
 /** Removes the client's entries for the date of `appointment` whose services it includes. */
@@ -25,7 +25,7 @@ export const removeFulfilledEntries = async ({ db, publish }, appointment) => {
   if (!clientId) return;
   const serviceIds = lines.map(({ serviceId }) => serviceId);
   const removed = await deleteEntriesForVisit(db, { userId: clientId, date: dateIn(timezone, start), serviceIds });
-  if (removed.length > 0) publish(waitlistChanged(clientId));
+  if (removed.length > 0) publish(buildWaitlistChangedEvent(clientId));
 };
 
 export const removeExpiredWaitlistEntries = ({ db, now }) => deleteExpiredEntries(db, { now });

@@ -92,11 +92,11 @@ test("every session is revoked and its socket closed", async () => {
 test("the address signs up again as a new, empty account", async () => {
   const { client } = await createBooking();
   await client.delete("/me");
-  const newcomer = await signIn(server, client.identifier);
+  const newAccount = await signIn(server, client.identifier);
 
-  assert.notEqual(newcomer.id, client.id);
-  assert.equal((await newcomer.get("/me")).displayName, "");
-  assert.deepEqual((await newcomer.get("/appointments?when=upcoming")).items, []);
+  assert.notEqual(newAccount.id, client.id);
+  assert.equal((await newAccount.get("/me")).displayName, "");
+  assert.deepEqual((await newAccount.get("/appointments?when=upcoming")).items, []);
 });
 
 test("no reminder is sent for the booking that stays", async () => {

@@ -61,10 +61,10 @@ const addAppointments = async ({ salon, owner, post }, client) => {
 
   const entriesPath = `${salon.path}/cash-entries`;
   const payment = { type: "income", amount: "25", method: "card", appointmentId: completed.id };
-  const mistake = await postWithKey(owner, entriesPath, payment);
-  await owner.post(`${entriesPath}/${mistake.id}/void`, { reason: `${client.name} paid twice` });
+  const duplicateEntry = await postWithKey(owner, entriesPath, payment);
+  await owner.post(`${entriesPath}/${duplicateEntry.id}/void`, { reason: `${client.name} paid twice` });
   await postWithKey(owner, entriesPath, { ...payment, description: client.name });
-  await owner.post(`${salon.path}/cash/${mistake.dayKey}/close`, {});
+  await owner.post(`${salon.path}/cash/${duplicateEntry.dayKey}/close`, {});
 
   const series = buildSeriesRequest(salon, "11:00", { clientRecordId: upcoming.clientRecordId, visitCount: 2 });
   await postWithKey(owner, `${salon.path}/series`, series);
@@ -86,10 +86,10 @@ const addSocialActivity = async (server, { salon, post, story }, client) => {
   await client.put(`${salon.path}/mute`);
   await reportPost(client, post, { text: `Signed, ${client.name}` });
 
-  const stranger = await signUp(server);
-  await stranger.put(`${salon.path}/follow`);
+  const blockedUser = await signUp(server);
+  await blockedUser.put(`${salon.path}/follow`);
   await reportBusiness(await signUp(server), salon.business);
-  await salon.owner.put(`${salon.path}/blocks/${stranger.id}`);
+  await salon.owner.put(`${salon.path}/blocks/${blockedUser.id}`);
 
   const otherSalon = await openSalon(server);
   await client.put(`${otherSalon.path}/follow`);

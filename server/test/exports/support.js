@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-export const JUNE = { from: "2027-06-01", to: "2027-06-30" };
+const JUNE = { from: "2027-06-01", to: "2027-06-30" };
 
 export const downloadCsv = async ({ owner, path }, name, range = JUNE) =>
   String(await owner.get(`${path}/${name}.csv?${new URLSearchParams(range)}`));

@@ -133,12 +133,12 @@ test("a client counts once, as returning only after a completed visit in an earl
   const addClient = async (name) => ({
     clientRecordId: (await salon.owner.post(`${salon.path}/clients`, { name })).id,
   });
-  const [regular, newcomer] = [await addClient("Elena"), await addClient("Noa")];
+  const [regular, newClient] = [await addClient("Elena"), await addClient("Noa")];
   await salon.cashBook.completeVisit("09:00", { ...regular, date: "2027-05-04" });
-  await setStatus(salon, await salon.bookManually("10:00", { ...newcomer, date: "2027-05-04" }), "no_show");
+  await setStatus(salon, await salon.bookManually("10:00", { ...newClient, date: "2027-05-04" }), "no_show");
   await salon.cashBook.completeVisit("09:00", regular);
-  await salon.cashBook.completeVisit("10:00", newcomer);
-  await salon.cashBook.completeVisit("11:00", newcomer);
+  await salon.cashBook.completeVisit("10:00", newClient);
+  await salon.cashBook.completeVisit("11:00", newClient);
 
   assert.deepEqual((await getFinishedWeek(salon)).clients, { newCount: 1, returningCount: 1 });
 });

@@ -7,7 +7,7 @@ import BlockLine from "../grid/BlockLine";
 import { frameOf } from "../grid/geometry";
 import { styles } from "../grid/styles";
 
-const STANDING_LOOKS = {
+const PREVIEW_STYLES = {
   free: { icon: "move", backgroundColor: colors.primary },
   off: { icon: "moon", backgroundColor: tones.warning.ink },
   busy: { icon: "ban", backgroundColor: tones.danger.ink },
@@ -16,7 +16,7 @@ const STANDING_LOOKS = {
 /** The dragged appointment, drawn where it would land. */
 const DropPreview = ({ appointment, target: { columnIndex, origin, start, end, standing }, width }) => {
   const { format, wordClient } = useI18n();
-  const { icon, backgroundColor } = STANDING_LOOKS[standing];
+  const { icon, backgroundColor } = PREVIEW_STYLES[standing];
   const frame = { ...frameOf([start, end], origin), left: columnIndex * width, width };
 
   return (

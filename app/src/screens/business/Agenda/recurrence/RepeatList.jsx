@@ -4,7 +4,7 @@ import { colors } from "../../../../theme";
 
 const ICON_SIZE = 24;
 
-const CONFLICT_LOOKS = {
+const CONFLICT_STYLES = {
   overlap: { tone: "danger", icon: "time" },
   past: { tone: "info", icon: "play-back" },
   time_off: { tone: "warning", icon: "airplane" },
@@ -42,7 +42,7 @@ const RepeatList = ({ recurrence: { repeats, selectedCount, toggleRepeat }, time
           {...getSelectionProps(repeat)}
         >
           {repeat.conflict ? (
-            <Pill title={t(`series.conflict.${repeat.conflict}`)} {...CONFLICT_LOOKS[repeat.conflict]} />
+            <Pill title={t(`series.conflict.${repeat.conflict}`)} {...CONFLICT_STYLES[repeat.conflict]} />
           ) : null}
         </ListRow>
       ))}

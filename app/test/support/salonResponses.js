@@ -1,4 +1,4 @@
-// The server's answers for one salon with a record in every list. The zeros are deliberate: `count && …` renders one
+// The server's responses for one salon with a record in every list. The zeros are deliberate: `count && …` renders one
 // outside <Text>, which is an error on a phone.
 import { APPOINTMENT, MEMBER } from "./agenda";
 import { INSIGHTS } from "./insights";
@@ -65,7 +65,7 @@ const cashDay = {
 const buildPage = (item) => ({ items: [item], nextCursor: null });
 const BUSINESS = `GET /businesses/${businessId}`;
 
-export const SALON_ANSWERS = {
+export const SALON_RESPONSES = {
   "GET /appointments": buildPage(appointment),
   "GET /appointments/appointment-1": appointment,
   "GET /appointments/appointment-1/series/preview": buildPage({ date: "2027-07-13", start, conflict: null }),
