@@ -16,7 +16,7 @@ const mayNotImport = (workspace, others) => ({
       {
         patterns: [
           {
-            regex: `^(@citrine/|(\\.\\./)+)(${[...others, "dev", "test", "journeys", "bench"].join("|")})(/|$)`,
+            regex: `^(@citrine/|(\\.\\.?/)+)(${[...others, "dev", "test", "journeys", "bench"].join("|")})(/|$)`,
             message: `${workspace}/ may not import from there; see docs/architecture.md.`,
           },
         ],
