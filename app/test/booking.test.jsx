@@ -3,7 +3,10 @@ import { Platform } from "react-native";
 
 import { fakeGateways } from "./support/fakeGateways";
 import { renderApp } from "./support/renderApp";
+import { NOW, SALON_ANSWERS } from "./support/salonAnswers";
 import { CLIENT } from "./support/users";
+
+const LOCATED_CLIENT = { ...CLIENT, homePoint: { lat: 40.4168, lng: -3.7038 } };
 
 const slot = { start: "2027-06-15T08:00:00.000Z", end: "2027-06-15T09:00:00.000Z" };
 const terms = { timezone: "Europe/Madrid", currency: "EUR", price: "25.00" };
@@ -85,3 +88,23 @@ test.each(["citrine://b/b", "citrine://book/b?serviceId=cut"])(
     expect(screen.queryByRole("button", { name: "Book" })).toBeNull();
   },
 );
+
+test("Book skips the service step when the business has one service", async () => {
+  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: SALON_ANSWERS });
+  await fireEventAsync.press(await screen.findByText("Estudio Alba"));
+  await press("button", "Book");
+
+  expect(await screen.findByRole("heading", { name: "Choose a time" })).toBeOnTheScreen();
+});
+
+test("Discover's map frames the nearest results and not a distant one", async () => {
+  const [result] = SALON_ANSWERS["GET /businesses"].items;
+  const items = [1, 1, 1, 1, 1, 1, 9].map((distanceKm, index) => ({ ...result, id: `business-${index}`, distanceKm }));
+  const map = { isAvailable: true, View: jest.fn(() => null) };
+  const searchAnswers = { ...SALON_ANSWERS, "GET /businesses": { items, nextCursor: null } };
+  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: searchAnswers, gateways: { map } });
+  await screen.findAllByText("Estudio Alba");
+
+  const [{ viewKm }] = map.View.mock.lastCall;
+  expect(viewKm).toBeLessThan(2);
+});

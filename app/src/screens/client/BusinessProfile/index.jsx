@@ -25,8 +25,10 @@ const BusinessProfile = ({ navigation, route }) => {
 
   const { name, suspended, blocked } = businessQuery.currentData ?? {};
   const isGone = businessQuery.error?.code === "not_found";
-  const canBook = !isGone && !suspended && !blocked && openingQuery.currentData?.bookableServiceIds.length > 0;
+  const bookableIds = openingQuery.currentData?.bookableServiceIds ?? [];
+  const canBook = !isGone && !suspended && !blocked && bookableIds.length > 0;
   const openBooking = (serviceId) => navigation.navigate("Book", { businessId, serviceId });
+  const startBooking = () => openBooking(bookableIds.length === 1 ? bookableIds[0] : undefined);
 
   return (
     <Screen
@@ -40,7 +42,7 @@ const BusinessProfile = ({ navigation, route }) => {
         ) : null
       }
       footer={
-        canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={openBooking} /> : null
+        canBook ? <Button icon="calendar-outline" title={t("businessProfile.book")} onPress={startBooking} /> : null
       }
     >
       <Loaded query={[businessQuery, servicesQuery, openingQuery]}>
@@ -66,7 +68,7 @@ const BusinessProfile = ({ navigation, route }) => {
             >
               <ServicesSection
                 services={services.items}
-                bookableIds={canBook ? opening.bookableServiceIds : []}
+                bookableIds={canBook ? bookableIds : []}
                 onBook={openBooking}
               />
               <ShowcaseSection business={business} query={postsQuery} />
