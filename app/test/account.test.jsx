@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "./support/renderApp";
 import { CLIENT, OWNER } from "./support/users";
@@ -50,7 +50,7 @@ test("a user who has not finished onboarding can reach deletion", async () => {
 test("an owner's agenda is fetched for offline reading on the client side too", async () => {
   const { requests } = await renderApp({ user: { ...OWNER, role: "client" } });
   await screen.findByRole("tab", { name: "Bookings" });
-  expect(requests.mock.calls.map(([{ url }]) => url)).toContain("/businesses/business-1/agenda");
+  await waitFor(() => expect(requests.mock.calls.map(([{ url }]) => url)).toContain("/businesses/business-1/agenda"));
 });
 
 test("a phone confirmed by code shows on the Account screen", async () => {
