@@ -18,6 +18,7 @@ export { useIsOnline, useSideId, useUser, useWorkplace } from "./useSession";
 export { useShareDownload } from "./useShareDownload";
 export { useAffectedCount, useFinishChange } from "./useAffected";
 export { useRefetchAfter } from "./useRefetchAfter";
+export { useRefreshOnFocus } from "./useRefreshOnFocus";
 export { useCachedAppointment } from "./useCachedAppointment";
 export { useUnreadBadge } from "./useUnreadBadge";
 export { useBusinessLink } from "./useBusinessLink";

@@ -1,14 +1,12 @@
 import { LIMITS } from "@citrine/core/limits";
-import { useNavigation } from "@react-navigation/native";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useEffect, useMemo } from "react";
 
 import { useNearbyInfiniteQuery } from "../../../api/discover";
-import { useRefetchAfter } from "../../../hooks";
+import { useRefetchAfter, useRefreshOnFocus } from "../../../hooks";
 
 /** The search's `query`, and its `businesses`, which stay those of the last search until the next has answered. */
 export const useNearby = ({ point, radiusKm }, filters) => {
-  const navigation = useNavigation();
   const query = useNearbyInfiniteQuery(point ? { ...point, radiusKm, ...filters } : skipToken);
   const { isFetching, isError, isUninitialized, hasNextPage, fetchNextPage, refetch } = query;
   const pages = (isFetching ? query.data : query.currentData)?.pages;
@@ -23,10 +21,7 @@ export const useNearby = ({ point, radiusKm }, filters) => {
 
   // Free times go by, and others book them.
   useRefetchAfter(query, businesses.flatMap(({ nextFreeAt }) => nextFreeAt ?? []).sort()[0]);
-  useEffect(
-    () => (isUninitialized ? undefined : navigation.addListener("focus", () => refetch())),
-    [isUninitialized, navigation, refetch],
-  );
+  useRefreshOnFocus(isUninitialized ? undefined : refetch);
 
   return { query, businesses };
 };

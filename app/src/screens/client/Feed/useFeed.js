@@ -1,14 +1,16 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef } from "react";
 
 import { useFeedInfiniteQuery, useStoriesQuery } from "../../../api/posts";
+import { useRefreshOnFocus } from "../../../hooks";
 
 const TOP_THRESHOLD = 100;
+// The tab gains focus as it mounts, which already refreshes it.
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
 /** The feed's queries. They refresh when the tab gains focus, unless new posts would shift a scrolled list. */
 export const useFeed = () => {
-  const postsQuery = useFeedInfiniteQuery();
-  const storiesQuery = useStoriesQuery();
+  const postsQuery = useFeedInfiniteQuery(undefined, QUERY_OPTIONS);
+  const storiesQuery = useStoriesQuery(undefined, QUERY_OPTIONS);
   const { refetch: refetchPosts } = postsQuery;
   const { refetch: refetchStories } = storiesQuery;
   const isAtTopRef = useRef(true);
@@ -18,7 +20,7 @@ export const useFeed = () => {
     [refetchPosts, refetchStories],
   );
 
-  useFocusEffect(
+  useRefreshOnFocus(
     useCallback(() => {
       if (isAtTopRef.current) refreshFeed();
     }, [refreshFeed]),
