@@ -7,10 +7,18 @@ import { best, rowOf, tableOf } from "./table.js";
 
 export const isWorkbook = (bytes) => bytes.toString("latin1", 0, 4) === "PK\x03\x04";
 
-const unpackedSize = async (bytes) => {
-  let size = 0;
-  for await (const entry of (await yauzl.fromBufferPromise(bytes)).eachEntry()) size += entry.uncompressedSize;
-  return size;
+// Also counts the inflated bytes, because the sizes that a ZIP file declares can be false.
+const exceedsUnpackedLimit = async (bytes) => {
+  const zipFile = await yauzl.fromBufferPromise(bytes, { validateEntrySizes: false });
+  let byteCount = 0;
+  for await (const entry of zipFile.eachEntry()) {
+    if (entry.uncompressedSize > LIMITS.unpackedWorkbookBytes) return true;
+    for await (const chunk of await zipFile.openReadStreamPromise(entry)) {
+      byteCount += chunk.length;
+      if (byteCount > LIMITS.unpackedWorkbookBytes) return true;
+    }
+  }
+  return false;
 };
 
 const refuseDamaged = (cause) => {
@@ -21,8 +29,7 @@ const textOf = (value) => (value instanceof Date ? (value.toJSON() ?? "").slice(
 
 /** The sheet that looks most like a client list. It is named when there were others to choose from. */
 export const readWorkbook = async (bytes) => {
-  const size = await unpackedSize(bytes).catch(refuseDamaged);
-  if (size > LIMITS.unpackedWorkbookBytes) throw new Problem("list_too_heavy");
+  if (await exceedsUnpackedLimit(bytes).catch(refuseDamaged)) throw new Problem("list_too_heavy");
 
   const tables = (await readSheets(bytes).catch(refuseDamaged))
     .map(({ sheet, data }) => ({
