@@ -15,9 +15,19 @@ const listLoadingImages = () =>
     })
     .map((image) => image.src);
 
+const waitForRender = (page) =>
+  page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+
+const getLastRequest = async (page) => (await page.requests()).at(-1);
+
 /** expo-image downloads each photo before it creates the <img>, so this waits for both. */
 export const waitForImages = async (page) => {
-  await waitForResponses(page, (request) => request.url().includes("/media/"));
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  // A resize can remount a list, which starts new downloads.
+  let lastRequest;
+  do {
+    lastRequest = await getLastRequest(page);
+    await waitForResponses(page, (request) => request.url().includes("/media/"));
+    await waitForRender(page);
+  } while (lastRequest !== (await getLastRequest(page)));
   await expect.poll(() => page.evaluate(listLoadingImages)).toEqual([]);
 };

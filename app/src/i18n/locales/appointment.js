@@ -86,7 +86,7 @@ export default {
     willBeTold: "Nous préviendrons %{name}.",
     wontBeTold: "Citrine ne peut pas prévenir %{name} : pensez à le faire.",
     freeRemaining: "Libérer le temps restant",
-    keep: "Le garder",
+    keep: "Conserver",
     notYet: "Pas encore",
   },
 };

@@ -25,7 +25,7 @@ const HeaderCard = ({ business, opening, stories }) => {
         <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
           {business.name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{business.name}</Text> : null}
-          <Row wrap gap={5} rowGap={0}>
+          <Row wrap gap={3} rowGap={0}>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (
               <Text aria-hidden variant="strong">
