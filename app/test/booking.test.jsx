@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 
 import { fakeGateways } from "./support/fakeGateways";
 import { renderApp } from "./support/renderApp";
-import { NOW, SALON_ANSWERS } from "./support/salonAnswers";
+import { NOW, SALON_RESPONSES } from "./support/salonResponses";
 import { CLIENT } from "./support/users";
 
 const LOCATED_CLIENT = { ...CLIENT, homePoint: { lat: 40.4168, lng: -3.7038 } };
@@ -90,7 +90,7 @@ test.each(["citrine://b/b", "citrine://book/b?serviceId=cut"])(
 );
 
 test("Book skips the service step when the business has one service", async () => {
-  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: SALON_ANSWERS });
+  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: SALON_RESPONSES });
   await fireEventAsync.press(await screen.findByText("Estudio Alba"));
   await press("button", "Book");
 
@@ -98,11 +98,11 @@ test("Book skips the service step when the business has one service", async () =
 });
 
 test("Discover's map frames the nearest results and not a distant one", async () => {
-  const [result] = SALON_ANSWERS["GET /businesses"].items;
+  const [result] = SALON_RESPONSES["GET /businesses"].items;
   const items = [1, 1, 1, 1, 1, 1, 9].map((distanceKm, index) => ({ ...result, id: `business-${index}`, distanceKm }));
   const map = { isAvailable: true, View: jest.fn(() => null) };
-  const searchAnswers = { ...SALON_ANSWERS, "GET /businesses": { items, nextCursor: null } };
-  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: searchAnswers, gateways: { map } });
+  const responses = { ...SALON_RESPONSES, "GET /businesses": { items, nextCursor: null } };
+  await renderApp({ user: LOCATED_CLIENT, now: Date.parse(NOW), answers: responses, gateways: { map } });
   await screen.findAllByText("Estudio Alba");
 
   const [{ viewKm }] = map.View.mock.lastCall;
