@@ -1,9 +1,8 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
+import { pressControl } from "./support/pressControl";
 import { renderApp } from "./support/renderApp";
 import { CLIENT, OWNER } from "./support/users";
-
-const pressControl = async (name, role = "button") => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 const openDeletionDialog = async () => {
   const { gateways, requests } = await renderApp({
