@@ -5,40 +5,43 @@ import { formatsFor } from "../src/format.js";
 
 process.env.TZ = "America/Mexico_City";
 
-const inEachLanguage = (name, ...values) =>
-  ["en", "es", "fr"].map((locale) =>
-    formatsFor(locale)
-      [name](...values)
-      .replace(/\s/g, " "),
-  );
+const formatInEachLanguage = (name, ...values) =>
+  ["en", "es", "fr"].map((locale) => {
+    const formatValue = formatsFor(locale)[name];
+    return formatValue(...values).replace(/\s/g, " ");
+  });
 
 test("a Madrid booking read in Mexico City keeps Madrid's date and time", () => {
   const start = "2027-06-15T05:00:00Z";
   assert.equal(new Date(start).getDate(), 14);
-  assert.deepEqual(inEachLanguage("day", start, "Europe/Madrid"), [
+  assert.deepEqual(formatInEachLanguage("day", start, "Europe/Madrid"), [
     "Tuesday 15 June",
     "martes 15 de junio",
     "mardi 15 juin",
   ]);
-  assert.deepEqual(inEachLanguage("time", start, "Europe/Madrid"), ["07:00", "07:00", "07:00"]);
+  assert.deepEqual(formatInEachLanguage("time", start, "Europe/Madrid"), ["07:00", "07:00", "07:00"]);
 });
 
 test("a date stays the same date in any zone, written as each language does", () => {
-  assert.deepEqual(inEachLanguage("fullDate", "2027-08-01"), ["1 August 2027", "1 de agosto de 2027", "1er août 2027"]);
-  assert.deepEqual(inEachLanguage("month", "2027-08-01"), ["August 2027", "agosto de 2027", "août 2027"]);
-  assert.deepEqual(inEachLanguage("weekdayName", 0), ["Sunday", "domingo", "dimanche"]);
+  assert.deepEqual(formatInEachLanguage("fullDate", "2027-08-01"), [
+    "1 August 2027",
+    "1 de agosto de 2027",
+    "1er août 2027",
+  ]);
+  assert.deepEqual(formatInEachLanguage("month", "2027-08-01"), ["August 2027", "agosto de 2027", "août 2027"]);
+  assert.deepEqual(formatInEachLanguage("weekdayName", 0), ["Sunday", "domingo", "dimanche"]);
 });
 
 test("money and numbers follow the language", () => {
-  assert.deepEqual(inEachLanguage("money", "45.39", "EUR"), ["€45.39", "45,39 €", "45,39 €"]);
-  assert.deepEqual(inEachLanguage("money", "12345.00", "EUR"), ["€12,345.00", "12.345,00 €", "12 345,00 €"]);
-  assert.deepEqual(inEachLanguage("number", 2.96), ["3", "3", "3"]);
-  assert.deepEqual(inEachLanguage("typedAmount", "25.50"), ["25.50", "25,50", "25,50"]);
+  assert.deepEqual(formatInEachLanguage("money", "45.39", "EUR"), ["€45.39", "45,39 €", "45,39 €"]);
+  assert.deepEqual(formatInEachLanguage("money", "12345.00", "EUR"), ["€12,345.00", "12.345,00 €", "12 345,00 €"]);
+  assert.deepEqual(formatInEachLanguage("number", 2.96), ["3", "3", "3"]);
+  assert.deepEqual(formatInEachLanguage("typedAmount", "25.50"), ["25.50", "25,50", "25,50"]);
 });
 
 test("an age is never in the future, even on a phone whose clock is behind", () => {
   const now = "2027-06-15T12:00:00Z";
-  assert.deepEqual(inEachLanguage("ago", "2027-06-15T09:00:00Z", now), [
+  assert.deepEqual(formatInEachLanguage("ago", "2027-06-15T09:00:00Z", now), [
     "3 hours ago",
     "hace 3 horas",
     "il y a 3 heures",
