@@ -11,6 +11,7 @@ export const connectionOptions = (databaseUrl) => ({
   application_name: "citrine",
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 });
 
 // Every statement is prepared and follows indexes, so planning it again or compiling it costs more than running it.

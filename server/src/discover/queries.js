@@ -3,7 +3,7 @@ import { EARTH_RADIUS_KM } from "@citrine/core/distance";
 import { MEMBER_CALENDAR, MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
 import { BUSINESS_COLUMNS } from "../businesses/queries.js";
 import { many } from "../db/statement.js";
-import { notBlockingViewer, notReportedByViewer } from "../showcase/visibility.js";
+import { excludeBlockedViewer, notReportedByViewer } from "../showcase/visibility.js";
 
 // The haversine formula, with cosines: PostgreSQL refuses the square of a tiny sine as an underflow.
 const DISTANCE_KM = `
@@ -76,7 +76,7 @@ export const findTeamCalendars = many(`
         GROUP BY v.buffer_min
       ) AS shortest
     )))
-    FROM staff m WHERE m.business_id = requested.business AND ${HAS_HOURS} AND ${notBlockingViewer("m.business_id")}
+    FROM staff m WHERE m.business_id = requested.business AND ${HAS_HOURS} AND ${excludeBlockedViewer("m.business_id")}
   ) AS team
   FROM unnest($businessIds::uuid[], $serviceIds::uuid[]) WITH ORDINALITY AS requested (business, service_id, position)
   ORDER BY position`);

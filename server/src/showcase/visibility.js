@@ -9,7 +9,7 @@ export const viewerOf = ({ user, now }) => ({
 export const notReportedByViewer = (id) =>
   `${id} <> ALL (ARRAY(SELECT target_id FROM reports WHERE reporter_id = $viewerId))`;
 
-export const notBlockingViewer = (businessId) =>
+export const excludeBlockedViewer = (businessId) =>
   `${businessId} <> ALL (ARRAY(SELECT business_id FROM blocks WHERE user_id = $viewerId))`;
 
 /** Whether the viewer may see the work of `businesses b`. */
@@ -17,7 +17,7 @@ export const SHOWCASE_IS_OPEN = `(
   b.id = ANY($workplaceIds) OR (
     b.listed
     AND ${notReportedByViewer("b.id")}
-    AND ${notBlockingViewer("b.id")}
+    AND ${excludeBlockedViewer("b.id")}
     AND (NOT b.is_private OR EXISTS (
       SELECT FROM follows WHERE follower_id = $viewerId AND business_id = b.id AND status = 'active'
     ))
