@@ -7,7 +7,7 @@ const lookOf = ({ serviceId, serviceName, durationMin, price, currency, staffId,
 export const presentPost = (context, row) => ({
   id: row.id,
   authorBusinessId: row.businessId,
-  author: { name: row.businessName, pictureUrl: mediaUrl(context, row.pictureId) },
+  author: { name: row.businessName, pictureUrl: mediaUrl(context, row.pictureId), muted: row.isAuthorMuted },
   kind: row.kind,
   mediaUrls: row.mediaIds.map((mediaId) => mediaUrl(context, mediaId)),
   aspectRatio: row.aspectRatio,

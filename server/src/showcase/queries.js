@@ -7,6 +7,7 @@ const selectPosts = (posts) => `
     p.expires_at, p.hidden, b.name AS business_name, b.picture_id, b.currency,
     s.name AS service_name, s.duration_min, s.price, m.name AS staff_name,
     ARRAY(SELECT media_id FROM post_photos WHERE post_id = p.id ORDER BY position) AS media_ids,
+    b.id = ANY (ARRAY(SELECT business_id FROM mutes WHERE user_id = $viewerId)) AS is_author_muted,
     p.kind = 'story' AND p.seq <= (SELECT seq FROM story_views WHERE user_id = $viewerId AND business_id = b.id) AS seen
   FROM ${posts} p
   JOIN businesses b ON b.id = p.business_id

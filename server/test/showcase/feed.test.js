@@ -61,3 +61,12 @@ test("stories stay out of the feed and the grid, and are seen up to the last one
   assert.deepEqual((await reader.get("/feed")).items, []);
   assert.deepEqual(await reader.get(`${salon.path}/posts`), { items: [], nextCursor: null, locked: false });
 });
+
+test("a post's author is marked as muted only for the viewer who muted it", async () => {
+  const [salon, mutingViewer, otherViewer] = await Promise.all([openSalon(server), signUp(server), signUp(server)]);
+  const post = await publish(salon);
+  await mutingViewer.put(`${salon.path}/mute`);
+
+  assert.equal((await mutingViewer.get(`/posts/${post.id}`)).author.muted, true);
+  assert.equal((await otherViewer.get(`/posts/${post.id}`)).author.muted, false);
+});

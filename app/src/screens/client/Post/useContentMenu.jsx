@@ -77,6 +77,12 @@ export const useContentMenu = ({ targetType, targetId, businessId, name, muted }
 
 export const usePostMenu = (post, onRemoved) =>
   useContentMenu(
-    { targetType: post.kind, targetId: post.id, businessId: post.authorBusinessId, name: post.author.name },
+    {
+      targetType: post.kind,
+      targetId: post.id,
+      businessId: post.authorBusinessId,
+      name: post.author.name,
+      muted: post.author.muted,
+    },
     onRemoved,
   );
