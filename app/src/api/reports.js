@@ -16,7 +16,7 @@ export const { useCreateReportMutation } = api.injectEndpoints({
     createReport: build.mutation({
       query: (report) => post("/reports", report),
       onQueryStarted: dispatchOnSuccess(evictTarget),
-      invalidatesTags: ["Business", "Follows", "Notices", "Posts"],
+      invalidatesTags: ["Appointments", "Business", "Follows", "Notices", "Posts"],
     }),
   }),
 });

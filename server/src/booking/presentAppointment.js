@@ -7,12 +7,12 @@ import { ratingRefusal } from "./access.js";
 /** Where an appointment is. A home's street shows only while it is confirmed. */
 export const placeOf = (row) => whereabouts(row, row.status === "confirmed");
 
-const businessOf = (context, row) => ({
+const presentBusinessSummary = (context, row) => ({
   id: row.businessId,
   name: row.businessName,
   phone: row.businessPhone,
   pictureUrl: mediaUrl(context, row.pictureId),
-  bookable: row.listed,
+  bookable: row.listed && !row.isReportedByClient,
   ...placeOf(row),
 });
 
@@ -42,7 +42,7 @@ export const presentAppointment = (context, row) => {
     createdAt: row.createdAt,
   };
   if (parties.includes("client")) {
-    appointment.business = businessOf(context, row);
+    appointment.business = presentBusinessSummary(context, row);
     appointment.stars = row.stars;
     appointment.mayRate = !ratingRefusal(context.user, row);
   }

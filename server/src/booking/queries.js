@@ -18,7 +18,8 @@ export const selectAppointments = (source = "appointments") => `
     m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
     c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
     b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,
-    b.address, b.postcode, b.locality, b.exact_point, b.lat, b.lng, b.hide_address
+    b.address, b.postcode, b.locality, b.exact_point, b.lat, b.lng, b.hide_address,
+    EXISTS (SELECT FROM reports WHERE reporter_id = a.client_id AND target_id = b.id) AS is_reported_by_client
   FROM ${source} a
   JOIN businesses b ON b.id = a.business_id
   JOIN staff m ON m.id = a.staff_id

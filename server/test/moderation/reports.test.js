@@ -31,6 +31,16 @@ const isPhotoOnDisk = async (post) => {
 const searchByName = async (user, q) =>
   (await user.get(`/businesses?${new URLSearchParams({ ...MADRID, radiusKm: 5, q })}`)).items.map(({ name }) => name);
 
+test("a booking's business stops being bookable only for the client who reported it", async () => {
+  const [salon, reporter, otherClient] = await Promise.all([openSalon(server), signUp(server), signUp(server)]);
+  const reporterBooking = await salon.book(reporter, "10:00");
+  const otherBooking = await salon.book(otherClient, "11:00");
+  await reportBusiness(reporter, salon.business);
+
+  assert.equal((await reporter.get(`/appointments/${reporterBooking.id}`)).business.bookable, false);
+  assert.equal((await otherClient.get(`/appointments/${otherBooking.id}`)).business.bookable, true);
+});
+
 test("a duplicate report is ignored", async () => {
   const { reporter, post } = await createReportedPost();
   await reportPost(reporter, post, { reason: "offensive" });
