@@ -36,6 +36,9 @@ export const timeZoneNamed = (name) =>
 
 export const timeZonesOf = (country) => moment.tz.zonesForCountry(country) ?? [];
 
+/** "UTC+02:00": the offset of `timezone` at `instant`. */
+export const formatUtcOffset = (timezone, instant) => moment.tz(toMs(instant), timezone).format("[UTC]Z");
+
 const getZone = memoize((timezone) => moment.tz.zone(timezone));
 
 const toWallClockMs = (timezone, instant) => toMs(instant) - getZone(timezone).utcOffset(toMs(instant)) * MINUTE;

@@ -92,7 +92,7 @@ test("a phone in Mexico City shows Madrid's times, and a retry after a lost repl
   const page = await startBooking(openPhone, client, salon, { timezoneId: "America/Mexico_City" });
 
   await radio(page, /Tuesday 15 June/).click();
-  await expect(text(page, "Time zone: Europe/Madrid")).toBeVisible();
+  await expect(text(page, "Time zone: Madrid")).toBeVisible();
   await radio(page, "07:00").click();
 
   await page.route("**/appointments", (route) => route.fetch().then(() => route.abort()), { times: 1 });
@@ -103,7 +103,7 @@ test("a phone in Mexico City shows Madrid's times, and a retry after a lost repl
 
   await tap(page, "Back");
   await tab(page, "Bookings").click();
-  await expect(button(page, /Tue 15 Jun, 07:00.*Europe.Madrid/)).toHaveCount(1);
+  await expect(button(page, /Tue 15 Jun, 07:00.*Time zone: Madrid/)).toHaveCount(1);
 });
 
 test("several services make one visit with someone who offers them all, and its clean-up never shows", async ({

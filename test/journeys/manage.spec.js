@@ -79,7 +79,7 @@ test("an owner turns on approval, then moves to another time zone and keeps the 
   await tap(page, /^City or postcode/);
   await page.getByRole("searchbox").fill("38001");
   await tap(page, /^38001 Santa Cruz/);
-  await expect(button(page, "Time zone: Atlantic/Canary")).toBeVisible();
+  await expect(button(page, "Time zone: Canary Islands (UTC+01:00)")).toBeVisible();
   await expect(button(page, "Currency: EUR")).toBeDisabled();
   await tap(page, "Save");
   await tap(page, "Change it");

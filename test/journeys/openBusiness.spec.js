@@ -26,7 +26,7 @@ test("a new owner is led from the details to a service and hours, and a client b
   const owner = await signUp(server, { role: "business", displayName: "Marco" });
   const page = await openPhone(owner, { locale: "en-ES" });
   await fillDetails(page);
-  await expect(button(page, "Time zone: Europe/Madrid")).toBeVisible();
+  await expect(button(page, "Time zone: Madrid (UTC+02:00)")).toBeVisible();
   await expect(button(page, "Currency: EUR")).toBeVisible();
   const pin = await button(page, "Your pin on the map").boundingBox();
   await page.mouse.click(pin.x + 100, pin.y);

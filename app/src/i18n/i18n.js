@@ -24,6 +24,11 @@ const createI18n = (locale) => {
     /** "16:30 to 17:15". */
     timeRange: ({ start, end }, timezone) =>
       t("common.timeRange", { start: basic.time(start, timezone), end: basic.time(end, timezone) }),
+    /** "Buenos Aires". `places.zones` overrides the English city in the IANA identifier. */
+    zoneName: (timezone) => {
+      const cityKey = timezone.split("/").pop();
+      return t(`places.zones.${cityKey}`, { defaultValue: cityKey.replaceAll("_", " ") });
+    },
     /** "yesterday", "today" or "tomorrow"; undefined for any other date. */
     nearbyDay: (date, today) => {
       const key = NEARBY_DAYS[dayNumberOf(date) - dayNumberOf(today)];

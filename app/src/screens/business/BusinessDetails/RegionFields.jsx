@@ -1,4 +1,4 @@
-import { timeZonesOf } from "@citrine/core/time";
+import { formatUtcOffset, timeZonesOf } from "@citrine/core/time";
 import { useWatch } from "react-hook-form";
 
 import { useI18n, useNow } from "../../../hooks";
@@ -18,6 +18,7 @@ const RegionFields = ({ form }) => {
   const { country, timezone, currency, currencyFixed } = useWatch({ control });
 
   const timeIn = (zone) => t("details.timeThere", { time: format.time(now, zone) });
+  const formatZoneTitle = (zone) => `${format.zoneName(zone)} (${formatUtcOffset(zone, now)})`;
   const priceIn = (code) => t("details.samplePrice", { price: format.money(SAMPLE_PRICE, code) });
   const zones = distinct(timezone, atPin.timezone, ...timeZonesOf(country));
   const currencies = distinct(currency, atPin.currency, ...WIDELY_USED_CURRENCIES);
@@ -29,7 +30,7 @@ const RegionFields = ({ form }) => {
         name="timezone"
         label={t("details.timezone")}
         icon="time-outline"
-        options={zones.map((value) => ({ value, title: value.replaceAll("_", " "), detail: timeIn(value) }))}
+        options={zones.map((value) => ({ value, title: formatZoneTitle(value), detail: timeIn(value) }))}
         hint={timezone && timeIn(timezone)}
       />
       <ChoiceField
