@@ -12,13 +12,25 @@ export const MINUTES_PER_DAY = DAY / MINUTE;
 export const DAYS_PER_WEEK = 7;
 
 /** Takes a Date, an ISO string or milliseconds. */
-export const toMs = (instant) => (typeof instant === "string" ? Date.parse(instant) : Number(instant));
-export const toIso = (instant) => new Date(instant).toISOString();
+export const toMs = (instant) => {
+  if (typeof instant === "number") return instant;
+  return (instant instanceof Date ? instant : new Date(instant)).getTime();
+};
+
+/** Gives the same text as `Date.prototype.toISOString` in a fraction of its time. An agenda holds hundreds. */
+export const toIso = (instant) => {
+  const dayNumber = Math.floor(toMs(instant) / DAY);
+  const msOfDay = Math.floor(toMs(instant) - dayNumber * DAY);
+  const seconds = twoDigits(Math.floor(msOfDay / SECOND) % 60);
+  const milliseconds = String(msOfDay % SECOND).padStart(3, "0");
+  return `${dateOfDay(dayNumber)}T${timeOfMinute(Math.floor(msOfDay / MINUTE))}:${seconds}.${milliseconds}Z`;
+};
+
 export const later = (instant, elapsedMs) => new Date(toMs(instant) + elapsedMs);
 export const minutesBetween = (start, end) => (toMs(end) - toMs(start)) / MINUTE;
 
-export const dayNumberOf = (date) => Date.parse(date) / DAY;
-export const dateOfDay = memoize((dayNumber) => toIso(dayNumber * DAY).slice(0, 10));
+export const dayNumberOf = memoize((date) => Date.parse(date) / DAY);
+export const dateOfDay = memoize((dayNumber) => new Date(dayNumber * DAY).toISOString().split("T")[0]);
 export const addDays = (date, days) => dateOfDay(dayNumberOf(date) + days);
 
 /** 0 is Sunday. */

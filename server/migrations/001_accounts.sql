@@ -4,6 +4,8 @@ CREATE TABLE users (
   phone text UNIQUE,
   role text NOT NULL DEFAULT 'client' CHECK (role IN ('client', 'business', 'staff')),
   display_name text NOT NULL DEFAULT '',
+  -- The search form of display_name, which new client records copy.
+  folded_name text NOT NULL DEFAULT '',
   avatar_id uuid,
   locale text NOT NULL CHECK (locale IN ('es', 'en', 'fr')),
   home_point jsonb,

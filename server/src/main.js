@@ -10,22 +10,24 @@ const run = async () => {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL, createBufferedDestination());
   const db = createPool(settings.DATABASE_URL, log);
+  const mail = createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM);
   const server = await startServer({
     settings,
     log,
     db,
     clock: { now: () => new Date() },
-    mail: createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM),
+    mail,
     sms: settings.SMS_URL ? createHttpSms(settings.SMS_URL) : null,
     mediaStore: await createDiskStore(settings.MEDIA_DIR),
   });
   log.info({ host: settings.HOST, port: server.port }, "listening");
 
-  const stop = async () => {
+  const stopServer = async () => {
     await server.stop();
+    mail.close();
     await db.end();
   };
-  process.once("SIGTERM", stop).once("SIGINT", stop);
+  process.once("SIGTERM", stopServer).once("SIGINT", stopServer);
 };
 
 run().catch((error) => {

@@ -19,7 +19,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
 
   const bus = await startBus(settings.DATABASE_URL, log);
   // What every use case takes first. A request adds its `user`; a transaction replaces `db` and `publish`.
-  const newContext = () => ({ ...world, publish: bus.publish, now: clock.now(), user: null });
+  const newContext = () => ({ publish: bus.publish, now: clock.now(), user: null, ...world });
 
   const httpServer = createServer(mount(createApi({ routes, pages }, newContext)));
   const sockets = serveSockets(httpServer, bus, newContext);

@@ -6,12 +6,15 @@ import { selectIsOnline } from "../store/connection";
 
 const LIST_ENDPOINT_NAMES = ["agenda", "agendaWeek", "bookings"];
 
-const findInCachedLists = (state, appointmentId) =>
-  Object.values(state[api.reducerPath].queries)
+const findInCachedLists = (state, appointmentId) => {
+  const matches = Object.values(state[api.reducerPath].queries)
     .filter(({ endpointName, data }) => LIST_ENDPOINT_NAMES.includes(endpointName) && data)
     .flatMap(({ data }) => data.pages ?? [data])
     .flatMap(({ items }) => items)
-    .find(({ id }) => id === appointmentId);
+    .filter(({ id }) => id === appointmentId);
+  // An agenda's copy lacks the client's fields, such as `business`.
+  return matches.find(({ business }) => business) ?? matches[0];
+};
 
 /** `useAppointmentQuery`, which while offline reads the appointment from a cached Agenda or Bookings list. */
 export const useCachedAppointment = (appointmentId) => {

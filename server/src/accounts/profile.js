@@ -1,3 +1,4 @@
+import { fold } from "../db/fold.js";
 import { found } from "../http/problem.js";
 import { mediaUrl, pictureIdAfter } from "../media/urls.js";
 import { findUser, lockUser, updateUser } from "./queries.js";
@@ -15,6 +16,7 @@ export const changeProfile = async (context, { acceptTerms, avatarUrl, notifPref
     // A label describes one point.
     ...("homePoint" in changes && { homeLabel: null }),
     ...changes,
+    foldedName: fold(changes.displayName ?? current.displayName),
     avatarId: await pictureIdAfter(context, current.avatarId, { avatarUrl }),
     notifPrefs: { ...current.notifPrefs, ...notifPrefs },
     termsAcceptedAt: current.termsAcceptedAt ?? (acceptTerms ? now : null),

@@ -88,7 +88,8 @@ export const lockUser = one(`
 export const updateUser = many(`
   UPDATE users
   SET role = $role, display_name = $displayName, avatar_id = $avatarId, locale = $locale, home_point = $homePoint,
-    home_label = $homeLabel, push_token = $pushToken, notif_prefs = $notifPrefs, terms_accepted_at = $termsAcceptedAt
+    home_label = $homeLabel, push_token = $pushToken, notif_prefs = $notifPrefs, terms_accepted_at = $termsAcceptedAt,
+    folded_name = $foldedName
   WHERE id = $id`);
 
 export const lockContact = one(`

@@ -1,4 +1,4 @@
-import { selectAppointments } from "../booking/queries.js";
+import { selectAppointments, TEAM_COLUMNS } from "../booking/queries.js";
 import { epochMs } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
@@ -10,7 +10,7 @@ const IN_PERIOD = `
 const UNANSWERED = `a.business_id = $businessId AND a.status = 'pending' AND a.starts_at > $now`;
 
 export const findAgenda = many(`
-  ${selectAppointments()}
+  ${selectAppointments("appointments", TEAM_COLUMNS)}
   WHERE ${IN_PERIOD} AND a.staff_id = coalesce($staffId, a.staff_id)
   ORDER BY a.starts_at, m.seq`);
 

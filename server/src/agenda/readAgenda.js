@@ -1,4 +1,5 @@
-import { later, listWeekDates, spanOfDates, toIso, toMs } from "@citrine/core/time";
+import { partiesOf } from "@citrine/core/appointments";
+import { later, listWeekDates, spanOfDates, toIso } from "@citrine/core/time";
 
 import { LONGEST_VISIT } from "../booking/offer.js";
 import { presentAppointment } from "../booking/presentAppointment.js";
@@ -8,10 +9,15 @@ import { mediaUrl } from "../media/urls.js";
 import { findAgenda, findAgendaFrame } from "./queries.js";
 
 const presentColumn = (context, { avatarId, timeOff, ...member }) => ({
-  ...member,
   avatarUrl: mediaUrl(context, avatarId),
   timeOff: timeOff.map(([start, end]) => ({ start: toIso(start), end: toIso(end) })),
+  ...member,
 });
+
+const presentToTeam = (context, row) => {
+  const teamParties = partiesOf(context.user, row).filter((party) => party !== "client");
+  return presentAppointment(context, row, teamParties);
+};
 
 /** A null `staffId` reads the whole team. */
 const readPeriod = async (context, businessId, { firstDate, lastDate, staffId }) => {
@@ -23,13 +29,13 @@ const readPeriod = async (context, businessId, { firstDate, lastDate, staffId })
   const [rows, { team, requestCount }] = await Promise.all([
     findAgenda(db, period),
     // Time off is read as far as a visit that starts on `lastDate` can reach.
-    findAgendaFrame(db, { ...period, now, latest: later(to, LONGEST_VISIT) }),
+    findAgendaFrame(db, { now, latest: later(to, LONGEST_VISIT), ...period }),
   ]);
-  const appointments = rows.map((row) => presentAppointment(context, row));
+  const appointments = rows.map((row) => presentToTeam(context, row));
 
   return {
-    items: appointments.filter(({ start }) => toMs(start) >= toMs(from)),
-    carriedOver: appointments.filter(({ start }) => toMs(start) < toMs(from)),
+    items: appointments.filter(({ start }) => start >= from),
+    carriedOver: appointments.filter(({ start }) => start < from),
     team: (team ?? []).map((member) => presentColumn(context, member)),
     ...(isOwner && { requestCount }),
   };

@@ -1,11 +1,10 @@
 import { LIMITS } from "@citrine/core/limits";
 
 import { awaitPipeline } from "../db/awaitPipeline.js";
-import { fold } from "../db/fold.js";
 import { found, Problem } from "../http/problem.js";
 import { claimStart } from "./offer.js";
 import { presentAppointment } from "./presentAppointment.js";
-import { ensureAccountRecord, findContact } from "./queries.js";
+import { ensureAccountRecord } from "./queries.js";
 import { resolveLook } from "./resolveLook.js";
 import { createAppointment } from "./saveAppointment.js";
 
@@ -14,15 +13,12 @@ export const bookAsClient = async (
   { serviceId, extraServiceIds, staffId, start, note, postId, photoIndex },
 ) => {
   const { db, now, user } = context;
-  const [{ businessId, approveBookings, visit, member }, contact] = await awaitPipeline([
+  const [{ businessId, approveBookings, visit, member }, record] = await awaitPipeline([
     claimStart(context, { serviceIds: [serviceId, ...extraServiceIds], staffId, start }),
-    findContact(db, { userId: user.id, serviceId }),
+    ensureAccountRecord(db, { userId: user.id, serviceId, now }),
   ]);
-  if (found(contact).isBlocked) throw new Problem("blocked");
+  if (found(record).isBlocked) throw new Problem("blocked");
   const look = await resolveLook(context, { businessId, postId, photoIndex });
-
-  const foldedName = fold(contact.name);
-  const record = await ensureAccountRecord(db, { ...contact, foldedName, businessId, userId: user.id, now });
 
   const status = approveBookings ? "pending" : "confirmed";
   const booking = { businessId, staffId: member.id, record, visit, start, status, note, ...look };

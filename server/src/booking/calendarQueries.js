@@ -44,7 +44,7 @@ export const findOffer = one(`
   WHERE v.id = ($serviceIds::uuid[])[1] AND b.listed`);
 
 export const lockMembersForVisit = many(`
-  SELECT m.id FROM staff m
+  SELECT FROM staff m
   WHERE m.business_id = (SELECT business_id FROM services WHERE id = ($serviceIds::uuid[])[1]) AND ${CAN_TAKE_VISIT}
   ORDER BY m.id FOR NO KEY UPDATE`);
 

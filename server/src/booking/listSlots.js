@@ -21,7 +21,7 @@ export const prepareSearch = async (context, { businessId, staffId, serviceId, e
   });
   if (businessId) found(offer.businessId === businessId);
   if (staffId && team.length === 0) found((await findMember(context.db, { staffId }))?.businessId === offer.businessId);
-  return { team, search: { ...visit, timezone, from, to, now: context.now } };
+  return { team, search: { timezone, from, to, now: context.now, ...visit } };
 };
 
 const computeSlots = (team, search) => {
@@ -30,7 +30,7 @@ const computeSlots = (team, search) => {
 };
 
 export const listSlots = async (context, { date, ...criteria }) => {
-  const { team, search } = await prepareSearch(context, { ...criteria, from: date, to: date });
+  const { team, search } = await prepareSearch(context, { from: date, to: date, ...criteria });
   return { items: computeSlots(team, search) };
 };
 

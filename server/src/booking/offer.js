@@ -35,27 +35,28 @@ export const loadOffer = async ({ db }, { serviceIds, staffId, moving, earliest,
   };
   // The lock is a separate statement, so that the snapshot of `findOffer` includes the previous lock holder's writes.
   const [, offer] = await awaitPipeline([lock && lockMembersForVisit(db, parameters), findOffer(db, parameters)]);
-  const { services, team, ...business } = found(offer);
-  return { ...business, team: team ?? [], visit: moving ? lengthOf(moving) : visitFrom(services ?? [], serviceIds) };
+  const { businessId, timezone, approveBookings, services, team } = found(offer);
+  const visit = moving ? lengthOf(moving) : visitFrom(services ?? [], serviceIds);
+  return { businessId, timezone, approveBookings, team: team ?? [], visit };
 };
 
 /** The offer and its first `member` who is free at `start`, locked until the transaction ends. */
-export const claimStart = async (context, { start, ...wanted }) => {
+export const claimStart = async (context, { start, ...criteria }) => {
   const offer = await loadOffer(context, {
-    ...wanted,
     earliest: start,
     latest: later(start, LONGEST_VISIT),
     lock: true,
+    ...criteria,
   });
   const { timezone, visit } = offer;
   if (offer.team.length === 0) throw new Problem("not_offered");
 
   const date = dateIn(timezone, start);
-  const search = { ...visit, timezone, from: date, to: date, now: context.now };
+  const search = { timezone, from: date, to: date, now: context.now, ...visit };
   const isFree = (member) => freeStarts(member, search).includes(toMs(start));
   const free = offer.team.filter(isFree);
-  const member = free.find(({ id }) => id === wanted.moving?.staffId) ?? free[0];
-  if (member) return { ...offer, member };
+  const member = free.find(({ id }) => id === criteria.moving?.staffId) ?? free[0];
+  if (member) return { member, ...offer };
 
   const onlyBookingsAreInTheWay = offer.team.some((busy) => isFree({ ...busy, booked: [] }));
   throw new Problem(onlyBookingsAreInTheWay ? "slot_taken" : "slot_unavailable");

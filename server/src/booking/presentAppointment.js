@@ -1,4 +1,5 @@
 import { partiesOf } from "@citrine/core/appointments";
+import { toIso } from "@citrine/core/time";
 
 import { whereabouts } from "../businesses/presentBusiness.js";
 import { mediaUrl } from "../media/urls.js";
@@ -16,9 +17,8 @@ const presentBusinessSummary = (context, row) => ({
   ...placeOf(row),
 });
 
-/** An appointment as its viewer may see it. */
-export const presentAppointment = (context, row) => {
-  const parties = partiesOf(context.user, row);
+/** An appointment with the fields that `parties` may see. By default they are all that the user is to it. */
+export const presentAppointment = (context, row, parties = partiesOf(context.user, row)) => {
   const appointment = {
     id: row.id,
     businessId: row.businessId,
@@ -30,8 +30,8 @@ export const presentAppointment = (context, row) => {
     lines: row.lines,
     price: row.price,
     currency: row.currency,
-    start: row.start,
-    end: row.end,
+    start: toIso(row.start),
+    end: toIso(row.end),
     timezone: row.timezone,
     status: row.status,
     cancelledBy: row.cancelledBy,
@@ -39,7 +39,7 @@ export const presentAppointment = (context, row) => {
     postId: row.postId,
     lookPhotoUrl: mediaUrl(context, row.lookMediaId),
     series: row.series,
-    createdAt: row.createdAt,
+    createdAt: toIso(row.createdAt),
   };
   if (parties.includes("client")) {
     appointment.business = presentBusinessSummary(context, row);
@@ -56,7 +56,7 @@ export const presentAppointment = (context, row) => {
     appointment.clientName = row.clientName;
     appointment.clientDeleted = row.clientDeleted;
     appointment.walkIn = row.walkIn;
-    appointment.blockedUntil = row.blockedUntil;
+    appointment.blockedUntil = toIso(row.blockedUntil);
   }
   return appointment;
 };

@@ -10,16 +10,22 @@ const SERIES = `
     'followingCount', (SELECT count(*) FROM appointments later WHERE ${FOLLOWS_IN_SERIES})
   ) END`;
 
-/** What `presentAppointment` needs, for the appointments in `source`. */
-export const selectAppointments = (source = "appointments") => `
-  SELECT a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
-    a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.stars, a.revision, a.created_at,
-    a.paid, a.no_charge, a.awaits_payment, a.post_id, a.look_media_id, ${SERIES} AS series,
-    m.name AS staff_name, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
-    c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in,
-    b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.timezone, b.currency,
-    b.address, b.postcode, b.locality, b.exact_point, b.lat, b.lng, b.hide_address,
-    EXISTS (SELECT FROM reports WHERE reporter_id = a.client_id AND target_id = b.id) AS is_reported_by_client
+/** What `presentAppointment` needs for the owner and staff. */
+export const TEAM_COLUMNS = `
+  a.id, a.business_id, a.client_id, a.client_record_id, a.staff_id, a.lines, a.price, a.starts_at AS start,
+  a.ends_at AS "end", a.blocked_until, a.status, a.cancelled_by, a.note, a.created_at, a.paid, a.no_charge,
+  a.awaits_payment, a.post_id, a.look_media_id, ${SERIES} AS series, m.name AS staff_name, b.timezone, b.currency,
+  c.name AS client_name, c.phone AS client_phone, c.deleted AS client_deleted, c.walk_in`;
+
+const ALL_COLUMNS = `
+  ${TEAM_COLUMNS}, a.stars, a.revision, CASE WHEN m.removed_at IS NULL THEN m.user_id END AS staff_user_id,
+  b.owner_id, b.name AS business_name, b.phone AS business_phone, b.picture_id, b.listed, b.address, b.postcode,
+  b.locality, b.exact_point, b.lat, b.lng, b.hide_address,
+  EXISTS (SELECT FROM reports WHERE reporter_id = a.client_id AND target_id = b.id) AS is_reported_by_client`;
+
+/** Selects `columns` for the appointments in the table or CTE named `source`. */
+export const selectAppointments = (source = "appointments", columns = ALL_COLUMNS) => `
+  SELECT ${columns}
   FROM ${source} a
   JOIN businesses b ON b.id = a.business_id
   JOIN staff m ON m.id = a.staff_id
@@ -82,10 +88,14 @@ export const saveRating = many(`
 
 // The two updates below change nothing: they lock the record and give it back.
 export const ensureAccountRecord = one(`
-  INSERT INTO client_records (business_id, user_id, name, folded_name, phone, email, created_at)
-  VALUES ($businessId, $userId, $name, $foldedName, $phone, $email, $now)
-  ON CONFLICT (user_id, business_id) WHERE user_id IS NOT NULL DO UPDATE SET notes = client_records.notes
-  RETURNING id, user_id`);
+  INSERT INTO client_records AS record (business_id, user_id, name, folded_name, phone, email, created_at)
+  SELECT business_id, users.id, display_name, folded_name, phone, email, $now
+  FROM users, services
+  WHERE users.id = $userId AND deleted_at IS NULL AND services.id = $serviceId
+  FOR SHARE OF users
+  ON CONFLICT (user_id, business_id) WHERE user_id IS NOT NULL DO UPDATE SET notes = record.notes
+  RETURNING id, user_id,
+    EXISTS (SELECT FROM blocks WHERE user_id = $userId AND business_id = record.business_id) AS is_blocked`);
 
 export const ensureWalkInRecord = one(`
   INSERT INTO client_records (business_id, name, folded_name, walk_in, created_at)
@@ -96,11 +106,3 @@ export const ensureWalkInRecord = one(`
 export const lockClientRecord = one(`
   SELECT id, user_id FROM client_records
   WHERE id = $clientRecordId AND business_id = $businessId AND NOT deleted FOR NO KEY UPDATE`);
-
-// The lock keeps the account from changing while its details are copied.
-export const findContact = one(`
-  SELECT display_name AS name, phone, email,
-    EXISTS (
-      SELECT FROM blocks JOIN services USING (business_id) WHERE user_id = $userId AND services.id = $serviceId
-    ) AS is_blocked
-  FROM users WHERE id = $userId AND deleted_at IS NULL FOR SHARE`);

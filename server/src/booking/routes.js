@@ -10,13 +10,13 @@ import { rateVisit } from "./rateVisit.js";
 import { listBookings, readAppointment } from "./readBookings.js";
 import { setStatus } from "./setStatus.js";
 
-const slots = (context, { params, query }) => listSlots(context, { ...query, ...params });
+const slots = (context, { params, query }) => listSlots(context, Object.assign({}, query, params));
 
 export const bookingRoutes = [
   get("/staff/:staffId/slots", { query: schemas.slotSearch }, slots),
   get("/businesses/:businessId/slots", { query: schemas.slotSearch }, slots),
   get("/businesses/:businessId/availability", { query: schemas.availabilitySearch }, (context, { params, query }) =>
-    listAvailability(context, { ...query, ...params }),
+    listAvailability(context, Object.assign({}, query, params)),
   ),
 
   post("/appointments", { body: schemas.newBooking, creates: true }, (context, { body }) =>

@@ -20,16 +20,15 @@ export const timesOf = (start, { durationMin, bufferMin }) => ({
 
 const saveNewAppointment = async (context, { visit, record, start, ...details }) => {
   const { db, now } = context;
-  const appointment = await insertAppointment(db, {
-    ...details,
-    ...timesOf(start, visit),
+  const values = Object.assign({}, details, timesOf(start, visit), {
     clientId: record.userId,
     clientRecordId: record.id,
     lines: JSON.stringify(visit.lines),
     price: visit.price,
     remindAt: nextReminderAt({ start, status: details.status }, now),
     now,
-  }).catch(refuseOverlap);
+  });
+  const appointment = await insertAppointment(db, values).catch(refuseOverlap);
   if (appointment.hasWaitlistEntries) await removeFulfilledEntries(context, appointment);
   return appointment;
 };

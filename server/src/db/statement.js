@@ -1,8 +1,12 @@
+import { toIso } from "@citrine/core/time";
+
 import { rethrowFromDatabase } from "./pool.js";
 
 let statementCount = 0;
 
 const camelCase = (column) => column.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+
+const serialiseValue = (value) => (value instanceof Date ? toIso(value) : value);
 
 /**
  * Turns SQL with `$named` parameters into a prepared statement, `(db, values) => rows`.
@@ -15,7 +19,7 @@ export const many = (sql) => {
   let keys;
 
   return async (db, given = {}) => {
-    const values = parameters.map((parameter) => given[parameter]);
+    const values = parameters.map((parameter) => serialiseValue(given[parameter]));
     const { rows, fields } = await db.query({ name, text, values, rowMode: "array" }).catch(rethrowFromDatabase);
     keys ??= fields.map((field) => camelCase(field.name));
     return rows.map((cells) => {

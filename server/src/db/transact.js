@@ -1,16 +1,18 @@
+import pg from "pg";
+
 import { Problem } from "../http/problem.js";
 import { awaitPipeline } from "./awaitPipeline.js";
 import { rethrowFromDatabase } from "./pool.js";
-import { one } from "./statement.js";
 
 const DEADLOCK = "40P01";
 const MAX_ATTEMPT_COUNT = 3;
 
-const lockSession = one(`SELECT id FROM sessions WHERE id = $sessionId FOR KEY SHARE`);
-
-// Revoking a session waits for this lock, so no write of a user can commit after their account's deletion.
-const requireLiveSession = async (db, { sessionId }) => {
-  if (!(await lockSession(db, { sessionId }))) throw new Problem("signed_out");
+// Revoking a session waits for its lock, so no write of a user can commit after their account's deletion.
+const beginTransaction = async (db, user) => {
+  if (!user) return db.query("BEGIN").catch(rethrowFromDatabase);
+  const sql = `BEGIN; SELECT FROM sessions WHERE id = ${pg.escapeLiteral(user.sessionId)} FOR KEY SHARE`;
+  const [, { rowCount }] = await db.query(sql).catch(rethrowFromDatabase);
+  if (rowCount === 0) throw new Problem("signed_out");
 };
 
 const runTransaction = async (context, work, saveResult) => {
@@ -19,11 +21,7 @@ const runTransaction = async (context, work, saveResult) => {
   const runWork = async () => work({ ...context, db, publish: (event) => events.push(event) });
   let connectionError;
   try {
-    const [, , result] = await awaitPipeline([
-      db.query("BEGIN").catch(rethrowFromDatabase),
-      context.user && requireLiveSession(db, context.user),
-      runWork(),
-    ]);
+    const [, result] = await awaitPipeline([beginTransaction(db, context.user), runWork()]);
     // PostgreSQL turns the COMMIT into a rollback if the statement before it fails.
     await awaitPipeline([saveResult?.(db, result), db.query("COMMIT").catch(rethrowFromDatabase)]);
     events.forEach((event) => context.publish(event));

@@ -43,7 +43,8 @@ export const anonymiseRateLimitRows = many(`
 
 export const anonymiseUser = many(`
   UPDATE users
-  SET email = NULL, phone = NULL, display_name = '', avatar_id = NULL, home_point = NULL, home_label = NULL,
+  SET email = NULL, phone = NULL, display_name = '', folded_name = '',
+    avatar_id = NULL, home_point = NULL, home_label = NULL,
     push_token = NULL, notif_prefs = DEFAULT, terms_accepted_at = NULL, deleted_at = $now
   WHERE id = $userId`);
 

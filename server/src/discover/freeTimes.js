@@ -7,12 +7,17 @@ import { findTeamCalendars } from "./queries.js";
 // Most businesses are free within a day, so only the few that are not have more of their calendars read.
 const LOOK_AHEADS = [DAY, 7 * DAY, (BOOKING_HORIZON_DAYS + 1) * DAY + LONGEST_VISIT];
 
-const firstVisit = (team, days) => {
+const findFirstVisit = (team, days) => {
   let first = { start: Infinity, blockedUntil: Infinity };
+  const { timezone, now, from } = days;
+  let to = days.to;
   for (const { calendar, lengths } of team) {
     for (const [durationMin, bufferMin] of lengths) {
-      const [start] = freeStarts(calendar, { ...days, durationMin, bufferMin });
-      if (start < first.start) first = { start, blockedUntil: start + (durationMin + bufferMin) * MINUTE };
+      const [start] = freeStarts(calendar, { timezone, now, from, to, durationMin, bufferMin });
+      if (start < first.start) {
+        first = { start, blockedUntil: start + (durationMin + bufferMin) * MINUTE };
+        to = dateIn(timezone, start);
+      }
     }
   }
   return first;
@@ -33,9 +38,9 @@ const searchCalendars = async ({ db, now, user }, businesses, { earliest, latest
     if (team.length === 0) return [];
 
     const days = { timezone, now, from: date ?? dateIn(timezone, earliest), to: date ?? dateIn(timezone, latest) };
-    const { start, blockedUntil } = firstVisit(team, days);
+    const { start, blockedUntil } = findFirstVisit(team, days);
     // Beyond `latest` a calendar only looks empty because it was not read.
-    return blockedUntil <= latest ? { ...business, nextFreeAt: start } : business;
+    return blockedUntil <= latest ? { nextFreeAt: start, ...business } : business;
   });
 };
 

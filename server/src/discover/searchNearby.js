@@ -15,13 +15,12 @@ const CURSOR = z.tuple([z.number().min(0), id]);
 const presentService = ({ isOffered, ...service }) => service;
 
 /** A home has its coarse point here for everyone, so that its pin and its distance agree. */
-const presentCard = (context, row) => ({
-  ...presentBusiness(context, row),
-  ...whereabouts(row, false),
-  distanceKm: Math.round(row.distanceKm * 1000) / 1000,
-  matchedService: row.matchedService ? presentService(row.matchedService) : null,
-  nextFreeAt: row.nextFreeAt ? toIso(row.nextFreeAt) : null,
-});
+const presentCard = (context, row) =>
+  Object.assign(presentBusiness(context, row), whereabouts(row, false), {
+    distanceKm: Math.round(row.distanceKm * 1000) / 1000,
+    matchedService: row.matchedService ? presentService(row.matchedService) : null,
+    nextFreeAt: row.nextFreeAt ? toIso(row.nextFreeAt) : null,
+  });
 
 const pageOfRows = (rows, limit) => pageOf(rows, { limit, keyOf: rankOf, present: (row) => row });
 

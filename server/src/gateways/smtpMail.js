@@ -1,12 +1,13 @@
 import nodemailer from "nodemailer";
 
 const TIMEOUTS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 20_000 };
+const POOL_OPTIONS = { pool: true, maxConnections: 20 };
 
-/** Mail: `send({to, subject, text, html?})` resolves once the mail server has taken the message. */
+/** `send({to, subject, text, html?})` resolves once the SMTP server accepts the message. `close` ends its connections. */
 export const createSmtpMail = (smtpUrl, from) => {
   // Given an address, nodemailer reads its options from the query alone.
   const url = new URL(smtpUrl);
-  url.search = new URLSearchParams({ ...TIMEOUTS, ...Object.fromEntries(url.searchParams) });
+  url.search = new URLSearchParams({ ...TIMEOUTS, ...POOL_OPTIONS, ...Object.fromEntries(url.searchParams) });
   const transport = nodemailer.createTransport(url.href, { from });
-  return { send: (message) => transport.sendMail(message) };
+  return { send: (message) => transport.sendMail(message), close: () => transport.close() };
 };

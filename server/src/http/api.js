@@ -34,9 +34,10 @@ export const createApi = ({ routes, pages }, newContext) => {
   const countRequest = createRateLimit(settings.RATE_LIMIT_PER_MINUTE);
   const api = express().set("trust proxy", settings.TRUST_PROXY).set("etag", false).disable("x-powered-by");
 
-  api.use(logRequests(log), helmet(), keepOutOfCaches);
+  // The rest of helmet's headers apply only to HTML pages.
+  api.use(logRequests(log), helmet.strictTransportSecurity(), helmet.xContentTypeOptions(), keepOutOfCaches);
   for (const route of routes) api[route.method.toLowerCase()](route.path, endpoint(route, newContext, countRequest));
-  api.use(createSite(pages, newContext, countRequest));
+  api.use(helmet(), createSite(pages, newContext, countRequest));
   api.use((_request, _response, next) => next(new Problem("not_found")), answerError(log));
   return api;
 };

@@ -1,3 +1,5 @@
+import { toIso } from "@citrine/core/time";
+
 import { userOfToken } from "../accounts/sessions.js";
 import { requireAccess } from "../businesses/access.js";
 import { readJson, uploadReader } from "./bodies.js";
@@ -32,7 +34,7 @@ export const endpoint = (route, newContext, countRequest) => {
 
   return async (request, response) => {
     const context = newContext();
-    response.setHeader("Server-Time", context.now.toISOString());
+    response.setHeader("Server-Time", toIso(context.now));
 
     const token = bearerToken(request);
     if (token) context.user = await userOfToken(context, token);

@@ -27,7 +27,7 @@ export const createOnce = async (context, { route, key, input }, work) => {
   if (key.length > LONGEST_KEY) throw invalid({ "Idempotency-Key": `too_long:${LONGEST_KEY}` });
   const requestHash = hash("sha256", JSON.stringify([input.params, input.body]), "base64url");
   const entry = { userId: context.user.id, route, key, requestHash, now: context.now };
-  const saveResult = (db, reply) => saveReply(db, { ...entry, reply: JSON.stringify(reply) });
+  const saveResult = (db, reply) => saveReply(db, { reply: JSON.stringify(reply), ...entry });
 
   try {
     return await transact(context, work, { saveResult });

@@ -24,6 +24,6 @@ const seq = z.int();
 
 /** A page, latest first, from a query that takes `$before` and `$limit + 1` and orders by `seq`. */
 export const pageBySeq = async (db, find, { cursor, ...values }, present) => {
-  const rows = await find(db, { ...values, before: readCursor(cursor, seq) ?? Number.MAX_SAFE_INTEGER });
+  const rows = await find(db, { before: readCursor(cursor, seq) ?? Number.MAX_SAFE_INTEGER, ...values });
   return pageOf(rows, { limit: values.limit, keyOf: (row) => row.seq, present });
 };

@@ -38,7 +38,7 @@ export const startWorker = async ({ tasks, deliveryTasks, sweeps }, newContext) 
   const runners = await Promise.all([
     startRunner({ ...tasks, sweep }, newContext, { concurrency: 4, crontab: "* * * * * sweep ?max=1&priority=-10" }),
     ...Object.entries(deliveryTasks).map(([name, task]) =>
-      startRunner({ [name]: task }, newContext, { concurrency: 4, parsedCronItems: [] }),
+      startRunner({ [name]: task }, newContext, { concurrency: 2, parsedCronItems: [] }),
     ),
   ]);
   return { stop: () => Promise.all(runners.map((runner) => runner.stop())) };

@@ -21,5 +21,5 @@ export const storeNotices = async (context, notices) => {
 export const notify = (context, kind, { userIds, ...details }) =>
   storeNotices(
     context,
-    [...new Set(userIds)].map((userId) => ({ ...details, userId, kind })),
+    [...new Set(userIds)].map((userId) => Object.assign({}, details, { userId, kind })),
   );

@@ -8,7 +8,7 @@ import { getSideParameters } from "./sideParameters.js";
 const presentNotice = (row) => {
   const { id, userId, kind, businessId, reminderId, read, createdAt } = row;
   const { type, side, sound, target } = NOTICE_KINDS[kind];
-  const subject = { ...row, ...row.facts };
+  const subject = Object.assign({}, row, row.facts);
   const { title, body } = wordNotice(row.locale, subject);
   return {
     id,
@@ -30,4 +30,4 @@ const presentNotice = (row) => {
 export const readNotices = async ({ db }, noticeIds) => (await findNoticesByIds(db, { noticeIds })).map(presentNotice);
 
 export const listNotices = ({ db, user }, query) =>
-  pageBySeq(db, findNotices, { ...query, ...getSideParameters(user) }, presentNotice);
+  pageBySeq(db, findNotices, Object.assign({}, query, getSideParameters(user)), presentNotice);

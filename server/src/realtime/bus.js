@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import pg from "pg";
 
@@ -8,6 +9,7 @@ import { createPeerMonitor } from "./peerMonitor.js";
 
 const CHANNEL = "citrine_events";
 const RECONNECT_MS = 500;
+const BATCH_INTERVAL_MS = 25;
 const HEARTBEAT_INTERVAL_MS = 5000;
 const PEER_TIMEOUT_MS = 20_000;
 
@@ -69,11 +71,12 @@ export const startBus = async (databaseUrl, log, { peerTimeoutMs = PEER_TIMEOUT_
     if (!isStopped) reconnectTimer = setTimeout(() => connect().then(flushQueue, reconnect), RECONNECT_MS);
   };
 
-  // One batch is under way at a time, which keeps events in order.
+  // One batch is under way at a time, which keeps events in order. The pause after it lets the next one fill.
   const flushQueue = () => {
     if (pendingBatch || !connection || queue.length === 0) return;
     pendingBatch = broadcast(connection, { messages: queue.splice(0) })
       .catch((error) => log.warn({ err: error }, "events not sent"))
+      .then(() => sleep(BATCH_INTERVAL_MS))
       .finally(() => {
         pendingBatch = null;
         flushQueue();
