@@ -21,6 +21,10 @@ export const startMailServer = async (outbox, { port = 0 } = {}) => {
       done(address === UNKNOWN_MAILBOX ? new Error(`<${address}>: no such mailbox`) : null),
     onData: (stream, { envelope }, done) => storeMail(stream, envelope).then(() => done(), done),
   });
+  // A sender that is killed resets its connections.
+  smtp.on("error", (error) => {
+    if (!["ECONNRESET", "EPIPE"].includes(error.code)) throw error;
+  });
   const listener = smtp.listen(port, "127.0.0.1");
   await once(listener, "listening");
 
