@@ -91,3 +91,9 @@ const MISREAD_TEXTS = {
 for (const [description, text] of Object.entries(MISREAD_TEXTS)) {
   test(`${description} is refused`, () => assert.rejects(namesIn(Buffer.from(text)), { code: "garbled_text" }));
 }
+
+test("a Mac accent at the start of a surname gets a warning", async () => {
+  const { warnings } = await readList({ bytes: fileOf(["Ana \xe7lvarez"], "latin1"), country: "ES" });
+
+  assert.equal(warnings.length, 1);
+});

@@ -23,7 +23,7 @@ const INVALID_HEADING = /[A-Za-z][\p{sc=Han}\p{sc=Hangul}\p{Co}Ž][A-Za-z]/u;
 
 // Unlikely in a name, but possibly as the source system stored it: "InÃ¨s", "In?s", "MuÑoz", "Garc’a", "Raœl".
 const SUSPICIOUS_NAME =
-  /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|[√˙¸¦]|\?[\p{L}?]|\p{L}\?|[a-z][À-Þ]|[A-Z][À-Þ]+[A-Z]?[a-z]|[^lL ]·|[a-z]{2}’|[a-z]‘[a-z]|\p{L}—\p{L}|œ[^u]|^[àçî][^aou]|M»/u;
+  /[ÃÂÅÐ][^\p{ASCII}À-ÿ]|â€|[√˙¸¦]|\?[\p{L}?]|\p{L}\?|[a-z][À-Þ]|[A-Z][À-Þ]+[A-Z]?[a-z]|[^lL ]·|[a-z]{2}’|[a-z]‘[a-z]|\p{L}—\p{L}|œ[^u]|^[àçî][^aou]| [çî][^aou]|M»/u;
 
 /** Refuses the whole file, since one invalid word means that any accent in it may be wrong. */
 export const refuseGarbledRow = (row, valuesOf) => {
