@@ -16,6 +16,7 @@ import { createNetwork } from "./src/gateways/network";
 import { createNotifier } from "./src/gateways/notifier";
 import { createSocketPush } from "./src/gateways/push";
 import { scanner } from "./src/gateways/scanner";
+import { screenReader } from "./src/gateways/screenReader";
 import { sharing } from "./src/gateways/sharing";
 import { createSplash } from "./src/gateways/splash";
 import { storage } from "./src/gateways/storage";
@@ -41,6 +42,7 @@ const gateways = {
   network: createNetwork(config.apiUrl),
   notifier: createNotifier(),
   scanner,
+  screenReader,
   sharing,
   splash: createSplash(),
   storage,

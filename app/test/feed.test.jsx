@@ -47,8 +47,9 @@ const openTab = async (tabName, stories = STORIES) => {
     "GET /me/follows": ACCOUNTS,
     "GET /me/mutes": ACCOUNTS,
   };
-  await renderApp({ user: CLIENT, now: NOW, answers });
+  const { gateways } = await renderApp({ user: CLIENT, now: NOW, answers });
   await pressControl(tabName, "tab");
+  return gateways;
 };
 
 const openStories = async (stories) => {
@@ -132,6 +133,29 @@ test("a story is paused while its long-press menu is open", async () => {
 
   expect(screen.getByText("Mute account")).toBeOnTheScreen();
   expect(screen.getByText("first", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("a story does not advance by itself while a screen reader is enabled", async () => {
+  const { screenReader } = await openTab(/Feed/);
+  screenReader.isEnabled.mockResolvedValue(true);
+  await pressControl("New stories from Alba");
+  await emitPhotoEvent("onLoad");
+
+  await advanceTime(6000);
+
+  expect(screen.getByText("first")).toBeOnTheScreen();
+});
+
+test("enabling a screen reader pauses the story that is playing", async () => {
+  const { screenReader } = await openTab(/Feed/);
+  await pressControl("New stories from Alba");
+  await emitPhotoEvent("onLoad");
+  const [handleChange] = screenReader.onChange.mock.lastCall;
+
+  await act(async () => handleChange(true));
+  await advanceTime(6000);
+
+  expect(screen.getByText("first")).toBeOnTheScreen();
 });
 
 test("a story whose photo fails to load offers a retry", async () => {

@@ -16,6 +16,7 @@ import { location } from "./standIns/location.js";
 import { network } from "./standIns/network.js";
 import { notifier } from "./standIns/notifier.js";
 import { scanner } from "./standIns/scanner.js";
+import { screenReader } from "./standIns/screenReader.js";
 import { sharing } from "./standIns/sharing.js";
 import { storage, tokenStore } from "./standIns/storage.js";
 
@@ -38,6 +39,7 @@ const gateways = {
   network,
   notifier,
   scanner,
+  screenReader,
   sharing,
   splash: { hide: doNothing },
   storage,

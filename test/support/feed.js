@@ -9,9 +9,8 @@ export const createFollower = async (server, ...salons) => {
   return client;
 };
 
-export const openFeed = async (openPhone, client, tabName = "Feed") => {
+export const openFeed = async (openPhone, client) => {
   const page = await openPhone(client);
-  // Anchored, because the French name "Fil" is a substring of "Profil".
-  await tab(page, new RegExp(`^${tabName}`)).click();
+  await tab(page, "Feed").click();
   return page;
 };

@@ -4,7 +4,7 @@ import { signUp } from "@citrine/dev/kit/people.js";
 import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
-import { createFollower, openFeed } from "../support/feed.js";
+import { createFollower } from "../support/feed.js";
 import { button, expect, radio, tab, tap, text, tour } from "../support/tour.js";
 
 const publishDrawing = async (salon, kind, seeds) =>
@@ -23,20 +23,15 @@ const openNamedSalon = (server, named, name = "Estudio Alba") =>
     team: [named("Lucía")],
   });
 
-/** Reports the app as backgrounded, which pauses the story timer. */
-const pauseStory = (page) =>
-  page.evaluate(() => {
-    Object.defineProperty(document, "visibilityState", { value: "hidden" });
-    document.dispatchEvent(new Event("visibilitychange"));
-  });
-
 tour("the feed, a showcase and a story", async ({ server, openPhone, look, named, t }) => {
   const [alba, rizo] = await Promise.all([openNamedSalon(server, named), openNamedSalon(server, named, "Rizo y Luz")]);
   await alba.owner.patch(alba.path, { pictureUrl: await uploadDrawing(alba.owner, "hair", "alba") });
   await Promise.all([rizo, alba, alba].map((salon, index) => publishDrawing(salon, "story", [`story ${index}`])));
   await Promise.all(Array.from({ length: 9 }, (_item, index) => publishDrawing(alba, "post", [`post ${index}`])));
   await publishDrawing(alba, "post", ["front", "side", "back"]);
-  const page = await openFeed(openPhone, await createFollower(server, alba, rizo), t("tabs.Feed"));
+  // With a screen reader, a story does not advance during the screenshots.
+  const page = await openPhone(await createFollower(server, alba, rizo), { handset: { screenReaderEnabled: true } });
+  await tab(page, new RegExp(`^${t("tabs.Feed")}`)).click();
   await look(page, "Feed");
 
   await tap(page.getByRole("article").first(), /^Estudio Alba/);
@@ -47,7 +42,6 @@ tour("the feed, a showcase and a story", async ({ server, openPhone, look, named
 
   await tap(page, t("feed.unseenStories", { name: alba.business.name }));
   await expect(button(page, t("feed.nextStory"))).toBeVisible();
-  await pauseStory(page);
   await look(page, "StoryViewer");
   await button(page, t("feed.nextStory")).hover();
   await page.mouse.down();

@@ -45,6 +45,7 @@ export const fakeGateways = (user) => ({
   network: { onChange: jest.fn(() => () => {}) },
   notifier: createFakeNotifier(),
   scanner: { askForCamera: jest.fn(async () => true), View },
+  screenReader: { isEnabled: jest.fn(async () => false), onChange: jest.fn(() => () => {}) },
   sharing: {
     shareFile: jest.fn(async () => {}),
     shareRemoteFile: jest.fn(async () => {}),

@@ -9,6 +9,7 @@ const USUAL = {
   position: { lat: 40.4168, lng: -3.7038 },
   mapFails: false,
   cameraAllowed: true,
+  screenReaderEnabled: false,
   notificationsDenied: false,
   /** When true, the permission is undecided until the app prompts; `notificationsDenied` is then the answer. */
   notificationsNeedPrompt: false,

@@ -14,8 +14,12 @@ import ProgressBars from "./ProgressBars";
 import StoryPhoto from "./StoryPhoto";
 import { styles } from "./styles";
 import { useIsAppActive } from "./useIsAppActive";
+import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 
-/** The current story of `playlist`. Its timer runs only while the photo is loaded and nothing covers it. */
+/**
+ * The current story of `playlist`. Its timer runs only while the photo is loaded and nothing covers it, and never with
+ * a screen reader (WCAG 2.2.1).
+ */
 const StorySlide = ({ playlist }) => {
   const { story } = playlist;
   const { t } = useI18n();
@@ -25,6 +29,7 @@ const StorySlide = ({ playlist }) => {
   const [photoStatus, setPhotoStatus] = useState("loading");
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isLoaded = photoStatus === "loaded";
 
   useEffect(() => {
@@ -37,7 +42,7 @@ const StorySlide = ({ playlist }) => {
         <ProgressBars
           stories={playlist.accountStories}
           currentStory={story}
-          isPlaying={isLoaded && isFocused && isAppActive && !menu.isOpen}
+          isPlaying={isLoaded && isFocused && isAppActive && !menu.isOpen && !isScreenReaderEnabled}
           onComplete={playlist.showNext}
         />
         <Row gap={space.tight}>
