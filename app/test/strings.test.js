@@ -27,7 +27,7 @@ const found = (pattern) => [...code.matchAll(new RegExp(pattern, "g"))].map((mat
 const namedKeys = found(`"(${AREA}\\.[\\w.]+)"`);
 // A key that is built, such as `tabs.${name}`, stands for every key that fits it.
 const builtKeys = found(`\`(${AREA}\\.[\\w.]*\\$[^\`]+)\``).map(
-  (template) => new RegExp(`^${template.replace(/\$\{[^}]+\}/g, "\\w+")}$`),
+  (template) => new RegExp(`^${template.replace(/\$\{[^}]+\}/g, "[\\w-]+")}$`),
 );
 
 test.each(["es", "fr"])("%s has the same strings as English, with the same placeholders", (locale) => {

@@ -71,7 +71,7 @@ tour("manage", async ({ server, openPhone, look, named, t }) => {
   await look(page, "BusinessDetails");
   await tap(page, starting(t("details.timezone")));
   await look(page, "BusinessDetails-zones");
-  await radio(page, new RegExp(t("places.zones.Canary"))).click();
+  await radio(page, new RegExp(t("timeZones.Canary"))).click();
   await tap(page, t("common.save"));
   await look(page, "BusinessDetails-newZone");
   await tap(page, t("details.newZone.yes"));

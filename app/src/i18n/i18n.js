@@ -24,10 +24,10 @@ const createI18n = (locale) => {
     /** "16:30 to 17:15". */
     timeRange: ({ start, end }, timezone) =>
       t("common.timeRange", { start: basic.time(start, timezone), end: basic.time(end, timezone) }),
-    /** "Buenos Aires". `places.zones` overrides the English city in the IANA identifier. */
+    /** "Buenos Aires". `timeZones` overrides the English city in the IANA identifier. */
     zoneName: (timezone) => {
       const cityKey = timezone.split("/").pop();
-      return t(`places.zones.${cityKey}`, { defaultValue: cityKey.replaceAll("_", " ") });
+      return t(`timeZones.${cityKey}`, { defaultValue: cityKey.replaceAll("_", " ") });
     },
     /** "yesterday", "today" or "tomorrow"; undefined for any other date. */
     nearbyDay: (date, today) => {

@@ -27,6 +27,7 @@ export { default as signIn } from "./signIn";
 export { default as tabs } from "./tabs";
 export { default as team } from "./team";
 export { default as timeOff } from "./timeOff";
+export { default as timeZones } from "./timeZones";
 export { default as usualServices } from "./usualServices";
 export { default as clientImport } from "./clientImport";
 export { default as about } from "./about";
