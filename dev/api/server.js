@@ -48,7 +48,7 @@ const RETRY_FAILED_JOBS = `
 export const startDevServer = async (settings, { now = null, pages = express.Router(), world = {} } = {}) => {
   const startedAt = new Date();
   const log = world.log ?? createLog(settings.LOG_LEVEL);
-  const db = createPool(settings.DATABASE_URL, log);
+  const db = createPool(settings.DATABASE_URL, log, { timeoutMs: settings.DATABASE_TIMEOUT_MS });
   const clock = createClock(now);
   const outbox = createOutbox();
   const mediaStore = await createDiskStore(settings.MEDIA_DIR);

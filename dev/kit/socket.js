@@ -1,5 +1,7 @@
 import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 
+import { SOCKET_CLOSE } from "@citrine/core/socket";
 import WebSocket from "ws";
 
 const PATIENCE_MS = 20_000;
@@ -35,4 +37,11 @@ export const listenAs = async (server, person, greeting) => {
   const socket = await openSocket(server, { token: person.token, ...greeting });
   await socket.next("ready");
   return socket;
+};
+
+/** Like `listenAs`, but connects again for as long as the server closes the socket with `tryAgain`. */
+export const reconnectAs = async (server, person) => {
+  const socket = await openSocket(server, { token: person.token });
+  const closeCode = await Promise.race([socket.next("ready"), socket.closed]);
+  return closeCode === SOCKET_CLOSE.tryAgain ? sleep(50).then(() => reconnectAs(server, person)) : socket;
 };

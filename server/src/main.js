@@ -9,7 +9,7 @@ import { readSettings, SettingsError } from "./settings.js";
 const run = async () => {
   const settings = readSettings(process.env);
   const log = createLog(settings.LOG_LEVEL, createBufferedDestination());
-  const db = createPool(settings.DATABASE_URL, log);
+  const db = createPool(settings.DATABASE_URL, log, { timeoutMs: settings.DATABASE_TIMEOUT_MS });
   const mail = createSmtpMail(settings.SMTP_URL, settings.MAIL_FROM);
   const server = await startServer({
     settings,

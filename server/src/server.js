@@ -17,7 +17,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
   const { settings, log, db, clock } = world;
   await migrate(db, log);
 
-  const bus = await startBus(settings.DATABASE_URL, log);
+  const bus = await startBus(settings.DATABASE_URL, log, { timeoutMs: settings.DATABASE_TIMEOUT_MS });
   // What every use case takes first. A request adds its `user`; a transaction replaces `db` and `publish`.
   const newContext = () => ({ publish: bus.publish, now: clock.now(), user: null, ...world });
 

@@ -4,6 +4,8 @@ import { commaList } from "@citrine/core/schemas/fields";
 import express from "express";
 import * as z from "zod";
 
+import { DEFAULT_TIMEOUT_MS } from "./db/pool.js";
+
 const wholeNumber = z.coerce.number().int().min(0);
 const webAddress = z.url({ protocol: /^https?$/ });
 const sha256Fingerprint = z
@@ -37,6 +39,11 @@ const SETTINGS = z.object({
     .overwrite((folder) => resolve(folder))
     .describe("the folder for uploaded pictures"),
   HOST: z.string().default("127.0.0.1").describe("the address to listen on"),
+  DATABASE_TIMEOUT_MS: wholeNumber
+    .min(1000)
+    .max(600_000)
+    .default(DEFAULT_TIMEOUT_MS)
+    .describe("how many milliseconds to wait for an unreachable database, from 1000 to 600000"),
   SMS_URL: webAddress.optional().describe("the address of the SMS gateway"),
   SMS_DAILY_CAP: wholeNumber.default(1000).describe("the most text messages to send in a day"),
   TRUST_PROXY: z

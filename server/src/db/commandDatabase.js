@@ -8,7 +8,7 @@ export const withCommandDatabase = async (callback) => {
   if (!DATABASE_URL) throw new Error("Set DATABASE_URL to the address of the server's database.");
 
   const log = createLog("warn");
-  const db = createPool(DATABASE_URL, log);
+  const db = createPool(DATABASE_URL, log, { idleTransactionTimeoutMs: 0 });
   try {
     await migrate(db, log);
     return await callback(db);

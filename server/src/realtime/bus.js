@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import pg from "pg";
 
-import { connectionOptions } from "../db/pool.js";
+import { connectionOptions, DEFAULT_TIMEOUT_MS, KEEPALIVE_SETTINGS } from "../db/pool.js";
 import { many } from "../db/statement.js";
 import { createPeerMonitor } from "./peerMonitor.js";
 
@@ -22,7 +22,11 @@ const broadcast = many(`SELECT pg_notify('${CHANNEL}', message) FROM unnest($mes
  * Events go out after their transaction, not inside it: NOTIFY takes a lock that would make all commits queue up.
  * A server that is killed or disconnected in between loses them, so the others emit "lost" when its heartbeat stops.
  */
-export const startBus = async (databaseUrl, log, { peerTimeoutMs = PEER_TIMEOUT_MS } = {}) => {
+export const startBus = async (
+  databaseUrl,
+  log,
+  { timeoutMs = DEFAULT_TIMEOUT_MS, peerTimeoutMs = PEER_TIMEOUT_MS } = {},
+) => {
   const bus = new EventEmitter();
   const peers = createPeerMonitor(peerTimeoutMs, () => bus.emit("lost"));
   const queue = [];
@@ -48,7 +52,12 @@ export const startBus = async (databaseUrl, log, { peerTimeoutMs = PEER_TIMEOUT_
   };
 
   const connect = async () => {
-    const client = new pg.Client(connectionOptions(databaseUrl));
+    // In pipeline mode pg destroys the connection when a query times out, so an unanswered heartbeat ends it.
+    const client = new pg.Client({
+      ...connectionOptions(databaseUrl, timeoutMs),
+      pipeline: true,
+      query_timeout: timeoutMs,
+    });
     client.on("error", (error) => log.warn({ err: error }, "event connection lost"));
     client.on("notification", ({ processId, payload }) => {
       const message = JSON.parse(payload);
@@ -56,7 +65,7 @@ export const startBus = async (databaseUrl, log, { peerTimeoutMs = PEER_TIMEOUT_
       else if (processId !== client.processID) updatePeer(processId, message.peerStatus);
     });
     await client.connect();
-    await client.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`);
+    await client.query(`${KEEPALIVE_SETTINGS}; SET synchronous_commit = off; LISTEN ${CHANNEL}`);
     if (isStopped) return client.end();
     connection = client.once("end", () => {
       connection = null;

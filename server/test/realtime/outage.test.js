@@ -1,22 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 
 import { SOCKET_CLOSE } from "@citrine/core/socket";
 import { openSalon } from "@citrine/dev/kit/salon.js";
-import { listenAs, openSocket } from "@citrine/dev/kit/socket.js";
+import { listenAs, openSocket, reconnectAs } from "@citrine/dev/kit/socket.js";
 
 import { runDuringDatabaseOutage } from "../support/databaseOutage.js";
 import { outcome } from "../support/outcome.js";
 import { serverForTests } from "../support/server.js";
 
 const server = await serverForTests({ settings: { LOG_LEVEL: "silent" } });
-
-const reconnect = async (person) => {
-  const socket = await openSocket(server, { token: person.token });
-  const closedWith = await Promise.race([socket.next("ready"), socket.closed]);
-  return closedWith === SOCKET_CLOSE.tryAgain ? sleep(50).then(() => reconnect(person)) : socket;
-};
 
 test("while the database is away requests get 503 and sockets are sent off, and then all works again", async () => {
   const { owner, bookManually } = await openSalon(server);
@@ -29,7 +22,7 @@ test("while the database is away requests get 503 and sockets are sent off, and 
     assert.equal(await (await openSocket(server, { token: owner.token })).closed, SOCKET_CLOSE.tryAgain);
   });
 
-  const socket = await reconnect(owner);
+  const socket = await reconnectAs(server, owner);
   const { id } = await bookManually("10:00");
   assert.equal((await socket.next("appointment_changed")).id, id);
 });

@@ -23,5 +23,5 @@ const load = async ({ db }) => {
   await analysePlaces(db);
 };
 
-const pool = createPool(process.env.DATABASE_URL, createLog("silent"));
+const pool = createPool(process.env.DATABASE_URL, createLog("silent"), { idleTransactionTimeoutMs: 0 });
 await transact({ db: pool }, load).finally(() => pool.end());
