@@ -8,8 +8,11 @@ import Matches from "./Matches";
 import QuickClientForm from "./QuickClientForm";
 import { styles } from "./styles";
 
-/** For a sheet: finds one of the business's clients, or adds one on the spot. With `exceptId` it only finds another. */
-const ClientPicker = ({ exceptId, onPick }) => {
+/**
+ * For a sheet: finds one of the business's clients, or adds one. With `exceptId` it only finds another.
+ * `children` are further choices above the matches.
+ */
+const ClientPicker = ({ exceptId, onPick, children }) => {
   const { t } = useI18n();
   const [search, setSearch] = useState("");
   const [isAdding, setIsAdding] = useState(false);
@@ -27,6 +30,7 @@ const ClientPicker = ({ exceptId, onPick }) => {
           onPress={() => setIsAdding(true)}
         />
       )}
+      {children}
       <Matches q={q} exceptId={exceptId} onPick={onPick} />
     </Column>
   );

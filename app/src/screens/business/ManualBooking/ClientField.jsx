@@ -13,12 +13,16 @@ const ClientField = ({ form }) => {
 
   const pick = async () => {
     const record = await sheet(t("manualBooking.client"), (answer) => (
-      <>
+      <ClientPicker onPick={answer}>
         {field.value ? (
-          <Button variant="link" icon="walk-outline" title={t("common.walkIn")} onPress={() => answer({ id: null })} />
+          <Button
+            variant="outline"
+            icon="walk-outline"
+            title={t("common.walkIn")}
+            onPress={() => answer({ id: null })}
+          />
         ) : null}
-        <ClientPicker onPick={answer} />
-      </>
+      </ClientPicker>
     ));
     if (record) field.onChange(record.id);
   };
