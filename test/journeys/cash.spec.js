@@ -69,6 +69,21 @@ test("acceptance 10: a closed day refuses an entry with a message, on every phon
   await expect(text(desk, "Reopened · 10:00")).toBeVisible();
 });
 
+test("an entry on a closed day can be voided after the prompt to reopen the day", async ({ server, openPhone }) => {
+  const salon = await openSalon(server);
+  const cashBook = cashBookOf(server, salon);
+  await cashBook.add({ description: "Olaplex" });
+  await cashBook.close({ openingFloat: "100", countedCash: "125" });
+  const page = await openCash(openPhone, salon);
+
+  await tap(page, /Olaplex/);
+  await tap(page, "Reopen");
+  await field(page, "Reason").fill("Wrong amount");
+  await tap(page, "Void entry");
+
+  await expect(text(page, "Voided: Wrong amount")).toBeVisible();
+});
+
 test("an entry whose reply is lost keeps what was typed, counts once, and can be voided", async ({
   server,
   openPhone,

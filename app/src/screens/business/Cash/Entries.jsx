@@ -2,11 +2,14 @@ import { Card, EmptyState } from "../../../components";
 import { useI18n, useOverlays } from "../../../hooks";
 import EntryRow from "./EntryRow";
 import LongSection from "./LongSection";
+import { useClosedDayGuard } from "./useClosedDayGuard";
 import VoidForm from "./VoidForm";
 
-const Entries = ({ day: { entries, closed } }) => {
+const Entries = ({ day }) => {
+  const { entries, closed } = day;
   const { t } = useI18n();
   const { sheet } = useOverlays();
+  const runOnOpenDay = useClosedDayGuard(day);
 
   if (entries.length === 0) {
     return (
@@ -21,7 +24,7 @@ const Entries = ({ day: { entries, closed } }) => {
   }
 
   const offerToVoid = (entry) =>
-    sheet(t("cash.void.title"), (answer) => <VoidForm entry={entry} dayIsClosed={closed} onDone={answer} />);
+    runOnOpenDay(() => sheet(t("cash.void.title"), (answer) => <VoidForm entry={entry} onDone={answer} />));
 
   return (
     <LongSection

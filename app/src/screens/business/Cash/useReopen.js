@@ -1,13 +1,13 @@
 import { useReopenCashDayMutation } from "../../../api/cash";
 import { useAction, useI18n, useOverlays } from "../../../hooks";
 
-/** `[ask, busy]`. `ask(question?)` offers to reopen the day, in the given title and message or the usual ones. */
-export const useReopen = (day, onReopened) => {
+/** `[ask, busy]`. `ask({title?, message?, onReopened?})` offers to reopen `day`. */
+export const useReopen = (day) => {
   const { t } = useI18n();
   const { confirm } = useOverlays();
   const [reopen] = useReopenCashDayMutation();
 
-  return useAction(async (question) => {
+  return useAction(async ({ onReopened, ...question } = {}) => {
     const agreed = await confirm({
       tone: "warning",
       icon: "lock-closed-outline",

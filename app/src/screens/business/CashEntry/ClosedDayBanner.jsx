@@ -7,7 +7,7 @@ import { useReopen } from "../Cash/useReopen";
 const ClosedDayBanner = ({ business, dayKey, form }) => {
   const { t } = useI18n();
   const day = useCashDay(business, dayKey).currentData;
-  const [askToReopen] = useReopen(day, () => form.clearErrors("root"));
+  const [askToReopen] = useReopen(day);
   if (!day?.closed) return null;
   return (
     <Banner
@@ -15,7 +15,7 @@ const ClosedDayBanner = ({ business, dayKey, form }) => {
       icon="lock-closed"
       title={t("cash.refused")}
       message={t("cash.reopen.action")}
-      onPress={askToReopen}
+      onPress={() => askToReopen({ onReopened: () => form.clearErrors("root") })}
     />
   );
 };
