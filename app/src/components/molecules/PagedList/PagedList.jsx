@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { ActivityIndicator, FlatList, View } from "react-native";
 
 import { useAction, useI18n, useIsTablet } from "../../../hooks";
@@ -7,6 +7,10 @@ import Button from "../../atoms/Button/Button";
 import Column from "../../atoms/Column/Column";
 import Loaded from "../Loaded/Loaded";
 import { styles } from "./styles";
+
+// In viewport heights. Every mounted row slows each tab switch, so a list mounts few until it is scrolled.
+const INITIAL_WINDOW_SIZE = 2;
+const SCROLLING_WINDOW_SIZE = 7;
 
 /**
  * The `items` of a query, infinite or not, as the body of a `<Screen scroll={false}>`. It draws only what is near the
@@ -20,6 +24,7 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
   const { currentData: data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const items = useMemo(() => (data ? (data.pages ?? [data]).flatMap((page) => page.items) : []), [data]);
   const [refresh, refreshing] = useAction(() => query.refetch());
+  const [windowSize, setWindowSize] = useState(INITIAL_WINDOW_SIZE);
   const spaced = { padding: gap / 2 };
   const renderCell = useCallback(
     ({ item }) => <View style={{ padding: gap / 2, width: `${100 / columnCount}%` }}>{renderItem(item)}</View>,
@@ -52,7 +57,8 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
       onEndReached={() => hasNextPage && !isFetching && !isError && fetchNextPage()}
       onRefresh={refresh}
       refreshing={refreshing}
-      windowSize={7}
+      windowSize={windowSize}
+      onScrollBeginDrag={() => setWindowSize(SCROLLING_WINDOW_SIZE)}
       // Android's default detaches a header that scrolls out of view, with its map or focused search box.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

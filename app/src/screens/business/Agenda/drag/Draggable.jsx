@@ -1,5 +1,4 @@
 import { useEffect, useMemo } from "react";
-import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 const LONG_PRESS_MS = 350;
@@ -24,11 +23,7 @@ const Draggable = ({ appointment, columnIndex, handlers, children }) => {
   // A change from another device can unmount the block mid-drag, and then `onEnd` is never called.
   useEffect(() => () => handlers.endDrag(id, { isDropped: false }), [handlers, id]);
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false}>{children}</View>
-    </GestureDetector>
-  );
+  return <GestureDetector gesture={gesture}>{children}</GestureDetector>;
 };
 
 export default Draggable;

@@ -23,45 +23,42 @@ const AppointmentBlock = ({ appointment, origin, columnIndex, isCompact, isDragg
 
   const held = frameOf(heldSpanOf(appointment), origin);
   const height = Math.max(frameOf(spanOf(appointment), origin).height, lineHeight + 2 * BLOCK_PADDING);
+  // In the week view, the first hour of a 25-hour day precedes `origin`. Its visits are pinned to the top.
+  const top = Math.max(held.top, lineHeight - height);
   const cleanUpHeight = held.height - height;
   const lineCount = Math.max(Math.floor((height - 2 * BLOCK_PADDING) / lineHeight), 1);
   const time = format.timeRange(appointment, timezone);
 
   const block = (
-    <Touchable
-      label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
-      disabled={isDragged}
-      onPress={() => onOpen(appointment)}
-    >
-      <View
-        style={[
-          styles.visit,
-          isCompact && styles.compactVisit,
-          { height: height - 1, backgroundColor: ground, borderLeftColor: ink },
-        ]}
+    <View style={[styles.block, { top }]}>
+      <Touchable
+        label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
+        disabled={isDragged}
+        onPress={() => onOpen(appointment)}
       >
-        <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
-      </View>
-      {cleanUpHeight > 0 ? (
-        <View style={[styles.cleanUp, { height: cleanUpHeight }]}>
-          {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
+        <View
+          style={[
+            styles.visit,
+            isCompact && styles.compactVisit,
+            { height: height - 1, backgroundColor: ground, borderLeftColor: ink },
+          ]}
+        >
+          <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
         </View>
-      ) : null}
-    </Touchable>
+        {cleanUpHeight > 0 ? (
+          <View style={[styles.cleanUp, { height: cleanUpHeight }]}>
+            {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
+          </View>
+        ) : null}
+      </Touchable>
+    </View>
   );
 
-  // In the week view, the first hour of a 25-hour day precedes `origin`. Its visits are pinned to the top.
-  const top = Math.max(held.top, lineHeight - height);
+  if (!dragHandlers) return block;
   return (
-    <View style={[styles.block, { top }]}>
-      {dragHandlers ? (
-        <Draggable appointment={appointment} columnIndex={columnIndex} handlers={dragHandlers}>
-          {block}
-        </Draggable>
-      ) : (
-        block
-      )}
-    </View>
+    <Draggable appointment={appointment} columnIndex={columnIndex} handlers={dragHandlers}>
+      {block}
+    </Draggable>
   );
 };
 

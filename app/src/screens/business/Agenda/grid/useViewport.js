@@ -3,8 +3,9 @@ import { Animated } from "react-native";
 
 import { HOUR_HEIGHT, partsNear } from "./geometry";
 
-const SPARE_COLUMNS = 2;
-const SPARE_HOURS = 3;
+// Every mounted block slows the first render and each tab switch, so few are mounted until the grid is scrolled.
+const INITIAL_OVERSCAN = { columns: 1, hours: 1 };
+const SCROLLING_OVERSCAN = { columns: 2, hours: 3 };
 const REDRAW_EVERY = 100;
 
 const coarse = (offset) => Math.round(offset / REDRAW_EVERY) * REDRAW_EVERY;
@@ -39,11 +40,13 @@ const createScrollTracker = (setX, setY) => {
 export const useViewport = ({ width, height }, columnWidth) => {
   const [x, setX] = useState(0);
   const [y, setY] = useState(0);
+  const [overscan, setOverscan] = useState(INITIAL_OVERSCAN);
   const [tracker] = useState(() => createScrollTracker(setX, setY));
 
   return {
     ...tracker,
-    columns: partsNear({ offset: x, screenSize: width, partSize: columnWidth, spare: SPARE_COLUMNS }),
-    hours: partsNear({ offset: y, screenSize: height, partSize: HOUR_HEIGHT, spare: SPARE_HOURS }),
+    widenOverscan: () => setOverscan(SCROLLING_OVERSCAN),
+    columns: partsNear({ offset: x, screenSize: width, partSize: columnWidth, spare: overscan.columns }),
+    hours: partsNear({ offset: y, screenSize: height, partSize: HOUR_HEIGHT, spare: overscan.hours }),
   };
 };
