@@ -46,16 +46,21 @@ export const uploadImage = async (context, bytes, key) => {
   const images = await renderSizes(bytes);
   const id = randomUUID();
   const request = { route: "POST /media", key, input: { body: hash("sha256", bytes) } };
+  let isRowInserted = false;
   try {
     for (const size of SIZES) await context.mediaStore.save(fileName(id, size), images[size].data);
-    const reply = await createOnce(context, request, (transaction) =>
-      saveMedia(transaction, { ...images.full.info, id }),
-    );
+    const reply = await createOnce(context, request, async (transaction) => {
+      const media = await saveMedia(transaction, { ...images.full.info, id });
+      isRowInserted = true;
+      return media;
+    });
     const isRepeat = reply.url !== mediaUrl(context, id);
     if (isRepeat) await removeFiles(context, id);
     return reply;
   } catch (cause) {
-    await Promise.allSettled([removeFiles(context, id)]);
+    // A COMMIT whose response was lost can have succeeded, and a retry then gets the URL of these files.
+    const isOutcomeUnknown = isRowInserted && cause.code === "unavailable";
+    if (!isOutcomeUnknown) await Promise.allSettled([removeFiles(context, id)]);
     throw cause instanceof Problem ? cause : new Problem("unavailable", { cause });
   }
 };
