@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
+import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 
 import { DAY, later } from "@citrine/core/time";
 import { callerFor } from "@citrine/dev/kit/caller.js";
+import { reportPost, signInModerator } from "@citrine/dev/kit/moderation.js";
 import { signUp } from "@citrine/dev/kit/people.js";
 import { uploadPicture } from "@citrine/dev/kit/pictures.js";
 import { publish } from "@citrine/dev/kit/posts.js";
@@ -29,6 +31,15 @@ const deletePost = async ({ owner }, { id }) => {
   await owner.delete(`/posts/${id}`);
   await server.settle();
 };
+
+const decideReport = async (post, status) => (await signInModerator(server)).decide(post, status);
+
+const hidePost = async (post) => {
+  await reportPost(await signUp(server), post);
+  await decideReport(post, "actioned");
+};
+
+const getLookPhotoUrl = async (person, { id }) => (await person.get(`/appointments/${id}`)).lookPhotoUrl;
 
 test("an appointment references the post and the photo at photoIndex", async () => {
   const [salon, client] = await Promise.all([openSalon(server), signUp(server)]);
@@ -104,6 +115,46 @@ test("deleting the owner's account removes the look photo", async () => {
 
   assert.equal((await client.get(`/appointments/${appointment.id}`)).lookPhotoUrl, null);
   assert.equal(await getStatus(client, photoUrl), 404);
+});
+
+test("hiding a post removes its photo from the appointments booked from it", async () => {
+  const { client, post, appointment, photoUrl } = await bookLook();
+
+  await hidePost(post);
+
+  assert.equal(await getLookPhotoUrl(client, appointment), null);
+  assert.equal(await getStatus(client, photoUrl), 404);
+});
+
+test("restoring a hidden post returns its photo to the appointment", async () => {
+  const { client, post, appointment, photoUrl } = await bookLook();
+  await hidePost(post);
+
+  await decideReport(post, "reviewed");
+
+  assert.equal(await getLookPhotoUrl(client, appointment), photoUrl);
+});
+
+test("deleting a hidden post does not return its photo to the appointment", async () => {
+  const { salon, client, post, appointment } = await bookLook();
+  await hidePost(post);
+
+  await deletePost(salon, post);
+
+  assert.equal(await getLookPhotoUrl(client, appointment), null);
+});
+
+test("migration 016 hides the photo of a post that was already hidden, and keeps it for a restore", async () => {
+  const { client, post, appointment, photoUrl } = await bookLook();
+  await hidePost(post);
+  const migrationSql = await readFile(new URL("../../migrations/016_hidden_looks.sql", import.meta.url), "utf8");
+  await server.db.query("UPDATE appointments SET look_media_id = hidden_look_media_id WHERE post_id = $1", [post.id]);
+
+  await server.db.query(`ALTER TABLE appointments DROP hidden_look_media_id; ${migrationSql}`);
+
+  assert.equal(await getLookPhotoUrl(client, appointment), null);
+  await decideReport(post, "reviewed");
+  assert.equal(await getLookPhotoUrl(client, appointment), photoUrl);
 });
 
 test("a private post cannot be booked by a non-follower", async () => {

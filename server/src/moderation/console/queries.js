@@ -67,7 +67,15 @@ export const deleteReportPhotos = many(`DELETE FROM report_photos WHERE report_i
 
 // These two return a row only if the target exists and its state changed.
 export const updatePostHidden = one(`
-  UPDATE posts SET hidden = $isHidden WHERE id = $targetId AND hidden <> $isHidden RETURNING id`);
+  WITH changed AS (
+    UPDATE posts SET hidden = $isHidden WHERE id = $targetId AND hidden <> $isHidden RETURNING id
+  ), looks AS (
+    UPDATE appointments SET
+      look_media_id = CASE WHEN NOT $isHidden THEN coalesce(look_media_id, hidden_look_media_id) END,
+      hidden_look_media_id = CASE WHEN $isHidden THEN look_media_id END
+    WHERE post_id = (SELECT id FROM changed)
+  )
+  SELECT id FROM changed`);
 
 export const updateBusinessSuspended = one(`
   UPDATE businesses SET suspended_at = CASE WHEN $isHidden THEN $now::timestamptz END
