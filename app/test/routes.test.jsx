@@ -17,7 +17,7 @@ const clientRecordId = "client-1";
 // `text` is displayed, or `inputValue` fills a field, only once the route has its data. `user` defaults to OWNER.
 const ROUTE_CASES = {
   About: { text: "1.0.0" },
-  Account: { text: "Add a phone" },
+  Account: { text: "Add a phone number" },
   AddTimeOff: { params: { staffId }, text: "Lucía" },
   AffectedBookings: { text: "Elena Ruiz" },
   Agenda: { text: "1 booking" },

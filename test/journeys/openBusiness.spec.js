@@ -75,7 +75,7 @@ test("a client opens a business at home without a map, leaves half way and switc
   await tap(page, "Back");
   await tab(page, "Manage").click();
   await expect(page.getByRole("switch", { name: /^Approve bookings/ })).toBeDisabled();
-  await tap(page, /^My client side/);
+  await tap(page, /^My client profile/);
   await tab(page, "Profile").click();
   await tap(page, /^Barbería Norte/);
   await tap(page, "Finish setting up");

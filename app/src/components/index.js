@@ -44,6 +44,7 @@ export { default as PagedList } from "./molecules/PagedList/PagedList";
 export { default as PickerField } from "./molecules/PickerField/PickerField";
 export { default as PictureField } from "./molecules/PictureField/PictureField";
 export { default as PlaceSearch } from "./molecules/PlaceSearch/PlaceSearch";
+export { default as RetryBanner } from "./molecules/RetryBanner/RetryBanner";
 export { default as SaveButton } from "./molecules/SaveButton/SaveButton";
 export { default as Screen } from "./molecules/Screen/Screen";
 export { default as SearchBox } from "./molecules/SearchBox/SearchBox";

@@ -11,8 +11,8 @@ export default {
       saved: "Your e-mail address is saved",
     },
     phone: {
-      add: "Add a phone",
-      change: "Change phone",
+      add: "Add a phone number",
+      change: "Change phone number",
       hint: "We’ll text a code to check that it’s yours. You’ll sign in with this number, and businesses you book with can see it.",
       saved: "Your number is saved",
     },
@@ -58,7 +58,7 @@ export default {
       signOut: "Cerrar las demás sesiones",
       hint: "Si has perdido un móvil o has usado uno prestado",
       question: "¿Cerrar las demás sesiones?",
-      message: "Aquí seguirás dentro. Cualquier otro dispositivo necesitará un código nuevo.",
+      message: "Esta sesión seguirá abierta. En los demás dispositivos hará falta un código nuevo.",
       yes: "Cerrarlas",
       no: "Ahora no",
       done: { one: "Sesión cerrada en %{count} dispositivo", other: "Sesión cerrada en %{count} dispositivos" },
@@ -81,13 +81,13 @@ export default {
     email: {
       add: "Ajouter un e-mail",
       change: "Changer d’e-mail",
-      hint: "Nous la vérifierons avec un code. Cette adresse servira à vous connecter, et les établissements où vous réservez pourront la voir.",
+      hint: "Nous vérifierons cette adresse avec un code. Elle servira à vous connecter, et les établissements où vous réservez pourront la voir.",
       saved: "Votre adresse e-mail est enregistrée",
     },
     phone: {
       add: "Ajouter un numéro",
       change: "Changer de numéro",
-      hint: "Nous le vérifierons avec un code envoyé par SMS. Ce numéro servira à vous connecter, et les établissements où vous réservez pourront le voir.",
+      hint: "Nous vérifierons ce numéro avec un code envoyé par SMS. Il servira à vous connecter, et les établissements où vous réservez pourront le voir.",
       saved: "Votre numéro est enregistré",
     },
     devices: {

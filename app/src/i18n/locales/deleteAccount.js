@@ -58,7 +58,7 @@ export default {
   es: {
     title: "Eliminar cuenta",
     warning: "No se puede deshacer",
-    warningHint: "Esto es lo que pasará. Te lo preguntaremos una vez más antes de borrar nada.",
+    warningHint: "Esto es lo que pasará. Te pediremos confirmación antes de borrar nada.",
     backup: "Antes, guarda una copia",
     clientList: "Descargar la lista de clientes",
     clientListHint: "%{business}, en una hoja de cálculo",
@@ -67,7 +67,7 @@ export default {
       business: {
         title: "Se borra el negocio",
         detail:
-          "Con su dirección, servicios, clientes, caja y fotos. Los clientes solo verán su nombre en sus citas, salvo que incluya el tuyo.",
+          "Con su dirección, servicios, clientes, caja y fotos. En las citas de tus clientes solo quedará el nombre del negocio, salvo que incluya el tuyo.",
       },
       cancelled: {
         title: { one: "Se cancela %{count} cita futura", other: "Se cancelan %{count} citas futuras" },
@@ -78,7 +78,7 @@ export default {
           one: "%{count} persona del equipo pierde el acceso",
           other: "%{count} personas del equipo pierden el acceso",
         },
-        detail: "Sus cuentas personales no se eliminan.",
+        detail: "Las cuentas personales no se eliminan.",
       },
       membership: { title: "Sales del equipo", detail: "Tu nombre desaparece de su agenda y su historial." },
       reassigned: {

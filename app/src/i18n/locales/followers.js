@@ -51,6 +51,7 @@ export default {
     },
     privacy: {
       title: "Privacy",
+      loadFailed: "Your privacy settings didn’t load",
       toggle: "Private profile",
       toggleHint: "Only followers you approve see your posts and stories.",
       lists: "Followers and blocked accounts",
@@ -79,7 +80,7 @@ export default {
       tab: "Solicitudes",
       tabWithCount: "Solicitudes (%{number})",
       count: { one: "%{count} solicitud de seguimiento", other: "%{count} solicitudes de seguimiento" },
-      askedAgo: "Lo pidió %{ago}",
+      askedAgo: "Recibida %{ago}",
       approve: "Aceptar",
       decline: "Rechazar",
       approved: "%{name} ya te sigue",
@@ -107,7 +108,7 @@ export default {
       label: "Desbloquear a %{name}",
       title: "¿Desbloquear a %{name}?",
       message: "Podrá volver a seguirte y a reservar contigo.",
-      yes: "Sí, desbloquear",
+      yes: "Desbloquear",
       done: "Has desbloqueado a %{name}",
     },
     blocked: {
@@ -118,6 +119,7 @@ export default {
     },
     privacy: {
       title: "Privacidad",
+      loadFailed: "No se han cargado tus ajustes de privacidad",
       toggle: "Perfil privado",
       toggleHint: "Solo los seguidores que aceptes ven tus publicaciones e historias.",
       lists: "Seguidores y cuentas bloqueadas",
@@ -147,7 +149,7 @@ export default {
       tab: "Demandes",
       tabWithCount: "Demandes (%{number})",
       count: { one: "%{count} demande d’abonnement", other: "%{count} demandes d’abonnement" },
-      askedAgo: "Demande reçue %{ago}",
+      askedAgo: "Reçue %{ago}",
       approve: "Accepter",
       decline: "Refuser",
       approved: "%{name} vous suit désormais",
@@ -177,7 +179,7 @@ export default {
       label: "Débloquer %{name}",
       title: "Débloquer %{name} ?",
       message: "Cette personne pourra de nouveau vous suivre et réserver.",
-      yes: "Oui, débloquer",
+      yes: "Débloquer",
       done: "Vous avez débloqué %{name}",
     },
     blocked: {
@@ -188,6 +190,7 @@ export default {
     },
     privacy: {
       title: "Confidentialité",
+      loadFailed: "Impossible de charger vos réglages de confidentialité",
       toggle: "Profil privé",
       toggleHint: "Seuls les abonnés que vous acceptez voient vos publications et vos stories.",
       lists: "Abonnés et comptes bloqués",

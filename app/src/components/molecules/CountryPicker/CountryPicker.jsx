@@ -1,3 +1,5 @@
+import { callingCodeOf } from "@citrine/core/contact";
+
 import { useCountries, useI18n, useOverlays } from "../../../hooks";
 import PickerField from "../PickerField/PickerField";
 import CountrySearch from "./CountrySearch";
@@ -6,8 +8,7 @@ import CountrySearch from "./CountrySearch";
 const CountryPicker = ({ value, onChange, withCallingCode, ...field }) => {
   const { t } = useI18n();
   const { sheet } = useOverlays();
-  const country = useCountries().data?.items.find(({ code }) => code === value);
-  const wording = withCallingCode && country ? `${country.name} (${country.callingCode})` : country?.name;
+  const countryName = useCountries().data?.items.find(({ code }) => code === value)?.name ?? value;
 
   const change = async () => {
     const code = await sheet(t("places.country"), (answer) => (
@@ -21,7 +22,7 @@ const CountryPicker = ({ value, onChange, withCallingCode, ...field }) => {
       label={t("places.country")}
       icon="earth-outline"
       placeholder={t("places.chooseCountry")}
-      value={wording ?? value}
+      value={value && withCallingCode ? `${countryName} (${callingCodeOf(value)})` : countryName}
       onPress={change}
       {...field}
     />

@@ -1,6 +1,6 @@
 import { useMutedBusinessesInfiniteQuery } from "../../../api/follows";
-import { EmptyState, PagedList, Screen } from "../../../components";
-import { useI18n } from "../../../hooks";
+import { EmptyState, PagedList, Screen, Text } from "../../../components";
+import { useI18n, useIsOnline } from "../../../hooks";
 import AccountCard from "../Following/AccountCard";
 import UnmuteButton from "./UnmuteButton";
 
@@ -13,10 +13,16 @@ const renderAccount = (account) => (
 const MutedAccounts = () => {
   const { t } = useI18n();
   const query = useMutedBusinessesInfiniteQuery();
+  const offlineReason = useIsOnline() ? null : (
+    <Text variant="small" centered>
+      {t("common.needsNetworkToEdit")}
+    </Text>
+  );
   return (
     <Screen title={t("following.mutedTitle")} scroll={false}>
       <PagedList
         query={query}
+        header={offlineReason}
         keyOf={({ businessId }) => businessId}
         renderItem={renderAccount}
         empty={

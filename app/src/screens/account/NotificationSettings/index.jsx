@@ -1,6 +1,6 @@
 import { displayPhone } from "@citrine/core/contact";
 
-import { Banner, Screen, Section, Text } from "../../../components";
+import { Screen, Section, Text } from "../../../components";
 import { useI18n, useIsOnline, useUser } from "../../../hooks";
 import PermissionBanner from "../Notifications/PermissionBanner";
 import PreferenceToggle from "./PreferenceToggle";
@@ -13,7 +13,11 @@ const NotificationSettings = () => {
   return (
     <Screen title={t("notifications.settings.title")} narrow>
       <PermissionBanner />
-      {isOnline ? null : <Banner tone="warning" message={t("common.needsNetwork")} />}
+      {isOnline ? null : (
+        <Text variant="small" centered>
+          {t("common.needsNetworkToEdit")}
+        </Text>
+      )}
       <Section title={t("notifications.settings.inApp")}>
         <PreferenceToggle
           name="reminders"

@@ -29,7 +29,7 @@ const AccountSection = () => {
         detail={t("account.rowHint")}
         onPress={() => navigation.navigate("Account")}
       />
-      <ListRow icon="log-out-outline" title={t("profile.signOut")} onPress={askToSignOut} />
+      <ListRow icon="log-out-outline" title={t("profile.signOut")} chevron={false} onPress={askToSignOut} />
       <ListRow
         icon="trash-outline"
         tone="danger"

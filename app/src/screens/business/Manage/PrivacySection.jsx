@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useBusinessQuery, useChangeBusinessMutation } from "../../../api/businesses";
-import { Badge, ListRow, Section, ToggleRow } from "../../../components";
+import { Badge, ListRow, RetryBanner, Section, ToggleRow } from "../../../components";
 import { useAction, useI18n, useIsOnline, useOverlays } from "../../../hooks";
 
 /** Who may see and follow a business, for its owner. */
@@ -10,7 +10,7 @@ const PrivacySection = ({ businessId }) => {
   const navigation = useNavigation();
   const { confirm } = useOverlays();
   const isOnline = useIsOnline();
-  const business = useBusinessQuery(businessId).currentData;
+  const businessQuery = useBusinessQuery(businessId);
   const [changeBusiness] = useChangeBusinessMutation();
 
   const [changePrivacy] = useAction(async (isPrivate) => {
@@ -25,7 +25,8 @@ const PrivacySection = ({ businessId }) => {
     if (isConfirmed) await changeBusiness({ businessId, isPrivate }).unwrap();
   });
 
-  if (!business) return null;
+  const business = businessQuery.currentData;
+  if (!business) return <RetryBanner query={businessQuery} title={t("followers.privacy.loadFailed")} />;
   const { isPrivate, followerCount, followRequestCount } = business;
 
   return (

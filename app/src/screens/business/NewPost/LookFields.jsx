@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 
 import { useServicesQuery } from "../../../api/services";
 import { useTeamQuery } from "../../../api/team";
-import { PickerField } from "../../../components";
+import { PickerField, RetryBanner } from "../../../components";
 import { useI18n, useOverlays, useWorkplace } from "../../../hooks";
 
 /** Picks one of `records` by its id, or null for `noneTitle`. It is disabled until `records` have loaded. */
@@ -37,8 +37,10 @@ const LookFields = ({ form }) => {
   const { businessId } = useWorkplace();
   const { field: serviceField } = useController({ control: form.control, name: "serviceId" });
   const { field: staffField } = useController({ control: form.control, name: "staffId" });
-  const services = useServicesQuery(businessId).data?.items.filter(({ active }) => active);
-  const team = useTeamQuery(businessId).data?.items;
+  const servicesQuery = useServicesQuery(businessId);
+  const teamQuery = useTeamQuery(businessId);
+  const services = servicesQuery.data?.items.filter(({ active }) => active);
+  const team = teamQuery.data?.items;
 
   const changeService = (serviceId) => {
     serviceField.onChange(serviceId);
@@ -57,15 +59,19 @@ const LookFields = ({ form }) => {
         selectedId={serviceField.value}
         onChange={changeService}
       />
+      <RetryBanner query={servicesQuery} title={t("composer.servicesFailed")} />
       {serviceField.value ? (
-        <OptionalPicker
-          label={t("composer.member")}
-          icon="person-outline"
-          noneTitle={t("composer.noMember")}
-          records={team?.filter(({ serviceIds }) => serviceIds.includes(serviceField.value))}
-          selectedId={staffField.value}
-          onChange={staffField.onChange}
-        />
+        <>
+          <OptionalPicker
+            label={t("composer.member")}
+            icon="person-outline"
+            noneTitle={t("composer.noMember")}
+            records={team?.filter(({ serviceIds }) => serviceIds.includes(serviceField.value))}
+            selectedId={staffField.value}
+            onChange={staffField.onChange}
+          />
+          <RetryBanner query={teamQuery} title={t("composer.teamFailed")} />
+        </>
       ) : null}
     </>
   );

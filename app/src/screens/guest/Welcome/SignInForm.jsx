@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useRequestCodeMutation, useSignInMethodsQuery } from "../../../api/account";
-import { Column, FormSubmit, Row, Text, Tile } from "../../../components";
+import { Column, FormSubmit, RetryBanner, Row, Text, Tile } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import IdentifierFields, { INPUTS } from "./IdentifierFields";
@@ -12,7 +12,7 @@ import { useCodeRequestForm } from "./useCodeRequestForm";
 const SignInForm = () => {
   const { t } = useI18n();
   const navigation = useNavigation();
-  const { data: methods } = useSignInMethodsQuery();
+  const methodsQuery = useSignInMethodsQuery();
   const [requestCode] = useRequestCodeMutation();
   const [method, setMethod] = useState("email");
 
@@ -31,7 +31,8 @@ const SignInForm = () => {
         </Text>
         <Text variant="muted">{t("signIn.hint")}</Text>
       </Column>
-      {methods?.sms ? (
+      <RetryBanner query={methodsQuery} title={t("signIn.methodsFailed")} />
+      {methodsQuery.data?.sms ? (
         <Row role="radiogroup" aria-label={t("signIn.method")}>
           {Object.entries(INPUTS).map(([name, { icon }]) => (
             <Tile

@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.tight,
     paddingHorizontal: space.wide,
+    paddingTop: space.gap,
     paddingBottom: space.wide,
   },
   panel: {
