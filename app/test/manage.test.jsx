@@ -38,3 +38,23 @@ test("the checklist leads to a first service, whose name and length a suggestion
   expect(screen.getByDisplayValue("Colour")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("90")).toBeOnTheScreen();
 });
+
+test("an empty list of archived services has no search box", async () => {
+  const services = Array.from({ length: 8 }, (_unused, index) => ({
+    id: `service-${index}`,
+    name: `Service ${index}`,
+    durationMin: 30,
+    price: "25.00",
+    currency: "EUR",
+    active: true,
+    staffIds: ["staff-1"],
+  }));
+  await renderApp({ user: OWNER, answers: { ...answers, [`${PATH}/services`]: { items: services } } });
+  await press("Manage");
+  await press("Services");
+  expect(await screen.findByPlaceholderText("Search services")).toBeOnTheScreen();
+
+  await press("Archived");
+
+  expect(screen.queryByPlaceholderText("Search services")).toBeNull();
+});

@@ -41,3 +41,13 @@ test("a member's invite and hours draw with a phone's own components", async () 
   expect(await screen.findByText("Ends at 02:00 the next day.")).toBeOnTheScreen();
   expect(gateways.crashReports.record).not.toHaveBeenCalled();
 });
+
+test("the time off form is not shown until the team has loaded", async () => {
+  await renderApp({ user: OWNER });
+  await press("Manage", "tab");
+  await press(/^Holidays and closures/);
+  await press("Add time off");
+
+  expect(await screen.findByRole("heading", { name: "Add time off" })).toBeOnTheScreen();
+  expect(screen.queryByText("The whole business")).toBeNull();
+});

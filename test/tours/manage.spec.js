@@ -77,6 +77,7 @@ tour("manage", async ({ server, openPhone, look, named, t }) => {
   await tap(page, t("details.newZone.yes"));
 
   await tap(page, starting(t("services.title")));
+  await expect(text(page, t("details.saved"))).toBeHidden();
   await look(page, "Services");
   await tab(page, t("services.lists.archived.name")).click();
   await look(page, "Services-empty");

@@ -3,6 +3,7 @@ import { LOCALES } from "@citrine/core/locales";
 import { dayNumberOf } from "@citrine/core/time";
 import { createTranslator } from "@citrine/core/translator";
 
+import { preventLineBreaks } from "../utils/preventLineBreaks";
 import { strings } from "./strings";
 
 const translatorFor = createTranslator(strings);
@@ -20,7 +21,7 @@ const createI18n = (locale) => {
     moment: (instant, timezone) => `${capitalise(basic.shortDay(instant, timezone))}, ${basic.time(instant, timezone)}`,
     /** "Thu 17 Jun", or "6 January 2028" in another year than today's. */
     dateFrom: (today, date) =>
-      date.startsWith(today.slice(0, 4)) ? capitalise(basic.shortDay(date)) : basic.fullDate(date),
+      date.startsWith(today.slice(0, 4)) ? preventLineBreaks(capitalise(basic.shortDay(date))) : basic.fullDate(date),
     /** "16:30 to 17:15". */
     timeRange: ({ start, end }, timezone) =>
       t("common.timeRange", { start: basic.time(start, timezone), end: basic.time(end, timezone) }),

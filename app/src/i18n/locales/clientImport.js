@@ -23,6 +23,7 @@ export default {
     columns: "Columns",
     tapToCorrect: "Tap to correct",
     column: "Column %{number}",
+    chooseField: "What’s in “%{column}”?",
     nameHint: "The first name, or the whole name",
     fields: {
       name: "Name",
@@ -76,6 +77,7 @@ export default {
     columns: "Columnas",
     tapToCorrect: "Toca para corregir",
     column: "Columna %{number}",
+    chooseField: "¿Qué contiene «%{column}»?",
     nameHint: "El nombre de pila o el nombre completo",
     fields: {
       name: "Nombre",
@@ -129,6 +131,7 @@ export default {
     columns: "Colonnes",
     tapToCorrect: "Touchez pour corriger",
     column: "Colonne %{number}",
+    chooseField: "Que contient « %{column} » ?",
     nameHint: "Le prénom seul, ou le nom complet",
     fields: {
       name: "Prénom/nom",

@@ -47,10 +47,10 @@ export default {
     ready: "Ya puedes recibir reservas",
     readyHint: "Los clientes de tu zona ya pueden encontrarte. Sus reservas irán directas a tu agenda.",
     readyToApprove: "Los clientes de tu zona ya pueden encontrarte. Sus solicitudes te esperarán en la agenda.",
-    next: "Y ahora",
+    next: "Siguientes pasos",
     seeProfile: "Ver tu perfil",
     moreServices: "Añadir más servicios",
-    addTeam: "Añadir a tu equipo",
+    addTeam: "Añadir profesionales",
     toAgenda: "Ir a mi agenda",
   },
   fr: {
@@ -75,7 +75,7 @@ export default {
     readyHint:
       "Les clients des environs peuvent vous trouver. Leurs réservations arrivent directement dans votre agenda.",
     readyToApprove: "Les clients des environs peuvent vous trouver. Leurs demandes vous attendront dans votre agenda.",
-    next: "Et ensuite",
+    next: "Prochaines étapes",
     seeProfile: "Voir votre profil",
     moreServices: "Ajouter d’autres prestations",
     addTeam: "Ajouter votre équipe",

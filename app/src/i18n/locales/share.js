@@ -5,8 +5,10 @@ export default {
     link: "Share the link",
     message: "See %{name} on Citrine and book a visit",
     qrCode: "QR code that opens %{name}",
-    publicNote: "It opens your profile in the app. People without the app see a page with your services and posts.",
-    privateNote: "It opens your profile in the app. People without the app see your services. Your posts stay private.",
+    publicNote:
+      "The link opens your profile in the app. People without the app see a page with your services and posts.",
+    privateNote:
+      "The link opens your profile in the app. People without the app see your services. Your posts stay private.",
     poster: "Print a poster",
     posterHint: "Your name and code, for the door or counter",
     image: "Save the code as an image",
@@ -18,9 +20,10 @@ export default {
     link: "Compartir el enlace",
     message: "Descubre %{name} en Citrine y pide cita",
     qrCode: "Código QR que abre %{name}",
-    publicNote: "Abre tu perfil en la app. Quien no la tenga verá una página con tus servicios y publicaciones.",
+    publicNote:
+      "El enlace abre tu perfil en la app. Quien no la tenga verá una página con tus servicios y publicaciones.",
     privateNote:
-      "Abre tu perfil en la app. Quien no la tenga verá tus servicios. Tus publicaciones siguen siendo privadas.",
+      "El enlace abre tu perfil en la app. Quien no la tenga verá tus servicios. Tus publicaciones siguen siendo privadas.",
     poster: "Imprimir un cartel",
     posterHint: "Con tu nombre y tu código, para la puerta o el mostrador",
     image: "Guardar el código como imagen",
@@ -33,9 +36,9 @@ export default {
     message: "Découvrez %{name} sur Citrine et prenez rendez-vous",
     qrCode: "Code QR qui ouvre %{name}",
     publicNote:
-      "Il ouvre votre profil dans l’application ou, à défaut, une page avec vos prestations et vos publications.",
+      "Le lien ouvre votre profil dans l’application ou, à défaut, une page avec vos prestations et vos publications.",
     privateNote:
-      "Il ouvre votre profil dans l’application ou, à défaut, une page avec vos prestations. Vos publications restent privées.",
+      "Le lien ouvre votre profil dans l’application ou, à défaut, une page avec vos prestations. Vos publications restent privées.",
     poster: "Imprimer une affiche",
     posterHint: "Votre nom et votre code, pour la porte ou le comptoir",
     image: "Enregistrer le code en image",

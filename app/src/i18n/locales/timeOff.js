@@ -18,7 +18,7 @@ export default {
     remove: {
       action: "Remove %{when}",
       title: "Remove this time off?",
-      message: "%{when}: clients will be able to book it again.",
+      message: "%{when}\nClients will be able to book it again.",
       yes: "Yes, remove",
       no: "Keep it",
     },
@@ -30,7 +30,7 @@ export default {
     noneHint: "Bloquea vacaciones, bajas o un par de horas para que nadie pueda reservarlas.",
     plan: "Planificar una ausencia",
     closed: "Cierra todo el negocio",
-    who: "Quién falta",
+    who: "Quién se ausenta",
     everyone: "Todo el negocio",
     wholeDays: "Días enteros",
     partOfDay: "Unas horas",
@@ -42,7 +42,7 @@ export default {
     remove: {
       action: "Quitar %{when}",
       title: "¿Quitar esta ausencia?",
-      message: "%{when}: se podrá volver a reservar.",
+      message: "%{when}\nLos clientes podrán volver a reservar.",
       yes: "Sí, quitar",
       no: "Mantenerla",
     },
@@ -66,7 +66,7 @@ export default {
     remove: {
       action: "Supprimer %{when}",
       title: "Supprimer cette absence ?",
-      message: "%{when} : les clients pourront de nouveau réserver.",
+      message: "%{when}\nLes clients pourront de nouveau réserver.",
       yes: "Oui, supprimer",
       no: "La garder",
     },

@@ -3,6 +3,7 @@ import { displayPhone } from "@citrine/core/contact";
 import { useClientsInfiniteQuery } from "../../../api/clients";
 import { useI18n, useWorkplace } from "../../../hooks";
 import { joinDetails } from "../../../utils/joinDetails";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 import Avatar from "../../atoms/Avatar/Avatar";
 import Button from "../../atoms/Button/Button";
 import EmptyState from "../EmptyState/EmptyState";
@@ -28,8 +29,8 @@ const Matches = ({ q, exceptId, onPick }) => {
             title={client.name}
             detail={joinDetails(
               client.phone ? displayPhone(client.phone) : client.email,
-              t("clients.visits", { count: client.visitCount }),
-              client.noShowCount > 0 && t("clients.noShows", { count: client.noShowCount }),
+              preventLineBreaks(t("clients.visits", { count: client.visitCount })),
+              client.noShowCount > 0 && preventLineBreaks(t("clients.noShows", { count: client.noShowCount })),
             )}
             onPress={() => onPick(client)}
           />

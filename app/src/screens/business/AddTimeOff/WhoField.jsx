@@ -1,13 +1,11 @@
 import { useController } from "react-hook-form";
 
-import { useTeamQuery } from "../../../api/team";
 import { Avatar, PickerField } from "../../../components";
-import { useI18n, useOverlays, useWorkplace } from "../../../hooks";
+import { useI18n, useOverlays } from "../../../hooks";
 
-const WhoField = ({ form }) => {
+const WhoField = ({ form, team }) => {
   const { t } = useI18n();
   const { choose } = useOverlays();
-  const team = useTeamQuery(useWorkplace().businessId).data?.items ?? [];
   const { field, fieldState } = useController({ control: form.control, name: "staffId" });
 
   const options = [

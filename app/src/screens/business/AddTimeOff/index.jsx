@@ -1,8 +1,8 @@
 import { timeOffIn } from "@citrine/core/schemas/team";
 import { toIso } from "@citrine/core/time";
 
-import { useAddTimeOffMutation } from "../../../api/team";
-import { Banner, FormScreen } from "../../../components";
+import { useAddTimeOffMutation, useTeamQuery } from "../../../api/team";
+import { Banner, FormScreen, LoadedScreen } from "../../../components";
 import { useCreate, useFinishChange, useI18n, useSchemaForm, useToday, useWorkplace } from "../../../hooks";
 import WhenFields from "./WhenFields";
 import WhoField from "./WhoField";
@@ -11,6 +11,7 @@ const AddTimeOff = ({ route }) => {
   const { t } = useI18n();
   const { businessId, timezone } = useWorkplace();
   const today = useToday(timezone);
+  const teamQuery = useTeamQuery(businessId);
   const finish = useFinishChange();
   const addTimeOff = useCreate(useAddTimeOffMutation());
 
@@ -29,11 +30,15 @@ const AddTimeOff = ({ route }) => {
   });
 
   return (
-    <FormScreen title={t("timeOff.add")} form={form}>
-      <WhoField form={form} />
-      <WhenFields form={form} today={today} />
-      <Banner message={t("timeOff.nothingCancelled")} />
-    </FormScreen>
+    <LoadedScreen title={t("timeOff.add")} query={teamQuery}>
+      {(team) => (
+        <FormScreen title={t("timeOff.add")} form={form}>
+          <WhoField form={form} team={team.items} />
+          <WhenFields form={form} today={today} />
+          <Banner message={t("timeOff.nothingCancelled")} />
+        </FormScreen>
+      )}
+    </LoadedScreen>
   );
 };
 

@@ -27,7 +27,7 @@ const Summary = ({ client }) => {
             <Text role="heading" aria-level={2} variant="title">
               {name}
             </Text>
-            {userId ? <Pill tone="success" icon="phone-portrait" title={t("clients.usesApp")} /> : null}
+            {userId ? <Pill tone="success" icon="checkmark-circle" title={t("clients.usesApp")} /> : null}
             {client.blocked ? <Pill tone="danger" icon="ban" title={t("followers.blocked.status")} /> : null}
           </Column>
         </Row>

@@ -4,6 +4,7 @@ import { dateIn } from "@citrine/core/time";
 import { Avatar, ListCard, Text } from "../../../components";
 import { useI18n, useWorkplace } from "../../../hooks";
 import { joinDetails } from "../../../utils/joinDetails";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 
 const yearOf = (date) => date.slice(0, 4);
 
@@ -16,7 +17,7 @@ const ClientCard = ({ client, today, onPress }) => {
     const nearby = format.nearbyDay(date, today);
     if (nearby) return t("clients.lastNearby", { day: nearby });
     return t("clients.lastOn", {
-      date: yearOf(date) === yearOf(today) ? format.shortDate(date) : format.fullDate(date),
+      date: yearOf(date) === yearOf(today) ? preventLineBreaks(format.shortDate(date)) : format.fullDate(date),
     });
   };
   const contact = phone ? displayPhone(phone) : email;
@@ -29,7 +30,7 @@ const ClientCard = ({ client, today, onPress }) => {
       detail={joinDetails(
         lastVisitAt ? visits : (contact ?? visits),
         noShowCount > 0
-          ? t("clients.noShows", { count: noShowCount })
+          ? preventLineBreaks(t("clients.noShows", { count: noShowCount }))
           : lastVisitAt && lastVisit(dateIn(timezone, lastVisitAt)),
       )}
       trailing={lastVisitAt ? <Text variant="money">{format.money(client.totalSpent, currency)}</Text> : null}

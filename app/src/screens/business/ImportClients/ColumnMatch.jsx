@@ -25,8 +25,12 @@ const ColumnMatch = ({ columns, fields = columns.map(({ field }) => field), onCo
       ...lookOf(value),
       detail: value === "name" && t("clientImport.nameHint"),
     }));
-    const chosen = await choose({ title, options, selected: fields[index] });
-    if (chosen) onCorrect({ columns: fields.map((field, place) => (place === index ? chosen : field)) });
+    const chosen = await choose({
+      title: t("clientImport.chooseField", { column: title }),
+      options,
+      selected: fields[index],
+    });
+    if (chosen) onCorrect({ columns: fields.map((field, fieldIndex) => (fieldIndex === index ? chosen : field)) });
   };
 
   return (

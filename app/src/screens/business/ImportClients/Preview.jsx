@@ -19,7 +19,8 @@ const Preview = ({ frame, file, onOtherFile, onDone }) => {
   const [save, isSaving] = useAction(async () => onDone(await importClients(request).unwrap()));
 
   const correct = (choice) => setChoices((earlier) => ({ ...earlier, ...choice }));
-  const count = error ? 0 : (preview?.added ?? 0);
+  const count = preview?.added ?? 0;
+  const hasFailed = Boolean(error) && !isFetching;
   const footer = (
     <SaveButton
       title={isFetching ? t("clientImport.reading") : t("clientImport.add", { count, number: format.number(count) })}
@@ -30,7 +31,7 @@ const Preview = ({ frame, file, onOtherFile, onDone }) => {
   );
 
   return (
-    <Screen {...frame} footer={footer}>
+    <Screen {...frame} footer={hasFailed ? null : footer}>
       <Section>
         <ListRow
           icon="document-text-outline"
@@ -39,7 +40,7 @@ const Preview = ({ frame, file, onOtherFile, onDone }) => {
           onPress={onOtherFile}
         />
       </Section>
-      {error && !isFetching ? <Refusal error={error} onRetry={refetch} /> : null}
+      {hasFailed ? <Refusal error={error} onRetry={refetch} /> : null}
       {choices.encoding || error?.code === "garbled_text" ? (
         <EncodingChoice encoding={choices.encoding} onCorrect={correct} />
       ) : null}

@@ -6,6 +6,7 @@ import { Avatar, ListCard, Text } from "../../../components";
 import { useI18n } from "../../../hooks";
 import { colors } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
+import { preventLineBreaks } from "../../../utils/preventLineBreaks";
 
 const BusinessCard = ({ business }) => {
   const { t } = useI18n();
@@ -14,7 +15,7 @@ const BusinessCard = ({ business }) => {
     <ListCard
       leading={<Avatar name={business.name} url={business.pictureUrl} size={64} square />}
       title={business.name}
-      detail={joinDetails(t(`categories.${business.category}`), displayPhone(business.phone))}
+      detail={joinDetails(t(`categories.${business.category}`), preventLineBreaks(displayPhone(business.phone)))}
       onPress={() => navigation.navigate("BusinessDetails")}
     >
       <Text variant="small" lines={2}>

@@ -1,14 +1,15 @@
 import { useRemoveMemberMutation } from "../../../api/team";
-import { SaveButton } from "../../../components";
-import { useAction, useFinishChange, useI18n, useOverlays } from "../../../hooks";
+import { Button } from "../../../components";
+import { useAction, useFinishChange, useI18n, useIsOnline, useOverlays } from "../../../hooks";
 
 const RemoveButton = ({ member: { id, name }, onConfirmed }) => {
   const { t } = useI18n();
   const { confirm } = useOverlays();
   const finish = useFinishChange();
-  const [removeMember] = useRemoveMemberMutation();
+  const isOnline = useIsOnline();
+  const [removeMember, { isLoading }] = useRemoveMemberMutation();
 
-  const [remove, busy] = useAction(async () => {
+  const [remove] = useAction(async () => {
     const confirmed = await confirm({
       tone: "danger",
       icon: "person-remove-outline",
@@ -23,11 +24,12 @@ const RemoveButton = ({ member: { id, name }, onConfirmed }) => {
   });
 
   return (
-    <SaveButton
+    <Button
       variant="dangerOutline"
       icon="person-remove-outline"
       title={t("team.remove.action")}
-      busy={busy}
+      busy={isLoading}
+      disabled={!isOnline}
       onPress={remove}
     />
   );

@@ -18,7 +18,8 @@ const Services = ({ navigation }) => {
   const [list, setList] = useState("offered");
   const [typed, setTyped] = useState("");
   const showsOffered = list === "offered";
-  const all = services.data?.items ?? [];
+  const listedServices = services.data?.items.filter(({ active }) => active === showsOffered) ?? [];
+  const hasSearchBox = listedServices.length >= SEARCHABLE_FROM || typed !== "";
   const sought = fold(typed);
   const lists = LISTS.map((value) => ({ value, title: t(`services.lists.${value}.name`) }));
   const add = () => navigation.navigate("ServiceForm");
@@ -32,10 +33,8 @@ const Services = ({ navigation }) => {
     >
       <PagedList
         query={services}
-        data={all.filter(({ active, name }) => active === showsOffered && fold(name).includes(sought))}
-        header={
-          all.length >= SEARCHABLE_FROM && <SearchBox label={t("services.search")} value={typed} onChange={setTyped} />
-        }
+        data={listedServices.filter(({ name }) => fold(name).includes(sought))}
+        header={hasSearchBox && <SearchBox label={t("services.search")} value={typed} onChange={setTyped} />}
         renderItem={(service) => (
           <ServiceCard
             service={service}
