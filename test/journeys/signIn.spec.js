@@ -134,3 +134,17 @@ test("signing out ends the session and leaves nothing of the account on the phon
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp([client.token, client.id, "Elena", "Estudio Alba"].join("|")));
 });
+
+test("a guest can retry loading the sign-in methods after a server error", async ({ openPhone }) => {
+  const page = await openPhone();
+  await page.route("**/auth/methods", (route) => route.fulfill({ status: 500, json: { error: { code: "internal" } } }));
+  await page.reload();
+  const retryBanner = button(page, /Other ways to sign in didn’t load/);
+  await expect(retryBanner).toBeVisible();
+
+  await page.unroute("**/auth/methods");
+  await retryBanner.click();
+
+  await expect(radio(page, "Phone")).toBeVisible();
+  await expect(retryBanner).toBeHidden();
+});

@@ -50,6 +50,8 @@ const visitOffline = async (page, t, visit) => {
   await waitForResponses(clonedPage, isApiRequest);
   await waitForImages(clonedPage);
 
+  // A resize remounts images. A phone then reads them from expo-image's disk cache, which the browser lacks.
+  await clonedPage.route("**/media/*", async (route) => route.fulfill({ response: await route.fetch() }));
   const healthCheck = clonedPage.waitForEvent("requestfailed", (request) => request.url().endsWith("/health"));
   await clonedPage.context().setOffline(true);
   await healthCheck;

@@ -14,9 +14,10 @@ tour("profile", async ({ server, openPhone, look, named, t }) => {
   await tap(page, t("common.close"));
 
   await tap(page, t("profile.edit"));
+  await look(page, "EditProfile");
   await field(page, t("profile.name")).fill("");
   await tap(page, t("common.save"));
-  await look(page, "EditProfile");
+  await look(page, "EditProfile-invalid");
 
   await tap(page, t("common.back"));
   await look(page, "EditProfile-discard");

@@ -52,6 +52,7 @@ showcaseTour("showcase, composer and drafts", async ({ server, salon, openPhone,
   await tap(page, t("showcase.draft.discard.action"));
   await look(page, "Showcase-discard");
   await tap(page, t("common.discard.yes"));
+  await expect(text(page, t("composer.failed"))).toBeHidden();
   await look(page, "Showcase");
 
   await tap(page, t("showcase.addStory"));
