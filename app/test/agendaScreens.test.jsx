@@ -42,7 +42,7 @@ const dragOneHourDown = (finalState) =>
 test("a drop asks for confirmation of the new time", async () => {
   await renderAgenda();
   await dragOneHourDown(State.END);
-  expect(await screen.findByText(/Elena Ruiz moves to Tue 15 Jun, 03:00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/It moves to Tuesday 15 June, 03:00/)).toBeOnTheScreen();
 });
 
 test("a drop warns when the member does not offer the service", async () => {
@@ -68,7 +68,7 @@ test("a column heading opens that member's week", async () => {
 test("a series whose only repeat overlaps cannot be saved", async () => {
   await renderAgenda();
   await fireEventAsync.press(screen.getByText("Elena Ruiz"));
-  await fireEventAsync.press(await screen.findByText("Repeat this booking"));
+  await fireEventAsync.press(await screen.findByText("Repeat this appointment"));
   await screen.findByText("Already booked");
   expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
 });

@@ -53,5 +53,5 @@ test("a name stays as typed, even one that looks like a placeholder", () => {
 
 test("someone who left, or has no name, is described in the reader's language", () => {
   assert.match(wordNotice("fr", { ...BOOKING, personDeleted: true }).body, /^Utilisateur supprimé/);
-  assert.match(wordNotice("es", { ...BOOKING, personName: "" }).body, /^Sin cita/);
+  assert.match(wordNotice("es", { ...BOOKING, personName: "" }).body, /^Cliente de paso/);
 });

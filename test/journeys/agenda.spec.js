@@ -60,7 +60,7 @@ test("requests arrive while the agenda is open, and the owner answers them", asy
   const salon = await openSalon(server, { business: { approveBookings: true } });
   const [elena, hugo] = [await signUp(server), await signUp(server, { displayName: "Hugo Torres" })];
   const page = await openPhone(salon.owner);
-  await expect(text(page, "0 bookings")).toBeVisible();
+  await expect(text(page, "No bookings")).toBeVisible();
 
   const [hers, his] = [await salon.book(elena, "09:00"), await salon.book(hugo, "10:00")];
   await tap(page, "2 requests to approve");

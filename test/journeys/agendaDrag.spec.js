@@ -23,7 +23,9 @@ test("dragging a booking to a colleague moves it to a 5-minute start once confir
   const movePointerBy = await pressAndHold(getBlock(page, "Lucía"));
   await movePointerBy(COLUMN_WIDTH, (36 / 60) * HOUR_HEIGHT);
   await page.mouse.up();
-  await expect(page.getByRole("alertdialog")).toContainText("Elena Ruiz moves to Thu 10 Jun, 10:35, with Marco.");
+  await expect(page.getByRole("alertdialog")).toContainText(
+    "It moves to Thursday 10 June, 10:35 to 11:35, with Marco.",
+  );
   await tap(page, "Yes, move");
 
   await expect(getBlock(page, "Marco")).toContainText("10:35 to 11:35");

@@ -32,7 +32,7 @@ test("an owner repeats a client's booking, and the client gets the visits", asyn
   const page = await openPhone(salon.owner);
 
   await tap(page, /^Elena Ruiz/);
-  await tap(page, "Repeat this booking");
+  await tap(page, "Repeat this appointment");
   await tap(page, "How many visits: 6 visits");
   await radio(page, /^3 visits/).click();
   await tap(page, "Book 2 more visits");

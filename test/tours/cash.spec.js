@@ -6,7 +6,7 @@ import { button, expect, field, tab, tap, text, tour } from "../support/tour.js"
 const MONDAY = "2027-06-14";
 
 /** Tuesday at noon: three visits are paid, two are not, and one entry was a mistake. */
-const busyMorning = async (server, named) => {
+const seedCashBook = async (server, named, t) => {
   const salon = await openSalon(server, { service: { name: named("Balayage"), price: "58", durationMin: 30 } });
   const book = cashBookOf(server, salon);
   const visit = async (time, name, payment) => {
@@ -17,7 +17,7 @@ const busyMorning = async (server, named) => {
   };
 
   await visit("09:00", "Elena Ruiz", { method: "transfer" });
-  await book.void(await book.add({ amount: "120", description: "Olaplex" }), named("12 €"));
+  await book.void(await book.add({ amount: "120", description: "Olaplex" }), named(t("cash.void.reasons.amount")));
   await visit("09:45", "Noa García", { amount: "63" });
   await book.add({ type: "expense", amount: "24.50", description: named("Wella Color Touch") });
   await visit("10:30", "Sofía Molina", { method: "card" });
@@ -37,7 +37,7 @@ const openCash = async (openPhone, salon, t) => {
 };
 
 tour("cash entries", async ({ server, openPhone, look, named, t }) => {
-  const page = await openCash(openPhone, await busyMorning(server, named), t);
+  const page = await openCash(openPhone, await seedCashBook(server, named, t), t);
   await look(page, "Cash");
 
   await tap(page, /Wella/);
@@ -63,7 +63,7 @@ tour("cash entries", async ({ server, openPhone, look, named, t }) => {
 });
 
 tour("cash days", async ({ server, openPhone, look, named, t, format }) => {
-  const page = await openCash(openPhone, await busyMorning(server, named), t);
+  const page = await openCash(openPhone, await seedCashBook(server, named, t), t);
   await tap(page, t("cash.close.action"));
   await field(page, t("cash.close.counted")).fill("136");
   await look(page, "CloseCashDay");

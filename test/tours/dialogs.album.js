@@ -8,12 +8,19 @@ import { createFollower } from "../support/feed.js";
 import { tab, tap, tapPartialName, tour } from "../support/tour.js";
 
 const openNamedSalon = (server, named, business) =>
-  openSalon(server, { team: ["Lucía", "Marco"].map(named), business: { name: named("Estudio Alba"), ...business } });
+  openSalon(server, {
+    team: ["Lucía", "Marco"].map(named),
+    business: { name: named("Estudio Alba"), ...business },
+    service: { name: named("Corte y peinado") },
+  });
 
 tour("dialogs of the agenda", async ({ server, openPhone, look, named, t }) => {
   const salon = await openNamedSalon(server, named, { approveBookings: true });
   await salon.bookManually("09:00");
-  await salon.book(await signUp(server, { displayName: named("Chloé Bernard") }), "11:00");
+  await salon.book(
+    await signUp(server, { displayName: named("Chloé Bernard"), identifier: "chloe@example.com" }),
+    "11:00",
+  );
   await server.clock.set(salon.at("09:20"));
   const page = await openPhone(salon.owner);
 

@@ -16,6 +16,7 @@ tour("a regular client", async ({ server, openPhone, look, named, t }) => {
   await look(page, "RepeatAppointment");
   await tap(page, t("series.bookMore", { count: 3 }));
   await expect(text(page, t("series.following", { count: 3 }))).toBeVisible();
+  await expect(text(page, t("series.booked", { count: 3 }))).toBeHidden();
   await tap(page, t("appointment.cancel"));
   await look(page, "Appointment-series");
   await tap(page, new RegExp(t("series.cancelFollowing")));

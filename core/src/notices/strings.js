@@ -66,7 +66,7 @@ export const noticeStrings = {
     deletedUser: "Usuario eliminado",
     deletedBusiness: "Negocio eliminado",
     theBusiness: "El negocio",
-    walkIn: "Sin cita",
+    walkIn: "Cliente de paso",
     business_booked: { title: "%{business} te ha dado cita", body: "%{service} con %{staff}, el %{when}." },
     business_confirmed: { title: "Cita confirmada", body: "%{business} te espera el %{when}: %{service}." },
     business_moved: { title: "%{business} ha cambiado tu cita", body: "%{service} pasa al %{when}, con %{staff}." },

@@ -103,7 +103,7 @@ export const translatorFor = createTranslator({
       voidReason: "Motivo de la anulación",
     },
     deletedUser: "Usuario eliminado",
-    walkIn: "Sin cita",
+    walkIn: "De paso",
   },
   fr: {
     clients: {

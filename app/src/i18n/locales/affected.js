@@ -76,8 +76,8 @@ export default {
   fr: {
     title: "Rendez-vous concernés",
     count: {
-      one: "%{count} rendez-vous à replacer",
-      other: "%{count} rendez-vous à replacer",
+      one: "%{count} rendez-vous à réorganiser",
+      other: "%{count} rendez-vous à réorganiser",
     },
     stillBooked: "Ils restent réservés. Les clients qui utilisent Citrine sont prévenus de tout changement.",
     reasons: {
@@ -95,7 +95,7 @@ export default {
     open: "Voir le rendez-vous",
     keep: "Le laisser tel quel",
     cancel: "Annuler le rendez-vous",
-    none: "Plus rien à replacer",
+    none: "Plus rien à réorganiser",
     noneHint: "Les rendez-vous touchés par une absence, de nouveaux horaires ou un départ s’affichent ici.",
     shareOut: {
       action: "Répartir dans l’équipe",

@@ -16,7 +16,7 @@ export default {
     approved: "Booking confirmed",
     moved: "Moved · %{when}",
     ask: {
-      completed: { title: "Complete this visit?", yes: "Yes, complete" },
+      completed: { title: "Complete this appointment?", yes: "Yes, complete" },
       no_show: { title: "Mark as a no-show?", yes: "Yes, no-show" },
       cancelled: { title: "Cancel this appointment?", yes: "Yes, cancel" },
       declined: { title: "Decline this request?", yes: "Yes, decline" },
@@ -47,7 +47,7 @@ export default {
     moved: "Cita movida · %{when}",
     ask: {
       completed: { title: "¿Completar esta cita?", yes: "Sí, completar" },
-      no_show: { title: "¿Marcar que no vino?", yes: "Sí, no vino" },
+      no_show: { title: "¿Marcar que no vino?", yes: "No vino" },
       cancelled: { title: "¿Cancelar esta cita?", yes: "Sí, cancelar" },
       declined: { title: "¿Rechazar esta solicitud?", yes: "Sí, rechazar" },
     },

@@ -51,7 +51,7 @@ export default {
       exact: "Cash matches",
       effect: "A closed day takes no more entries. You can reopen it.",
       history: "Closings",
-      count: "Counted %{counted} of %{expected}, with a float of %{float}",
+      summary: { float: "Float: %{amount}", expected: "Expected: %{amount}", counted: "Counted: %{amount}" },
     },
     reopen: {
       action: "Reopen the day",
@@ -98,7 +98,7 @@ export default {
       title: "¿Dejar esta cita sin cargo?",
       message: "Contará como cero en el gasto total del cliente.",
       yes: "No cobrar",
-      no: "Dejar pendiente",
+      no: "Ahora no",
     },
     void: {
       title: "¿Anular este movimiento?",
@@ -122,7 +122,7 @@ export default {
       exact: "La caja cuadra",
       effect: "Una caja cerrada no admite más movimientos. Puedes reabrirla.",
       history: "Cierres",
-      count: "Contado: %{counted} de %{expected}, con un fondo de %{float}",
+      summary: { float: "Fondo: %{amount}", expected: "Esperado: %{amount}", counted: "Contado: %{amount}" },
     },
     reopen: {
       action: "Reabrir la caja",
@@ -169,7 +169,7 @@ export default {
       title: "Offrir ce rendez-vous ?",
       message: "Il comptera pour zéro dans le total dépensé par le client.",
       yes: "Offrir",
-      no: "Laisser en attente",
+      no: "Ne pas offrir",
     },
     void: {
       title: "Annuler cette opération ?",
@@ -188,12 +188,12 @@ export default {
       expected: "Espèces attendues",
       expectedHint: "Le fond de caisse et les espèces du jour (%{amount})",
       difference: "Écart",
-      short: "Manque %{amount}",
+      short: "Il manque %{amount}",
       over: "%{amount} en trop",
       exact: "Caisse juste",
       effect: "Une journée clôturée n’accepte plus d’opérations. Vous pouvez la rouvrir.",
       history: "Clôtures",
-      count: "Compté %{counted} sur %{expected}, avec un fond de %{float}",
+      summary: { float: "Fond : %{amount}", expected: "Attendu : %{amount}", counted: "Compté : %{amount}" },
     },
     reopen: {
       action: "Rouvrir la journée",

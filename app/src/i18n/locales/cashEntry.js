@@ -48,7 +48,7 @@ export default {
     noVisit: "Aucun rendez-vous",
     record: "Encaisser %{amount}",
     later: "Encaisser plus tard",
-    split: "Partager le paiement",
+    split: "Fractionner le paiement",
     splitHint: "Encaisser ensuite le reste : %{amount}",
     saved: { income: "Recette de %{amount} enregistrée", expense: "Dépense de %{amount} enregistrée" },
   },

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   strip: { height: 6 },
-  content: { alignItems: "center", gap: space.gap, padding: space.wide },
+  content: { alignItems: "center", gap: space.gap, paddingVertical: space.wide, paddingHorizontal: space.card },
   option: { alignSelf: "stretch", borderRadius: radii.tile, backgroundColor: colors.page },
   buttons: { paddingHorizontal: space.card, paddingBottom: space.wide },
 });

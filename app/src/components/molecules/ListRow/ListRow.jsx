@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { colors, tones } from "../../../theme";
+import { colors, space, tones } from "../../../theme";
 import Column from "../../atoms/Column/Column";
 import Icon from "../../atoms/Icon/Icon";
 import Text from "../../atoms/Text/Text";
@@ -19,7 +19,7 @@ const ListRow = ({ icon, tone = "info", leading, title, detail, trailing, chevro
       ) : (
         leading
       )}
-      <Column fill gap={0}>
+      <Column fill gap={children ? space.hair : 0}>
         <Text variant="strong" color={tone === "danger" ? tones.danger.ink : undefined}>
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { colors, sizes, space } from "../../../theme";
+import { sizes, space } from "../../../theme";
 
 export const styles = StyleSheet.create({
   date: {
@@ -18,5 +18,5 @@ export const styles = StyleSheet.create({
     gap: space.tight,
     paddingLeft: space.hair,
   },
-  waiting: { padding: space.tight, backgroundColor: colors.card },
+  waiting: { gap: space.tight, paddingVertical: space.tight, paddingHorizontal: space.card },
 });

@@ -28,6 +28,8 @@ const WeekGrid = ({ week, date }) => {
       ...plan,
       columns: days.map((day) => ({
         ...day,
+        // Working hours are unknown until `week` loads, so no time is shaded as closed.
+        closed: week ? day.closed : [],
         key: day.date,
         title: capitalise(format.day(day.date)),
         bookable,

@@ -8,23 +8,22 @@ import { useTimeOnDay } from "./useTimeOnDay";
 const Closings = ({ day }) => {
   const { t, format } = useI18n();
   const timeOf = useTimeOnDay(day.dayKey);
-  const money = (amount) => format.money(amount, day.currency);
+  const formatMoney = (amount) => format.money(amount, day.currency);
 
   const rowsOf = ({ closedAt, reopenedAt, totals, openingFloat, expectedCash, countedCash, difference }, index) => [
     <ListRow
       key={`closed ${index}`}
       icon="lock-closed-outline"
       title={joinDetails(t("cash.closed"), timeOf(closedAt))}
-      detail={
-        countedCash &&
-        t("cash.close.count", {
-          counted: money(countedCash),
-          expected: money(expectedCash),
-          float: money(openingFloat),
-        })
-      }
-      trailing={<Text variant="money">{money(totals.net)}</Text>}
+      trailing={<Text variant="money">{formatMoney(totals.net)}</Text>}
     >
+      {countedCash ? (
+        <>
+          <Text variant="small">{t("cash.close.summary.float", { amount: formatMoney(openingFloat) })}</Text>
+          <Text variant="small">{t("cash.close.summary.expected", { amount: formatMoney(expectedCash) })}</Text>
+          <Text variant="small">{t("cash.close.summary.counted", { amount: formatMoney(countedCash) })}</Text>
+        </>
+      ) : null}
       <DifferencePill difference={difference} />
     </ListRow>,
     reopenedAt && (

@@ -11,7 +11,7 @@ import { describeClash } from "../placement/describeClash";
 /** Returns the handler of a drop: it asks for confirmation, then moves `appointment` to `target`. */
 export const useConfirmMove = () => {
   const i18n = useI18n();
-  const { t, format, wordClient } = i18n;
+  const { t, format } = i18n;
   const { confirm, toast } = useOverlays();
   const { haptics } = useGateways();
   const isOnline = useIsOnline();
@@ -24,12 +24,11 @@ export const useConfirmMove = () => {
     toast(message, "danger");
   };
 
-  const [confirmMove] = useAction(async (appointment, { member, start, clash, standing }) => {
+  const [confirmMove] = useAction(async (appointment, { member, start, end, clash, standing }) => {
     const { id: appointmentId, timezone } = appointment;
     if (!isOnline) return refuseMove(t("common.needsNetwork"));
     if (clash) return refuseMove(describeClash(i18n, clash));
 
-    const when = format.moment(start, timezone);
     const serviceIds = appointment.lines.map(({ serviceId }) => serviceId);
     const lacksService = team.some((candidate) => candidate.id === member.id && !offersAll(candidate, serviceIds));
     const isConfirmed = await confirm({
@@ -37,7 +36,11 @@ export const useConfirmMove = () => {
       tone: standing === "off" || lacksService ? "warning" : "info",
       title: t("agenda.confirmMove.title"),
       message: joinSentences(
-        t("agenda.confirmMove.message", { client: wordClient(appointment), when, member: member.name }),
+        t("agenda.confirmMove.message", {
+          day: format.day(start, timezone),
+          time: format.timeRange({ start, end }, timezone),
+          member: member.name,
+        }),
         lacksService && t("placement.notOfferedBy", { member: member.name }),
         standing === "off" && t("placement.outsideHours"),
         describeClientNotice(t, appointment),
@@ -49,7 +52,7 @@ export const useConfirmMove = () => {
 
     await reschedule({ appointmentId, staffId: member.id, start: toIso(start) }).unwrap();
     haptics.success();
-    toast(t("appointment.moved", { when }));
+    toast(t("appointment.moved", { when: format.moment(start, timezone) }));
   });
   return confirmMove;
 };

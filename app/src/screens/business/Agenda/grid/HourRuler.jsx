@@ -11,9 +11,13 @@ const getLabelTop = (instant, origin) => Math.max(offsetOf(instant, origin) - LI
 /** The hours of `span`. During a drag it also shows the start of `dropTarget`, which the finger may cover. */
 const HourRuler = ({ span, timezone, dropTarget }) => {
   const { format } = useI18n();
+  const dropLabelTop = dropTarget && getLabelTop(dropTarget.start, dropTarget.origin);
+  const overlapsDropLabel = (hour) => dropTarget && Math.abs(getLabelTop(hour, span[0]) - dropLabelTop) < LINE_HEIGHT;
+  const labelledHours = hoursOf(span).filter((hour) => !overlapsDropLabel(hour));
+
   return (
     <View style={styles.ruler}>
-      {hoursOf(span).map((hour) => (
+      {labelledHours.map((hour) => (
         <Text
           key={hour}
           variant="small"
@@ -25,7 +29,7 @@ const HourRuler = ({ span, timezone, dropTarget }) => {
         </Text>
       ))}
       {dropTarget ? (
-        <View style={[styles.dropTime, { top: getLabelTop(dropTarget.start, dropTarget.origin) }]}>
+        <View style={[styles.dropTime, { top: dropLabelTop }]}>
           <Text variant="label" color={colors.inverse} centered maxFontSizeMultiplier={1.2}>
             {format.time(dropTarget.start, timezone)}
           </Text>
