@@ -66,7 +66,7 @@ test("acceptance 10: a closed day refuses an entry with a message, on every phon
   await expect(other.getByRole("alert")).toHaveCount(0);
   await tap(other, "Save");
   await expect(total(desk, "Income")).toContainText("€37.00");
-  await expect(text(desk, "Reopened · 10:00")).toBeVisible();
+  await expect(text(desk, "Reopened")).toBeVisible();
 });
 
 test("an entry on a closed day can be voided after the prompt to reopen the day", async ({ server, openPhone }) => {

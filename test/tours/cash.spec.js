@@ -4,6 +4,7 @@ import { openSalon } from "@citrine/dev/kit/salon.js";
 import { button, expect, field, tab, tap, text, tour } from "../support/tour.js";
 
 const MONDAY = "2027-06-14";
+const TUESDAY = "2027-06-15";
 
 /** Tuesday at noon: three visits are paid, two are not, and one entry was a mistake. */
 const seedCashBook = async (server, named, t) => {
@@ -69,6 +70,7 @@ tour("cash days", async ({ server, openPhone, look, named, t, format }) => {
   await look(page, "CloseCashDay");
   await tap(page, t("cash.close.action"));
   await expect(button(page, t("cash.reopen.action"))).toBeVisible();
+  await text(page, format.day(TUESDAY)).scrollIntoViewIfNeeded();
   await look(page, "Cash-closed");
 
   await tap(page, t("cash.add"));

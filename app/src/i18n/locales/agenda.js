@@ -69,7 +69,7 @@ export default {
     pickDate: "Choisir une date",
     changeView: "Changer d’affichage",
     showWeek: "Afficher la semaine",
-    dragHint: "Un appui long permet de faire glisser un rendez-vous",
+    dragHint: "Appui long sur un RDV pour le déplacer",
     confirmMove: {
       title: "Déplacer ce rendez-vous ?",
       message: "Il passera au %{day}, de %{time}, avec %{member}.",

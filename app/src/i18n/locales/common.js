@@ -76,7 +76,7 @@ export default {
     nextMonth: "Mes siguiente",
     deletedUser: "Usuario eliminado",
     deletedBusiness: "Negocio eliminado",
-    walkIn: "Sin cita",
+    walkIn: "De paso",
     cannotCall: "Este dispositivo no puede llamar. El número es %{phone}.",
     discard: {
       title: "¿Descartar los cambios?",

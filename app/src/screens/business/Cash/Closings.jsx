@@ -1,6 +1,5 @@
 import { ListRow, Section, Text } from "../../../components";
 import { useI18n } from "../../../hooks";
-import { joinDetails } from "../../../utils/joinDetails";
 import DifferencePill from "./DifferencePill";
 import { useTimeOnDay } from "./useTimeOnDay";
 
@@ -14,7 +13,8 @@ const Closings = ({ day }) => {
     <ListRow
       key={`closed ${index}`}
       icon="lock-closed-outline"
-      title={joinDetails(t("cash.closed"), timeOf(closedAt))}
+      title={t("cash.closed")}
+      detail={timeOf(closedAt)}
       trailing={<Text variant="money">{formatMoney(totals.net)}</Text>}
     >
       {countedCash ? (
@@ -31,7 +31,8 @@ const Closings = ({ day }) => {
         key={`reopened ${index}`}
         icon="lock-open-outline"
         tone="warning"
-        title={joinDetails(t("cash.reopen.done"), timeOf(reopenedAt))}
+        title={t("cash.reopen.done")}
+        detail={timeOf(reopenedAt)}
       />
     ),
   ];

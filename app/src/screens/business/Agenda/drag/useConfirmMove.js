@@ -31,20 +31,20 @@ export const useConfirmMove = () => {
 
     const serviceIds = appointment.lines.map(({ serviceId }) => serviceId);
     const lacksService = team.some((candidate) => candidate.id === member.id && !offersAll(candidate, serviceIds));
+    const destination = t("agenda.confirmMove.message", {
+      day: format.day(start, timezone),
+      time: format.timeRange({ start, end }, timezone),
+      member: member.name,
+    });
+    const warnings = joinSentences(
+      lacksService && t("placement.notOfferedBy", { member: member.name }),
+      standing === "off" && t("placement.outsideHours"),
+    );
     const isConfirmed = await confirm({
       icon: "swap-horizontal",
       tone: standing === "off" || lacksService ? "warning" : "info",
       title: t("agenda.confirmMove.title"),
-      message: joinSentences(
-        t("agenda.confirmMove.message", {
-          day: format.day(start, timezone),
-          time: format.timeRange({ start, end }, timezone),
-          member: member.name,
-        }),
-        lacksService && t("placement.notOfferedBy", { member: member.name }),
-        standing === "off" && t("placement.outsideHours"),
-        describeClientNotice(t, appointment),
-      ),
+      message: [destination, warnings, describeClientNotice(t, appointment)].filter(Boolean).join("\n\n"),
       yes: t("agenda.confirmMove.yes"),
       no: t("agenda.confirmMove.no"),
     });
