@@ -18,20 +18,25 @@ export const findClients = many(`
     ORDER BY folded_name, id LIMIT $limit + 1
   ) ${selectClients("page")} ORDER BY c.folded_name, c.id`);
 
-// The matches are found in the index alone; only one page of them is read from the table.
+// Each scan reads only the index, in name order, and stops once the page is full. CASE tests the cheap LIKE patterns
+// before the regular expressions.
+const selectMatches = (isLoose, condition) => `
+  SELECT id, ${isLoose} AS loose FROM client_records
+  WHERE business_id = $businessId AND ${LISTED} AND CASE WHEN ${condition} THEN
+    (${isLoose}, folded_name, id) > ($loose, $foldedName, $id) AND (folded_name ~ ALL($wordStarts)) <> ${isLoose} END
+  ORDER BY folded_name, id`;
+
+const NAME_MATCHES = "folded_name LIKE ALL($words)";
+const CONTACT_MATCHES = "phone LIKE $digits AND folded_name LIKE ALL($otherWords) OR email LIKE $email";
+
 export const searchClients = many(`
-  WITH matches AS (
-    SELECT id, folded_name, NOT (folded_name ~ ALL($wordStarts)) AS loose
-    FROM client_records
-    WHERE business_id = $businessId AND ${LISTED} AND (
-      folded_name LIKE ALL($words) OR phone LIKE $digits AND folded_name LIKE ALL($otherWords) OR email LIKE $email
-    )
+  WITH word_start_matches AS (${selectMatches(false, NAME_MATCHES)} LIMIT $limit + 1),
+  loose_matches AS (
+    ${selectMatches(true, `${NAME_MATCHES} OR ${CONTACT_MATCHES}`)}
+    LIMIT $limit + 1 - (SELECT count(*) FROM word_start_matches)
   ), page AS (
     SELECT client_records.*, loose
-    FROM (
-      SELECT id, loose FROM matches WHERE (loose, folded_name, id) > ($loose, $foldedName, $id)
-      ORDER BY loose, folded_name, id LIMIT $limit + 1
-    ) best JOIN client_records USING (id)
+    FROM (TABLE word_start_matches UNION ALL TABLE loose_matches) matches JOIN client_records USING (id)
   ) ${selectClients("page")} ORDER BY c.loose, c.folded_name, c.id`);
 
 export const findCountry = one(`SELECT country FROM businesses WHERE id = $businessId`);
