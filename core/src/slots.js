@@ -34,8 +34,8 @@ const shiftStarts = (shifts, duration, earliest, tooLate) => {
   return inOrder ? starts : [...new Set(starts)].sort(ascending);
 };
 
-/** The instants at which a client can book this member, earliest first. */
-export const freeStarts = (member, { timezone, from, to, durationMin, bufferMin, now }) => {
+/** The instants at which a client can book this member, earliest first. `before` is an optional exclusive bound. */
+export const freeStarts = (member, { timezone, from, to, durationMin, bufferMin, now }, before = Infinity) => {
   const today = dayNumberIn(timezone, now);
   const firstDay = Math.max(dayNumberOf(from), today);
   const lastDay = Math.min(dayNumberOf(to), today + BOOKING_HORIZON_DAYS);
@@ -48,7 +48,7 @@ export const freeStarts = (member, { timezone, from, to, durationMin, bufferMin,
     shiftsOf(member.weeklyHours, timezone, firstDay, lastDay),
     duration,
     Math.max(instantAt(timezone, firstDay), toMs(now)),
-    instantAt(timezone, lastDay + 1),
+    Math.min(instantAt(timezone, lastDay + 1), before),
     // Clean-up may run past closing or into time off, but not into another booking.
   ).filter((start) => atWork(start, start + duration) && unbooked(start, start + withCleanUp));
 };

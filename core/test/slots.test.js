@@ -90,3 +90,12 @@ test("the slot engine agrees with a minute-by-minute reference", () => {
   fc.assert(fc.property(situation, agrees), { seed: 20270615, numRuns: RUNS });
   assert.ok(runsWithSlots > RUNS / 2, `only ${runsWithSlots} runs had any slot`);
 });
+
+test("`before` excludes the start that equals it and all later ones", () => {
+  const date = "2027-06-15";
+  const parseTime = (time) => Date.parse(`${date}T${time}Z`);
+  const member = { weeklyHours: [{ weekday: 2, start: "09:00", end: "12:00" }], timeOff: [], booked: [] };
+  const search = { timezone: "UTC", from: date, to: date, durationMin: 60, bufferMin: 0, now: parseTime("08:00") };
+
+  assert.deepEqual(freeStarts(member, search, parseTime("09:30")), [parseTime("09:00"), parseTime("09:15")]);
+});

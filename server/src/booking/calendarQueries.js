@@ -1,30 +1,35 @@
 import { selectSpans } from "../db/fragments.js";
 import { many, one } from "../db/statement.js";
 
-/** When `staff m` is away or their business is closed, between $earliest and $latest. */
-export const MEMBER_TIME_OFF = selectSpans(
-  "starts_at",
-  "ends_at",
-  `time_off
-  WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
-    AND ends_at > $earliest AND starts_at < $latest`,
-);
+const selectTimeOff = (latest) =>
+  selectSpans(
+    "starts_at",
+    "ends_at",
+    `time_off
+    WHERE business_id = m.business_id AND coalesce(staff_id, m.id) = m.id
+      AND ends_at > $earliest AND starts_at < ${latest}`,
+  );
 
-/** The `staff m` row as the slot engine takes it, between $earliest and $latest, leaving out appointment $movingId. */
-export const MEMBER_CALENDAR = `
+/** When `staff m` is away or their business is closed, between $earliest and $latest. */
+export const MEMBER_TIME_OFF = selectTimeOff("$latest");
+
+/** `staff m` as the slot engine takes it, from $earliest to the SQL expression `latest`, without appointment $movingId. */
+export const selectMemberCalendar = (latest) => `
   json_build_object(
     'id', m.id,
     'weeklyHours', m.weekly_hours,
-    'timeOff', ${MEMBER_TIME_OFF},
+    'timeOff', ${selectTimeOff(latest)},
     'booked', ${selectSpans(
       "starts_at",
       "blocked_until",
       `appointments
       WHERE staff_id = m.id AND status <> 'cancelled' AND id IS DISTINCT FROM $movingId
-        AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < $latest
+        AND starts_at > $earliest::timestamptz - interval '26 hours' AND starts_at < ${latest}
         AND blocked_until > $earliest`,
     )}
   )`;
+
+export const MEMBER_CALENDAR = selectMemberCalendar("$latest");
 
 // Whoever has an appointment may keep it when it moves, even if they no longer offer its services.
 const CAN_TAKE_VISIT = `

@@ -1,29 +1,24 @@
 import { BOOKING_HORIZON_DAYS, freeStarts } from "@citrine/core/slots";
-import { dateIn, DAY, later, MINUTE, spanOfDates } from "@citrine/core/time";
+import { dateIn, DAY, later, spanOfDates, toMs } from "@citrine/core/time";
 
-import { LONGEST_VISIT } from "../booking/offer.js";
 import { findTeamCalendars } from "./queries.js";
 
 // Most businesses are free within a day, so only the few that are not have more of their calendars read.
-const LOOK_AHEADS = [DAY, 7 * DAY, (BOOKING_HORIZON_DAYS + 1) * DAY + LONGEST_VISIT];
+const LOOK_AHEADS = [DAY, 7 * DAY, (BOOKING_HORIZON_DAYS + 2) * DAY];
 
-const findFirstVisit = (team, days) => {
-  let first = { start: Infinity, blockedUntil: Infinity };
-  const { timezone, now, from } = days;
-  let to = days.to;
+/** The team's first free start, or `latestMs` if there is none before it. */
+const findFirstStart = (team, { timezone, now, from, latestMs }) => {
+  let firstStart = latestMs;
   for (const { calendar, lengths } of team) {
     for (const [durationMin, bufferMin] of lengths) {
-      const [start] = freeStarts(calendar, { timezone, now, from, to, durationMin, bufferMin });
-      if (start < first.start) {
-        first = { start, blockedUntil: start + (durationMin + bufferMin) * MINUTE };
-        to = dateIn(timezone, start);
-      }
+      const search = { timezone, now, from, to: dateIn(timezone, firstStart), durationMin, bufferMin };
+      firstStart = freeStarts(calendar, search, firstStart)[0] ?? firstStart;
     }
   }
-  return first;
+  return firstStart;
 };
 
-/** Adds `nextFreeAt` where a visit fits between two instants. Businesses where nobody could take one are left out. */
+/** Adds `nextFreeAt` where a visit can start in [`earliest`, `latest`). Omits businesses where nobody could take one. */
 const searchCalendars = async ({ db, now, user }, businesses, { earliest, latest, date }) => {
   const teams = await findTeamCalendars(db, {
     businessIds: businesses.map(({ id }) => id),
@@ -34,13 +29,12 @@ const searchCalendars = async ({ db, now, user }, businesses, { earliest, latest
   });
   return businesses.flatMap((business, index) => {
     const { timezone } = business;
-    const team = teams[index].team?.filter(({ lengths }) => lengths) ?? [];
-    if (team.length === 0) return [];
+    const { team } = teams[index];
+    if (!team) return [];
 
-    const days = { timezone, now, from: date ?? dateIn(timezone, earliest), to: date ?? dateIn(timezone, latest) };
-    const { start, blockedUntil } = findFirstVisit(team, days);
-    // Beyond `latest` a calendar only looks empty because it was not read.
-    return blockedUntil <= latest ? { nextFreeAt: start, ...business } : business;
+    const latestMs = date ? spanOfDates(timezone, date)[1] : toMs(latest);
+    const start = findFirstStart(team, { timezone, now, from: date ?? dateIn(timezone, earliest), latestMs });
+    return start < latestMs ? { nextFreeAt: start, ...business } : business;
   });
 };
 
@@ -64,6 +58,6 @@ export const withFreeTimes = async (context, businesses) => {
 export const thoseFreeOn = async (context, businesses, date) => {
   if (businesses.length === 0) return [];
   const edges = businesses.flatMap(({ timezone }) => spanOfDates(timezone, date));
-  const period = { date, earliest: new Date(Math.min(...edges)), latest: later(Math.max(...edges), LONGEST_VISIT) };
+  const period = { date, earliest: new Date(Math.min(...edges)), latest: new Date(Math.max(...edges)) };
   return (await searchCalendars(context, businesses, period)).filter(isFree);
 };

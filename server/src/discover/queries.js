@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_KM } from "@citrine/core/distance";
 
-import { MEMBER_CALENDAR, MEMBER_TIME_OFF } from "../booking/calendarQueries.js";
+import { MEMBER_TIME_OFF, selectMemberCalendar } from "../booking/calendarQueries.js";
 import { BUSINESS_COLUMNS } from "../businesses/queries.js";
 import { many } from "../db/statement.js";
 import { excludeBlockedViewer, notReportedByViewer } from "../showcase/visibility.js";
@@ -65,18 +65,23 @@ export const findMenus = many(`
 /**
  * A row for each of `businessIds`, in order. `lengths` are a member's [duration, clean-up] minutes for the business's
  * entry in `serviceIds`. Where that is null they are those of the shortest services, which fit wherever any does.
- * `team` is null at a business that has blocked `viewerId`.
+ * Calendars cover such visits that start between `earliest` and `latest`. `team` is null where nobody could take one,
+ * and at a business that has blocked `viewerId`.
  */
 export const findTeamCalendars = many(`
   SELECT (
-    SELECT json_agg(json_build_object('calendar', ${MEMBER_CALENDAR}, 'lengths', (
-      SELECT array_agg(ARRAY[duration_min, buffer_min]) FROM (
+    SELECT json_agg(json_build_object('calendar', ${selectMemberCalendar("visits.latest_end")}, 'lengths', lengths))
+    FROM staff m, LATERAL (
+      SELECT array_agg(ARRAY[duration_min, buffer_min]) AS lengths,
+        $latest::timestamptz + max(duration_min + buffer_min) * interval '1 minute' AS latest_end
+      FROM (
         SELECT min(v.duration_min) AS duration_min, v.buffer_min FROM services v
         WHERE ${OFFERS_SERVICE} AND v.id = coalesce(requested.service_id, v.id)
         GROUP BY v.buffer_min
       ) AS shortest
-    )))
-    FROM staff m WHERE m.business_id = requested.business AND ${HAS_HOURS} AND ${excludeBlockedViewer("m.business_id")}
+    ) AS visits
+    WHERE m.business_id = requested.business AND ${HAS_HOURS} AND ${excludeBlockedViewer("m.business_id")}
+      AND lengths IS NOT NULL
   ) AS team
   FROM unnest($businessIds::uuid[], $serviceIds::uuid[]) WITH ORDINALITY AS requested (business, service_id, position)
   ORDER BY position`);

@@ -11,6 +11,7 @@ import { withMatchedServices } from "./matchServices.js";
 import { findNearestBusinesses, rankOf } from "./nearest.js";
 
 const CURSOR = z.tuple([z.number().min(0), id]);
+const SPARE_BUSINESS_COUNT = 5;
 
 const presentService = ({ isOffered, ...service }) => service;
 
@@ -33,11 +34,17 @@ const nearestPage = async (context, { after, limit, ...search }) => {
   return { items: await withFreeTimes(context, matched), nextCursor };
 };
 
+// Most businesses are free, so the first batch has few calendars to spare.
+const listBatchSizes = (limit) => {
+  const firstSize = limit + SPARE_BUSINESS_COUNT;
+  return [firstSize, limit, LIMITS.calendarsPerSearch - firstSize - limit];
+};
+
 /** Where few are free, the page comes back short, and its cursor goes on from the last business that was tried. */
 const freePage = async (context, { after: pageStart, limit, freeOn, ...search }) => {
   const free = [];
   let after = pageStart;
-  for (const count of [2 * limit, LIMITS.calendarsPerSearch - 2 * limit]) {
+  for (const count of listBatchSizes(limit)) {
     const tried = await findNearestBusinesses(context.db, search, { after, count });
     free.push(...(await thoseFreeOn(context, await withMatchedServices(context.db, tried, search.words), freeOn)));
     if (free.length > limit || tried.length < count) return pageOfRows(free, limit);

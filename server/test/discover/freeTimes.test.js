@@ -125,6 +125,15 @@ describe("searching for a date", () => {
     assert.deepEqual(await names({ freeOn: TODAY, q: "balayage" }), []);
   });
 
+  test("does not run into a booking that starts after midnight", async () => {
+    const { open, names } = await newArea(server);
+    const salon = await open("Alba", { weeklyHours: [{ weekday: 2, start: "23:30", end: "03:00" }] });
+    assert.deepEqual(await names({ freeOn: TUESDAY }), ["Alba"]);
+
+    await salon.bookManually("00:15", { date: "2027-06-16" });
+    assert.deepEqual(await names({ freeOn: TUESDAY }), []);
+  });
+
   test("reads the date on the business's own clock", async () => {
     const { open, card } = await newArea(server);
     await open("Kiwi", { business: { timezone: "Pacific/Auckland" } });
