@@ -8,6 +8,13 @@ const camelCase = (column) => column.replace(/_(.)/g, (_match, letter) => letter
 
 const serialiseValue = (value) => (value instanceof Date ? toIso(value) : value);
 
+// V8 turns an object that is given many computed keys into a slow dictionary, unless one with the same keys is alive.
+// `emptyRow` is kept only for that.
+const createRowShape = (fields) => {
+  const keys = fields.map((field) => camelCase(field.name));
+  return { keys, emptyRow: Object.fromEntries(keys.map((key) => [key, null])) };
+};
+
 /**
  * Turns SQL with `$named` parameters into a prepared statement, `(db, values) => rows`.
  * Columns come back in camelCase, and a value that is not given is NULL.
@@ -16,12 +23,13 @@ export const many = (sql) => {
   const parameters = [...new Set(sql.match(/(?<=\$)[a-z]\w*/gi))];
   const text = sql.replace(/\$([a-z]\w*)/gi, (_match, parameter) => `$${parameters.indexOf(parameter) + 1}`);
   const name = `citrine_${(statementCount += 1)}`;
-  let keys;
+  let rowShape;
 
   return async (db, given = {}) => {
     const values = parameters.map((parameter) => serialiseValue(given[parameter]));
     const { rows, fields } = await db.query({ name, text, values, rowMode: "array" }).catch(rethrowFromDatabase);
-    keys ??= fields.map((field) => camelCase(field.name));
+    rowShape ??= createRowShape(fields);
+    const { keys } = rowShape;
     return rows.map((cells) => {
       const row = {};
       for (let index = 0; index < keys.length; index += 1) row[keys[index]] = cells[index];
