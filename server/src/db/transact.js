@@ -1,33 +1,41 @@
-import pg from "pg";
-
 import { Problem } from "../http/problem.js";
 import { awaitPipeline } from "./awaitPipeline.js";
 import { rethrowFromDatabase } from "./pool.js";
+import { many, one } from "./statement.js";
 
 const DEADLOCK = "40P01";
 const MAX_ATTEMPT_COUNT = 3;
 
+const beginTransaction = many("BEGIN");
+const commitTransaction = many("COMMIT");
+const lockSession = one(`SELECT FROM sessions WHERE id = $sessionId FOR KEY SHARE`);
+
 // Revoking a session waits for its lock, so no write of a user can commit after their account's deletion.
-const beginTransaction = async (db, user) => {
-  if (!user) return db.query("BEGIN").catch(rethrowFromDatabase);
-  const sql = `BEGIN; SELECT FROM sessions WHERE id = ${pg.escapeLiteral(user.sessionId)} FOR KEY SHARE`;
-  const [, { rowCount }] = await db.query(sql).catch(rethrowFromDatabase);
-  if (rowCount === 0) throw new Problem("signed_out");
+const requireSession = async (db, user) => {
+  if (user && !(await lockSession(db, user))) throw new Problem("signed_out");
 };
 
 const runTransaction = async (context, work, saveResult) => {
   const db = await context.db.connect().catch(rethrowFromDatabase);
   const events = [];
-  const runWork = async () => work({ ...context, db, publish: (event) => events.push(event) });
+  const deferredSteps = [];
+  const awaitAtCommit = (step) => {
+    // Without a handler, a rejection before the commit would end the process.
+    step.catch(() => {});
+    deferredSteps.push(step);
+  };
+  const runWork = async () => work({ awaitAtCommit, ...context, db, publish: (event) => events.push(event) });
   let connectionError;
   try {
-    const [, result] = await awaitPipeline([beginTransaction(db, context.user), runWork()]);
-    // PostgreSQL turns the COMMIT into a rollback if the statement before it fails.
-    await awaitPipeline([saveResult?.(db, result), db.query("COMMIT").catch(rethrowFromDatabase)]);
+    const [, , result] = await awaitPipeline([beginTransaction(db), requireSession(db, context.user), runWork()]);
+    // PostgreSQL turns the COMMIT into a rollback if a statement before it fails.
+    await awaitPipeline([...deferredSteps, saveResult?.(db, result), commitTransaction(db)]);
     events.forEach((event) => context.publish(event));
     return result;
   } catch (error) {
     await db.query("ROLLBACK").catch((rollbackError) => (connectionError = rollbackError));
+    // A deferred step that fails aborts the transaction, so its error is the cause of `error`.
+    await awaitPipeline(deferredSteps);
     throw error;
   } finally {
     db.release(connectionError);
@@ -37,6 +45,7 @@ const runTransaction = async (context, work, saveResult) => {
 /**
  * Runs `work(context)` in one transaction, and sends what it published once that has committed.
  * After a deadlock the work runs again, so it must change nothing outside the database.
+ * `context.awaitAtCommit(step)` takes the promise of a statement already sent, so that it costs no round trip.
  * `saveResult(db, result)` may send one last statement, which it must do synchronously.
  */
 export const transact = async (context, work, { saveResult } = {}) => {
