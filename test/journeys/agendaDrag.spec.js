@@ -65,5 +65,5 @@ test("holding a booking in a corner scrolls to the last column and the last hour
   await expect(text(page, "Zoe")).toBeInViewport();
   await page.mouse.up();
 
-  await expect(page.getByRole("alertdialog")).toContainText("23:30, with Zoe. This is outside working hours.");
+  await expect(page.getByRole("alertdialog")).toContainText("23:30 to 00:30, with Zoe. This is outside working hours.");
 });
