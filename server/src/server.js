@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 
 import { migrate } from "./db/migrate.js";
 import { deliveryTasks, pages, routes, sweeps, tasks } from "./features.js";
 import { createApi } from "./http/api.js";
+import { createHttpServer } from "./http/createHttpServer.js";
 import { runSweeps, startWorker } from "./jobs/worker.js";
 import { startEnqueueingCopies } from "./messages/enqueueCopies.js";
 import { startBus } from "./realtime/bus.js";
@@ -21,7 +21,7 @@ export const startServer = async (world, { mount = (api) => api } = {}) => {
   // What every use case takes first. A request adds its `user`; a transaction replaces `db` and `publish`.
   const newContext = () => ({ publish: bus.publish, now: clock.now(), user: null, ...world });
 
-  const httpServer = createServer(mount(createApi({ routes, pages }, newContext)));
+  const httpServer = createHttpServer(mount(createApi({ routes, pages }, newContext)));
   const sockets = serveSockets(httpServer, bus, newContext);
   const worker = await startWorker({ tasks, deliveryTasks, sweeps }, newContext);
   const copyEnqueuer = startEnqueueingCopies(newContext());
