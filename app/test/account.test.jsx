@@ -19,7 +19,7 @@ const openDeletionDialog = async () => {
 test("declining the second step deletes nothing", async () => {
   const { countDeletions } = await openDeletionDialog();
   await pressControl("Keep it");
-  expect(await screen.findByText("2 upcoming bookings aren’t cancelled")).toBeOnTheScreen();
+  expect(await screen.findByText("2 upcoming bookings won’t be cancelled")).toBeOnTheScreen();
   expect(countDeletions()).toBe(0);
 });
 

@@ -57,7 +57,7 @@ test("an owner downloads the business's data, deletes it, and its client is told
   await tab(page, "Manage").click();
   await tap(page, /Settings/);
   await tap(page, "Delete account");
-  await expect(text(page, "1 upcoming appointment is cancelled")).toBeVisible();
+  await expect(text(page, "1 upcoming appointment will be cancelled")).toBeVisible();
   expect((await downloadData(page)).clients).toMatchObject([{ name: "Elena Ruiz" }]);
   await confirmDeletion(page);
 

@@ -42,6 +42,7 @@ tour("opening a business", async ({ server, openPhone, look, named, t }) => {
 
 tour("manage", async ({ server, openPhone, look, named, t }) => {
   const { owner, path, team } = await openSalon(server, {
+    owner: { identifier: "lucia@example.com" },
     team: ["Lucía", "Marco", "Inès"].map(named),
     business: { name: named("Estudio Alba"), postcode: "28004" },
     service: { name: named("Corte y peinado"), durationMin: 45, price: "32" },

@@ -7,6 +7,7 @@ import { button, expect, tab, tap, text, tour } from "../support/tour.js";
 
 const openPrivateSalon = async (server, named) => {
   const salon = await openSalon(server, {
+    owner: { identifier: "lucia@example.com" },
     business: { name: named("Estudio Alba") },
     service: { name: named("Corte y peinado") },
   });

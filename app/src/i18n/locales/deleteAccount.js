@@ -9,47 +9,53 @@ export default {
     personal: "Your account",
     effects: {
       business: {
-        title: "The business is erased",
+        title: "The business will be erased",
         detail:
           "With its address, services, clients, cash book and photos. Clients keep only its name on their bookings, unless it includes yours.",
       },
       cancelled: {
         title: {
-          one: "%{count} upcoming appointment is cancelled",
-          other: "%{count} upcoming appointments are cancelled",
+          one: "%{count} upcoming appointment will be cancelled",
+          other: "%{count} upcoming appointments will be cancelled",
         },
-        detail: "We tell the clients who use Citrine. Let the others know yourself first.",
+        detail: "We’ll tell the clients who use Citrine. Let the others know yourself first.",
       },
       team: {
-        title: { one: "%{count} team member loses access", other: "%{count} team members lose access" },
-        detail: "Their own accounts aren’t deleted.",
+        title: { one: "%{count} team member will lose access", other: "%{count} team members will lose access" },
+        detail: "Personal accounts won’t be deleted.",
       },
-      membership: { title: "You leave the team", detail: "Your name is removed from its agenda and history." },
+      membership: { title: "You’ll leave the team", detail: "Your name will be removed from its agenda and history." },
       reassigned: {
-        title: { one: "%{count} upcoming appointment needs cover", other: "%{count} upcoming appointments need cover" },
-        detail: "Nothing is cancelled. We ask the owner to find someone else.",
+        title: {
+          one: "%{count} upcoming appointment will need cover",
+          other: "%{count} upcoming appointments will need cover",
+        },
+        detail: "Nothing will be cancelled. We’ll ask the owner to find someone else.",
       },
       bookings: {
         title: {
-          one: "%{count} upcoming booking isn’t cancelled",
-          other: "%{count} upcoming bookings aren’t cancelled",
+          one: "%{count} upcoming booking won’t be cancelled",
+          other: "%{count} upcoming bookings won’t be cancelled",
         },
         detail: "You won’t get reminders. If you’re not going, cancel first in Bookings.",
       },
-      profile: { title: "Your profile is erased", detail: "Name, photos, e-mail, phone, follows and muted accounts." },
+      profile: {
+        title: "Your profile will be erased",
+        detail: "Name, photos, e-mail, phone, follows and muted accounts.",
+      },
       history: {
-        title: "Businesses see “Deleted user”",
+        title: "Businesses will see “Deleted user”",
         detail: "Your visits stay in their books, without your details or notes.",
       },
       sessions: {
-        title: "You’re signed out everywhere",
+        title: "You’ll be signed out everywhere",
         detail: "You can sign up again later, with an empty account.",
       },
     },
     submit: "Delete my account",
     question: "Delete your account for good?",
-    message: "Your data is erased now, and we can’t bring it back.",
-    ownerMessage: "Your data is erased now, along with %{businesses}. We can’t bring any of it back.",
+    message: "Your data will be erased now, and we can’t bring it back.",
+    ownerMessage: "Your data will be erased now, along with %{businesses}. We can’t bring any of it back.",
     yes: "Yes, delete",
     no: "Keep it",
     done: "Your account has been deleted",

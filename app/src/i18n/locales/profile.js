@@ -13,7 +13,7 @@ export default {
     account: "Account",
     signOut: "Sign out",
     signOutTitle: "Sign out of this phone?",
-    signOutMessage: "Your bookings stay in your account. Drafts and reminders on this phone are removed.",
+    signOutMessage: "Your bookings stay in your account. Drafts and reminders on this phone will be removed.",
     stay: "Stay",
     version: "Citrine %{version}",
   },

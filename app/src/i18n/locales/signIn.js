@@ -2,7 +2,7 @@ export default {
   en: {
     tagline: "Find your salon. See its work.\nBook in seconds.",
     title: "Sign in or sign up",
-    hint: "For clients and businesses. No password needed.",
+    hint: "For clients and businesses. No password.",
     method: "Where to send the code",
     methodsFailed: "Other ways to sign in didn’t load",
     email: { choice: "E-mail", label: "E-mail address", placeholder: "you@example.com" },

@@ -11,5 +11,6 @@ export const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
+  dimmed: { opacity: 0.5 },
   icon: { width: 32, height: 32, borderRadius: 8, alignItems: "center", justifyContent: "center" },
 });

@@ -14,37 +14,41 @@ const SidesSection = () => {
   const others = useUser().workplaces.filter((workplace) => workplace !== current);
 
   return (
-    <Section title={t(current || others.length > 0 ? "profile.switchTo" : "profile.forProfessionals")}>
-      {current ? (
+    <>
+      <Section title={t("profile.switchTo")}>
+        {current ? (
+          <ListRow
+            icon="compass-outline"
+            title={t("profile.clientSide")}
+            detail={t("profile.clientSideHint")}
+            onPress={() => dispatch(sideChosen(CLIENT_SIDE))}
+          />
+        ) : null}
+        {others.map(({ businessId, name, isOwner }) => (
+          <ListRow
+            key={businessId}
+            icon="storefront-outline"
+            title={name}
+            detail={t(isOwner ? "profile.asOwner" : "profile.asStaff")}
+            onPress={() => dispatch(sideChosen(businessId))}
+          />
+        ))}
+      </Section>
+      <Section title={t("profile.forProfessionals")}>
         <ListRow
-          icon="compass-outline"
-          title={t("profile.clientSide")}
-          detail={t("profile.clientSideHint")}
-          onPress={() => dispatch(sideChosen(CLIENT_SIDE))}
+          icon="add-circle-outline"
+          title={t("details.open")}
+          detail={t("details.openHint")}
+          onPress={() => navigation.navigate("OpenBusiness")}
         />
-      ) : null}
-      {others.map(({ businessId, name, isOwner }) => (
         <ListRow
-          key={businessId}
-          icon="storefront-outline"
-          title={name}
-          detail={t(isOwner ? "profile.asOwner" : "profile.asStaff")}
-          onPress={() => dispatch(sideChosen(businessId))}
+          icon="qr-code-outline"
+          title={t("invites.joinTitle")}
+          detail={t("invites.joinRowHint")}
+          onPress={() => navigation.navigate("JoinTeam")}
         />
-      ))}
-      <ListRow
-        icon="add-circle-outline"
-        title={t("details.open")}
-        detail={t("details.openHint")}
-        onPress={() => navigation.navigate("OpenBusiness")}
-      />
-      <ListRow
-        icon="qr-code-outline"
-        title={t("invites.joinTitle")}
-        detail={t("invites.joinRowHint")}
-        onPress={() => navigation.navigate("JoinTeam")}
-      />
-    </Section>
+      </Section>
+    </>
   );
 };
 
