@@ -1,3 +1,4 @@
+import { uploadDrawing } from "@citrine/dev/demo/pictures.js";
 import { cashBookOf } from "@citrine/dev/kit/cash.js";
 import { signUp } from "@citrine/dev/kit/people.js";
 import { publish } from "@citrine/dev/kit/posts.js";
@@ -34,7 +35,11 @@ export const openSalonWithHistory = async (server, named = (name) => name) => {
   }
   await cashBook.add({ amount: "19.50", description: "Olaplex" });
 
-  const post = await publish(salon, { caption: named("Balayage caramel"), serviceId: salon.service.id });
+  const post = await publish(salon, {
+    caption: named("Balayage caramel"),
+    serviceId: salon.service.id,
+    mediaUrls: [await uploadDrawing(owner, "hair", "balayage")],
+  });
   await salon.book(await signUp(server), "09:00", { postId: post.id });
   return salon;
 };

@@ -11,6 +11,8 @@ tour("insights and export", async ({ server, openPhone, look, named, t }) => {
 
   await tab(page, t("insights.month.title")).click();
   await look(page, "Insights-month");
+  await text(page, t("insights.posts.bookings", { count: 1 })).scrollIntoViewIfNeeded();
+  await look(page, "Insights-scrolled");
   await tap(page, t("insights.month.previous"));
   await tap(page, t("insights.month.previous"));
   await expect(text(page, t("insights.empty.title"))).toBeVisible();

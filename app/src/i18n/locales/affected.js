@@ -5,7 +5,7 @@ export default {
       one: "%{count} booking to rearrange",
       other: "%{count} bookings to rearrange",
     },
-    stillBooked: "These are still booked. Clients who use Citrine are told when you change theirs.",
+    stillBooked: "These are still booked. Clients who use Citrine are notified of any change.",
     reasons: {
       time_off: "During time off",
       outside_hours: "Outside the new hours",
@@ -27,7 +27,7 @@ export default {
       action: "Share out among the team",
       title: "Share these bookings out?",
       message:
-        "Each keeps its time and goes to the first colleague who is free and offers it. Any that don’t fit stay here.",
+        "Each keeps its time and goes to the first colleague who is free and offers the service. Any that don’t fit stay here.",
       yes: "Share out",
       no: "I’ll choose",
       done: {

@@ -6,7 +6,7 @@ export default {
     note: "Note",
     clientRecord: "History and notes",
     call: "Call",
-    lapses: "This request holds its time. It is cancelled if you haven’t answered when it starts.",
+    lapses: "This time is on hold. The request is cancelled if you don’t answer before it starts.",
     waitsForOwner: "The owner hasn’t approved this request yet.",
     confirm: "Confirm",
     decline: "Decline",

@@ -22,7 +22,7 @@ const UnpaidVisit = ({ visit, onPay }) => {
   });
 
   return (
-    <Card edge flush>
+    <Card edge flush style={styles.card}>
       <VisitRow visit={visit} />
       <Row style={styles.actions}>
         <Button fill variant="outline" title={t("cash.noCharge.action")} disabled={!isOnline} onPress={waive} />

@@ -10,7 +10,7 @@ const RequestCard = ({ request, onOpen }) => {
   const { t, format, wordClient } = useI18n();
   const { clientName, lines, staffName, price, currency, start, timezone, note } = request;
   return (
-    <Card edge flush role="group" aria-label={wordClient(request)}>
+    <Card edge flush style={styles.card} role="group" aria-label={wordClient(request)}>
       <ListRow leading={<Avatar name={clientName} />} title={wordClient(request)} onPress={onOpen}>
         <Text variant="heading">{format.moment(start, timezone)}</Text>
         <Text variant="small" lines={3}>
