@@ -64,3 +64,13 @@ export const formatsFor = (locale) => FORMATS[locale];
 
 /** Spanish and French write days and months in lower case, except to open a line. */
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** The first letter or digit of the first and last words of `name`, in upper case. */
+export const getInitials = (name) =>
+  name
+    .split(" ")
+    .map((word) => /[\p{L}\p{N}]/u.exec(word)?.[0])
+    .filter(Boolean)
+    .filter((_letter, index, letters) => index === 0 || index === letters.length - 1)
+    .join("")
+    .toUpperCase();

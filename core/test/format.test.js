@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { formatsFor } from "../src/format.js";
+import { formatsFor, getInitials } from "../src/format.js";
 
 process.env.TZ = "America/Mexico_City";
 
@@ -47,4 +47,8 @@ test("an age is never in the future, even on a phone whose clock is behind", () 
     "il y a 3 heures",
   ]);
   assert.equal(formatsFor("en").ago("2027-06-15T12:10:00Z", now), "a few seconds ago");
+});
+
+test("initials come from the first and last words that have a letter", () => {
+  assert.equal(getInitials("✂️ Rizo y «luz»"), "RL");
 });

@@ -1,6 +1,6 @@
 import { join } from "node:path";
 
-import { formatsFor } from "@citrine/core/format";
+import { formatsFor, getInitials } from "@citrine/core/format";
 import { LANGUAGE_NAMES } from "@citrine/core/locales";
 import { LEGAL_PATHS, paths } from "@citrine/core/paths";
 import { Eta } from "eta";
@@ -21,6 +21,14 @@ export const renderPage = (request, response, { view, status = 200, ...data }) =
   const { locale } = response.locals;
   const t = getTranslator(locale);
   const format = formatsFor(locale);
-  const shared = { locale, t, format, paths, legalPaths: LEGAL_PATHS, languages: listLanguageLinks(request) };
+  const shared = {
+    locale,
+    t,
+    format,
+    getInitials,
+    paths,
+    legalPaths: LEGAL_PATHS,
+    languages: listLanguageLinks(request),
+  };
   response.status(status).send(templates.render(view, { ...shared, ...data }));
 };

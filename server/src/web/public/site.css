@@ -222,9 +222,9 @@ footer [aria-current="true"] {
   width: 76px;
   height: 76px;
   border-radius: 50%;
-  background: var(--tint);
-  color: var(--title);
-  font-size: 2rem;
+  background: var(--brand);
+  color: #fff;
+  font-size: 1.75rem;
   font-weight: 700;
   object-fit: cover;
 }

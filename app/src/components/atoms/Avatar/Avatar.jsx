@@ -1,3 +1,5 @@
+import { getInitials } from "@citrine/core/format";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { colors, radii } from "../../../theme";
@@ -7,25 +9,17 @@ import Photo from "../Photo/Photo";
 import Text from "../Text/Text";
 import { styles } from "./styles";
 
-const initialsOf = (name) =>
-  name
-    .split(" ")
-    .map((word) => /[\p{L}\p{N}]/u.exec(word)?.[0])
-    .filter(Boolean)
-    .filter((_letter, index, letters) => index === 0 || index === letters.length - 1)
-    .join("")
-    .toUpperCase();
-
-/** A picture, or else initials. It is decoration: put the name beside it. */
+/** The picture at `url`, or initials if there is none or it fails to load. It is decoration: put the name beside it. */
 const Avatar = ({ name, url, size = 44, square }) => {
-  const initials = initialsOf(name ?? "");
+  const [failedUrl, setFailedUrl] = useState();
+  const initials = getInitials(name ?? "");
   return (
     <View
       aria-hidden
       style={[styles.frame, { width: size, height: size, borderRadius: square ? radii.tile : size / 2 }]}
     >
-      {url ? (
-        <Photo url={url} thumbnail style={styles.face} />
+      {url && url !== failedUrl ? (
+        <Photo url={url} thumbnail style={styles.face} onError={() => setFailedUrl(url)} />
       ) : (
         <Gradient style={styles.face}>
           {initials ? (
