@@ -5,6 +5,7 @@ import { useAction, useI18n, useIsTablet } from "../../../hooks";
 import { colors, space } from "../../../theme";
 import Button from "../../atoms/Button/Button";
 import Column from "../../atoms/Column/Column";
+import Skeleton from "../../atoms/Skeleton/Skeleton";
 import Loaded from "../Loaded/Loaded";
 import { styles } from "./styles";
 
@@ -17,7 +18,17 @@ const SCROLLING_WINDOW_SIZE = 7;
  * screen, pulls to refresh, and takes two columns on a tablet. `empty` shows when there are no items.
  * While `renderItem` keeps its identity, a refetch or a new page does not re-render the unchanged rows.
  */
-const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap, keyOf = ({ id }) => id, ...list }) => {
+const PagedList = ({
+  query,
+  renderItem,
+  header,
+  empty,
+  skeletonShape,
+  columns,
+  gap = space.gap,
+  keyOf = ({ id }) => id,
+  ...list
+}) => {
   const { t } = useI18n();
   const usualColumns = useIsTablet() ? 2 : 1;
   const columnCount = columns ?? usualColumns;
@@ -50,7 +61,9 @@ const PagedList = ({ query, renderItem, header, empty, columns, gap = space.gap,
       ListHeaderComponent={header ? <Column style={spaced}>{header}</Column> : null}
       ListEmptyComponent={
         <View style={spaced}>
-          <Loaded query={query}>{() => empty}</Loaded>
+          <Loaded query={query} placeholder={<Skeleton shape={skeletonShape} columns={columnCount} gap={gap} />}>
+            {() => empty}
+          </Loaded>
         </View>
       }
       ListFooterComponent={hasNextPage && items.length > 0 ? more : null}

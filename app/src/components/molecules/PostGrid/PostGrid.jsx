@@ -13,6 +13,7 @@ const PostGrid = ({ header, ...listProps }) => (
     columns={useIsTablet() ? 4 : 3}
     gap={space.hair}
     renderItem={renderTile}
+    skeletonShape="thumbnail"
     header={header ? <Column style={styles.header}>{header}</Column> : null}
     {...listProps}
   />

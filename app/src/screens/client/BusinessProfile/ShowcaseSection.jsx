@@ -6,6 +6,7 @@ import { space } from "../../../theme";
 import EmptyShowcase from "./EmptyShowcase";
 
 const PREVIEW_POST_COUNT = 9;
+const COLUMN_COUNT = 3;
 
 /** The latest posts of a `businessPosts` query. The rest are on the BusinessPosts screen. */
 const ShowcaseSection = ({ business, query }) => {
@@ -19,7 +20,7 @@ const ShowcaseSection = ({ business, query }) => {
       </Card>
     ) : (
       <>
-        <Grid columns={3} gap={space.hair}>
+        <Grid columns={COLUMN_COUNT} gap={space.hair}>
           {posts.slice(0, PREVIEW_POST_COUNT).map((post) => (
             <PostTile key={post.id} post={post} />
           ))}
@@ -40,7 +41,10 @@ const ShowcaseSection = ({ business, query }) => {
       <Text role="heading" aria-level={2} variant="overline">
         {t("tabs.Showcase")}
       </Text>
-      <Loaded query={query} placeholder={<Skeleton cards={1} />}>
+      <Loaded
+        query={query}
+        placeholder={<Skeleton shape="thumbnail" cards={1} columns={COLUMN_COUNT} gap={space.hair} />}
+      >
         {renderFirstPage}
       </Loaded>
     </Column>

@@ -31,6 +31,7 @@ const Feed = ({ navigation }) => {
         columns={1}
         gap={space.card}
         renderItem={renderPost}
+        skeletonShape="post"
         initialNumToRender={3}
         maxToRenderPerBatch={3}
         ListHeaderComponent={<StoryTray stories={stories} />}

@@ -1,5 +1,5 @@
 import { usePostQuery } from "../../../api/posts";
-import { Loaded, Screen } from "../../../components";
+import { Loaded, Screen, Skeleton } from "../../../components";
 import { useI18n, useNow } from "../../../hooks";
 import { isExpired } from "../../../utils/stories";
 import PostCard from "./PostCard";
@@ -16,7 +16,9 @@ const Post = ({ navigation, route }) => {
   if (post && isExpired(post, now)) return <Unavailable kind="story" />;
   return (
     <Screen title={t(`posts.titles.${post?.kind ?? "post"}`)} narrow>
-      <Loaded query={query}>{() => <PostCard post={post} isExpanded onRemoved={navigation.goBack} />}</Loaded>
+      <Loaded query={query} placeholder={<Skeleton shape="post" cards={1} />}>
+        {() => <PostCard post={post} isExpanded onRemoved={navigation.goBack} />}
+      </Loaded>
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
 import { useBusinessStoriesQuery, useStoriesQuery } from "../../../api/posts";
-import { LoadedScreen } from "../../../components";
+import { LoadedScreen, Skeleton } from "../../../components";
 import { useI18n } from "../../../hooks";
 import Unavailable from "../Post/Unavailable";
 import StoryPlayer from "./StoryPlayer";
@@ -14,7 +14,7 @@ const StoryViewer = ({ route }) => {
 
   if (query.error?.code === "not_found") return <Unavailable kind="story" />;
   return (
-    <LoadedScreen title={t("posts.titles.story")} query={query}>
+    <LoadedScreen title={t("posts.titles.story")} query={query} placeholder={<Skeleton shape="post" cards={1} />}>
       {({ items }) => <StoryPlayer stories={items} businessId={businessId} storyId={storyId} />}
     </LoadedScreen>
   );
