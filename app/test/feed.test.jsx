@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { AppState } from "react-native";
 
@@ -79,6 +79,27 @@ test("accounts with unseen stories come first in the ring", async () => {
   const [firstRing] = await screen.findAllByRole("button", { name: /stories from/i });
 
   expect(firstRing).toHaveAccessibleName("New stories from Alba");
+});
+
+test("an avatar shows initials when its picture fails to load", async () => {
+  const author = { name: "Rizo y Luz", pictureUrl: "https://api.example/media/avatar.jpg" };
+  await openTab(/Feed/, [buildStory("first", author.name, { author })]);
+  const ring = await screen.findByRole("button", { name: "New stories from Rizo y Luz" });
+
+  await act(async () => within(ring).UNSAFE_getByType(Image).props.onError());
+
+  expect(within(ring).getByText("RL", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("sending a report without a reason asks for one", async () => {
+  await openTab(/Feed/);
+  // pressControl would await each handler, which resolves only when the report form closes.
+  fireEvent.press(await screen.findByRole("button", { name: "More options" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Report" }));
+
+  await pressControl("Send report");
+
+  expect(await screen.findByText("Choose a reason.")).toBeOnTheScreen();
 });
 
 test("a cached story leaves the ring when the app's clock passes expiresAt", async () => {

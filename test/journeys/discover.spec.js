@@ -89,6 +89,18 @@ test("a client filters by tomorrow and books the free time that a card offers", 
   expect((await salon.owner.get(`${salon.path}/agenda?date=${TOMORROW}`)).items).toHaveLength(2);
 });
 
+test("a failed search shows its retry button without scrolling on a small phone", async ({ server, openPhone }) => {
+  await salonAt(server, 3);
+  const page = await openPhone(await signUp(server));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await expect(cards(page)).toHaveCount(1);
+  await page.route("**/businesses?*", (route) => route.fulfill({ status: 500, json: { error: { code: "internal" } } }));
+
+  await page.getByRole("searchbox").fill("cut");
+
+  await expect(button(page, "Try again")).toBeInViewport({ ratio: 1 });
+});
+
 test("without a map or a position, the list around the client's home still scrolls to its end", async ({
   server,
   openPhone,

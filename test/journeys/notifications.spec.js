@@ -72,7 +72,7 @@ test("a notice about a deleted post says that it is gone", async ({ server, open
 
   await salon.owner.delete(`/posts/${post.id}`);
   await getBanner(page).click();
-  await expect(text(page, "This post is no longer here")).toBeVisible();
+  await expect(text(page, "This post isn’t available")).toBeVisible();
 });
 
 test("with permission denied, a banner leads to the system settings until it is granted", async ({

@@ -9,7 +9,7 @@ const REPORT_TEXT_MAX_LENGTH = 1000;
 
 /** The fields that the reporter fills in. */
 export const reportDetails = z.object({
-  reason: z.enum(REPORT_REASONS),
+  reason: z.enum(REPORT_REASONS, "reason_required"),
   text: paragraph(REPORT_TEXT_MAX_LENGTH).nullish(),
 });
 

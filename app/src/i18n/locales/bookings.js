@@ -30,7 +30,7 @@ export default {
     cancel: { title: "Cancel this booking?", yes: "Yes, cancel" },
     move: {
       screen: "Choose a new time",
-      current: "Now booked for %{when}.",
+      current: "Currently booked for %{when}.",
       title: "Move to %{when}?",
       yes: "Yes, move",
       done: "Booking moved",
@@ -75,7 +75,7 @@ export default {
     cancel: { title: "¿Cancelar esta cita?", yes: "Sí, cancelar" },
     move: {
       screen: "Elige otra hora",
-      current: "Ahora tu cita es el %{when}.",
+      current: "Tu cita actual es el %{when}.",
       title: "¿Cambiarla al %{when}?",
       yes: "Sí, cambiar",
       done: "Cita cambiada",

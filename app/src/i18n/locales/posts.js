@@ -19,9 +19,9 @@ export default {
       keep: "Keep it",
       done: "Deleted",
     },
-    unavailable: { post: "This post is no longer here", story: "This story has ended" },
+    unavailable: { post: "This post isn’t available", story: "This story has ended" },
     unavailableHint: {
-      post: "It may have been removed, or be for followers only.",
+      post: "It may have been removed, or it may be for followers only.",
       story: "Stories last 24 hours. Look out for the next one.",
     },
     emptyShowcase: {
@@ -59,7 +59,7 @@ export default {
       keep: "Conservar",
       done: "Eliminada",
     },
-    unavailable: { post: "Esta publicación ya no está", story: "Esta historia ha terminado" },
+    unavailable: { post: "Esta publicación no está disponible", story: "Esta historia ha terminado" },
     unavailableHint: {
       post: "Puede que la hayan retirado o que sea solo para seguidores.",
       story: "Las historias duran 24 horas. No te pierdas la próxima.",
@@ -101,11 +101,11 @@ export default {
     deletion: {
       post: "Supprimer cette publication ?",
       story: "Supprimer cette story ?",
-      message: "C’est définitif. Les rendez-vous pris à partir d’elle gardent leur photo.",
+      message: "C’est définitif. Les rendez-vous déjà pris gardent leur photo.",
       keep: "La garder",
       done: "Supprimée",
     },
-    unavailable: { post: "Cette publication n’est plus là", story: "Cette story est terminée" },
+    unavailable: { post: "Cette publication n’est pas disponible", story: "Cette story est terminée" },
     unavailableHint: {
       post: "Elle a peut-être été retirée, ou réservée aux abonnés.",
       story: "Les stories durent 24 heures. Guettez la prochaine.",

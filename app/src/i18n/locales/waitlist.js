@@ -4,7 +4,7 @@ export default {
     offer: "We can tell you if a time opens up on this day.",
     join: "Join the waitlist",
     joined: "You’re on the waitlist",
-    promise: "We’ll tell you if a time opens up. The first to confirm has it.",
+    promise: "We’ll tell you if a time opens up. The first to confirm gets it.",
     leave: "Leave the waitlist",
     leaveEntry: "Leave the waitlist at %{business} for %{day}",
     leaveTitle: "Leave the waitlist?",

@@ -1,29 +1,18 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 
 import { Banner } from "../../../components";
 import { useAction, useGateways, useI18n } from "../../../hooks";
-import { requestNotificationPermission, selectNotificationPermission } from "../../../store/notificationPermission";
+import { requestNotificationPermission } from "../../../store/notificationPermission";
 
 /** Leads to the system prompt while it can still be shown, and to the system settings after a refusal. */
-const PermissionBanner = () => {
+const PermissionBanner = ({ isDenied }) => {
   const { t } = useI18n();
   const { links } = useGateways();
   const dispatch = useDispatch();
-  const permission = useSelector(selectNotificationPermission);
   const [requestPermission] = useAction(() => dispatch(requestNotificationPermission()));
   const [openSettings] = useAction(links.openSettings);
 
-  if (permission === "requestable") {
-    return (
-      <Banner
-        icon="notifications"
-        title={t("notifications.permission.request")}
-        message={t("notifications.permission.requestHint")}
-        onPress={requestPermission}
-      />
-    );
-  }
-  if (permission === "denied") {
+  if (isDenied) {
     return (
       <Banner
         tone="warning"
@@ -34,7 +23,14 @@ const PermissionBanner = () => {
       />
     );
   }
-  return null;
+  return (
+    <Banner
+      icon="notifications"
+      title={t("notifications.permission.request")}
+      message={t("notifications.permission.requestHint")}
+      onPress={requestPermission}
+    />
+  );
 };
 
 export default PermissionBanner;

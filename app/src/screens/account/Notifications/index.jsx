@@ -1,10 +1,14 @@
+import { useSelector } from "react-redux";
+
 import { useMarkNoticesReadMutation, useNoticesInfiniteQuery } from "../../../api/notifications";
 import { IconButton, PagedList, Screen } from "../../../components";
 import { useAction, useI18n, useIsOnline, useSideId, useUnreadBadge, useWorkplace } from "../../../hooks";
+import { selectNotificationPermission } from "../../../store/notificationPermission";
 import EmptyInbox from "./EmptyInbox";
 import NoticeCard from "./NoticeCard";
-import OtherSideBanners from "./OtherSideBanners";
+import OtherSideBanner from "./OtherSideBanner";
 import PermissionBanner from "./PermissionBanner";
+import { useOtherUnreadSides } from "./useOtherUnreadSides";
 
 const renderNotice = (notice) => <NoticeCard notice={notice} />;
 
@@ -17,6 +21,18 @@ const Notifications = ({ navigation }) => {
   const unreadCount = useUnreadBadge().count;
   const [markNoticesRead] = useMarkNoticesReadMutation();
   const [markAllRead] = useAction(() => markNoticesRead({ sideId }).unwrap());
+  const permission = useSelector(selectNotificationPermission);
+  const otherUnreadSides = useOtherUnreadSides();
+
+  const needsPermission = permission === "requestable" || permission === "denied";
+  const banners = (needsPermission || otherUnreadSides.length > 0) && (
+    <>
+      {needsPermission ? <PermissionBanner isDenied={permission === "denied"} /> : null}
+      {otherUnreadSides.map((side) => (
+        <OtherSideBanner key={side.sideId} side={side} />
+      ))}
+    </>
+  );
 
   return (
     <Screen
@@ -43,17 +59,7 @@ const Notifications = ({ navigation }) => {
       }
       scroll={false}
     >
-      <PagedList
-        query={notices}
-        header={
-          <>
-            <PermissionBanner />
-            <OtherSideBanners />
-          </>
-        }
-        renderItem={renderNotice}
-        empty={<EmptyInbox />}
-      />
+      <PagedList query={notices} header={banners} renderItem={renderNotice} empty={<EmptyInbox />} />
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { Avatar, Card, Column, Pill, Row, StatusPill, Text, ZoneNote } from "../
 import { useI18n } from "../../../hooks";
 import { space } from "../../../theme";
 import { joinDetails } from "../../../utils/joinDetails";
+import { styles } from "./styles";
 
 /** When, where and with whom. A visit that is not booked yet has no `status`, and perhaps no `staffName`. */
 const VisitSummary = ({ start, end, timezone, status, business, staffName, series }) => {
@@ -13,16 +14,18 @@ const VisitSummary = ({ start, end, timezone, status, business, staffName, serie
 
   return (
     <Card>
-      <Column gap={space.hair}>
-        <Row spread wrap gap={space.tight}>
-          <Text variant="title">{format.moment(start, timezone)}</Text>
+      <Column gap={space.tight}>
+        <Row spread wrap gap={space.tight} style={styles.summaryHeader}>
+          <Column gap={space.hair} style={styles.schedule}>
+            <Text variant="title">{format.moment(start, timezone)}</Text>
+            <Text variant="muted">
+              {joinDetails(format.timeRange({ start, end }, timezone), format.duration(minutesBetween(start, end)))}
+            </Text>
+            <ZoneNote timezone={timezone} />
+          </Column>
           {status ? <StatusPill status={status} /> : null}
         </Row>
-        <Text variant="muted">
-          {joinDetails(format.timeRange({ start, end }, timezone), format.duration(minutesBetween(start, end)))}
-        </Text>
         {series ? <Pill icon="repeat" title={t("series.interval", { count: series.intervalWeeks })} /> : null}
-        <ZoneNote timezone={timezone} />
       </Column>
       <Row>
         <Avatar name={business.name} url={business.pictureUrl} />

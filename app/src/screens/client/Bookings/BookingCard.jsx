@@ -19,7 +19,7 @@ const BookingCard = ({ booking, isPast, onPress }) => {
 
   return (
     <ListCard
-      leading={<Avatar name={business.name} url={business.pictureUrl} size={64} square />}
+      leading={<Avatar name={business.name} url={business.pictureUrl} size={48} square />}
       title={format.moment(booking.start, booking.timezone)}
       actions={actions}
       onPress={onPress}
@@ -31,7 +31,7 @@ const BookingCard = ({ booking, isPast, onPress }) => {
         {t("bookings.serviceWith", { service: visitName(lines), name: staffName || t("common.deletedUser") })}
       </Text>
       <ZoneNote timezone={booking.timezone} />
-      <Row spread wrap>
+      <Row spread wrap rowGap={3}>
         <StatusPill status={booking.status} />
         <Text variant="money">{format.money(booking.price, booking.currency)}</Text>
       </Row>

@@ -25,15 +25,13 @@ const HeaderCard = ({ business, opening, stories }) => {
         <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
           {business.name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{business.name}</Text> : null}
-          <Row wrap gap={3} rowGap={0}>
+          <Row wrap rowGap={0}>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (
-              <Text aria-hidden variant="strong">
-                ·
-              </Text>
-            ) : null}
-            {count > 0 ? (
-              <Text variant="strong">{t("businessProfile.followers", { count, number: format.number(count) })}</Text>
+              <Row gap={3}>
+                <Icon name="people" size={13} color={colors.primary} />
+                <Text variant="strong">{t("businessProfile.followers", { count, number: format.number(count) })}</Text>
+              </Row>
             ) : null}
           </Row>
           <Text variant="small">

@@ -1,6 +1,7 @@
 import { capitalise } from "@citrine/core/format";
 import { BOOKING_HORIZON_DAYS } from "@citrine/core/slots";
 import { addDays } from "@citrine/core/time";
+import { useRef } from "react";
 
 import { Calendar, Chip, ChipRow } from "../../../components";
 import { useI18n, useOverlays } from "../../../hooks";
@@ -9,6 +10,7 @@ import { useI18n, useOverlays } from "../../../hooks";
 const DayChips = ({ value, today, onChange }) => {
   const { t, format } = useI18n();
   const { sheet } = useOverlays();
+  const chipRowRef = useRef(null);
   const tomorrow = addDays(today, 1);
   const isLater = value > tomorrow;
 
@@ -22,8 +24,13 @@ const DayChips = ({ value, today, onChange }) => {
     onPress: async () => onChange(selected ? undefined : await choose()),
   });
 
+  // On a narrow phone, the last chip overflows the row once it shows a date.
+  const revealPickedDate = () => {
+    if (isLater) chipRowRef.current?.scrollToEnd();
+  };
+
   return (
-    <ChipRow>
+    <ChipRow ref={chipRowRef} onLayout={revealPickedDate} onContentSizeChange={revealPickedDate}>
       <Chip icon="time-outline" title={t("discover.freeToday")} {...toggle(value === today, () => today)} />
       <Chip title={capitalise(t("common.tomorrow"))} {...toggle(value === tomorrow, () => tomorrow)} />
       <Chip

@@ -10,7 +10,7 @@ const CLOSEST_VIEW_KM = 0.5;
 const ROOM_FOR_PINS = 1.2;
 const FRAMED_PIN_COUNT = 6;
 
-/** Once the map has failed there is only the list. `hidden` makes room for the offer to widen an empty search. */
+/** Once the map has failed there is only the list. `hidden` makes room for the action of an empty or failed search. */
 const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
   const { map } = useGateways();
   const isTablet = useIsTablet();

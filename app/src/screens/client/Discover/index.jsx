@@ -36,6 +36,7 @@ const Discover = () => {
   const isSelected = ({ id }) => id === selectedId;
   const items = [...businesses].sort((first, second) => isSelected(second) - isSelected(first));
   const isWaiting = area.point ? !query.currentData : area.isLocating;
+  const hasSettled = Boolean(query.data) || query.isError;
   const refetch = area.point ? query.refetch : () => area.change({ place: null });
 
   const renderBusiness = useCallback(
@@ -50,7 +51,7 @@ const Discover = () => {
         <CategoryChips value={category} onChange={filterBy("category")} />
       </ChipRow>
       <ResultsMap
-        hidden={!area.point || (query.data && items.length === 0)}
+        hidden={!area.point || (hasSettled && items.length === 0)}
         area={area}
         businesses={businesses}
         selectedId={selectedId}

@@ -2,7 +2,7 @@ import { REPORT_REASONS, reportDetails } from "@citrine/core/schemas/reports";
 import { useController } from "react-hook-form";
 
 import { useCreateReportMutation } from "../../../api/reports";
-import { Field, FormSubmit, Menu, Text, TextField } from "../../../components";
+import { Field, FormSubmit, Menu, SelectionMark, Text, TextField } from "../../../components";
 import { useI18n, useSchemaForm } from "../../../hooks";
 
 const ICONS_BY_REASON = {
@@ -29,6 +29,7 @@ const ReportForm = ({ target, onSent }) => {
     value: reason,
     icon: ICONS_BY_REASON[reason],
     title: t(`reporting.reasons.${reason}`),
+    trailing: <SelectionMark selected={reason === field.value} />,
   }));
 
   return (
