@@ -27,6 +27,7 @@ const PagedList = ({
   columns,
   gap = space.gap,
   keyOf = ({ id }) => id,
+  onScroll,
   ...list
 }) => {
   const { t } = useI18n();
@@ -41,6 +42,12 @@ const PagedList = ({
     ({ item }) => <View style={{ padding: gap / 2, width: `${100 / columnCount}%` }}>{renderItem(item)}</View>,
     [columnCount, gap, renderItem],
   );
+
+  // Not `onScrollBeginDrag`: a wheel or a screen reader scrolls with no drag, and the initial window can stall the list.
+  const handleScroll = (event) => {
+    setWindowSize(SCROLLING_WINDOW_SIZE);
+    onScroll?.(event);
+  };
 
   const more = isError ? (
     <Button variant="link" title={t("common.retry")} onPress={fetchNextPage} />
@@ -71,7 +78,7 @@ const PagedList = ({
       onRefresh={refresh}
       refreshing={refreshing}
       windowSize={windowSize}
-      onScrollBeginDrag={() => setWindowSize(SCROLLING_WINDOW_SIZE)}
+      onScroll={handleScroll}
       // Android's default detaches a header that scrolls out of view, with its map or focused search box.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
