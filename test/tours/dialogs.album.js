@@ -1,10 +1,9 @@
 // Only `npm run screens` runs this file. Its dialogs reuse components that the other tours scan under `npm test`.
 import { paths } from "@citrine/core/paths";
 import { signUp } from "@citrine/dev/kit/people.js";
-import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
-import { createFollower } from "../support/feed.js";
+import { createFollower, publishDrawings } from "../support/feed.js";
 import { tab, tap, tapPartialName, tour } from "../support/tour.js";
 
 const openNamedSalon = (server, named, business) =>
@@ -52,7 +51,7 @@ tour("dialogs of the showcase", async ({ server, openPhone, look, named, t }) =>
   const salon = await openNamedSalon(server, named);
   const follower = await signUp(server, { displayName: named("Elena Ruiz") });
   await follower.put(`${salon.path}/follow`);
-  const post = await publish(salon);
+  const post = await publishDrawings(salon, ["front"]);
   const page = await openPhone(salon.owner, { link: `citrine:/${paths.post(post.id)}` });
 
   await tap(page, t("posts.options"));

@@ -4,13 +4,12 @@ import { signUp } from "@citrine/dev/kit/people.js";
 import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 
-import { createFollower } from "../support/feed.js";
+import { createFollower, publishDrawings } from "../support/feed.js";
 import { button, expect, radio, tab, tap, text, tour } from "../support/tour.js";
 
-const publishDrawing = async (salon, kind, seeds) =>
-  publish(salon, {
+const publishLook = (salon, kind, seeds) =>
+  publishDrawings(salon, seeds, {
     kind,
-    mediaUrls: await Promise.all(seeds.map((seed) => uploadDrawing(salon.owner, "hair", seed))),
     caption: "Capas suaves con flequillo cortina.",
     serviceId: salon.service.id,
     staffId: salon.team[0].id,
@@ -26,9 +25,11 @@ const openNamedSalon = (server, named, name = "Estudio Alba") =>
 tour("the feed, a showcase and a story", async ({ server, openPhone, look, named, t }) => {
   const [alba, rizo] = await Promise.all([openNamedSalon(server, named), openNamedSalon(server, named, "Rizo y Luz")]);
   await alba.owner.patch(alba.path, { pictureUrl: await uploadDrawing(alba.owner, "hair", "alba") });
-  await Promise.all([rizo, alba, alba].map((salon, index) => publishDrawing(salon, "story", [`story ${index}`])));
-  await Promise.all(Array.from({ length: 9 }, (_item, index) => publishDrawing(alba, "post", [`post ${index}`])));
-  await publishDrawing(alba, "post", ["front", "side", "back"]);
+  await Promise.all(
+    [rizo, alba, alba, alba, alba].map((salon, index) => publishLook(salon, "story", [`story ${index}`])),
+  );
+  await Promise.all(Array.from({ length: 9 }, (_item, index) => publishLook(alba, "post", [`post ${index}`])));
+  await publishLook(alba, "post", ["front", "side", "back"]);
   // With a screen reader, a story does not advance during the screenshots.
   const page = await openPhone(await createFollower(server, alba, rizo), { handset: { screenReaderEnabled: true } });
   await tab(page, new RegExp(`^${t("tabs.Feed")}`)).click();
@@ -54,7 +55,7 @@ tour("the feed, a showcase and a story", async ({ server, openPhone, look, named
 });
 
 tour("booking a look", async ({ server, openPhone, look, named, t }) => {
-  const post = await publishDrawing(await openNamedSalon(server, named), "post", ["front"]);
+  const post = await publishLook(await openNamedSalon(server, named), "post", ["front"]);
   const page = await openPhone(await signUp(server), { link: `citrine:/${paths.post(post.id)}` });
   await expect(button(page, t("posts.look.book"))).toBeVisible();
   await look(page, "Post");
@@ -72,7 +73,7 @@ tour("booking a look", async ({ server, openPhone, look, named, t }) => {
 
 tour("the team's view of a booked look", async ({ server, openPhone, look, named, t }) => {
   const salon = await openNamedSalon(server, named);
-  const post = await publishDrawing(salon, "post", ["front"]);
+  const post = await publishLook(salon, "post", ["front"]);
   const appointment = await salon.book(await signUp(server), "10:00", { postId: post.id });
   const page = await openPhone(salon.owner, { link: `citrine:/${paths.appointment(appointment.id)}` });
   await expect(text(page, t("posts.look.teamTitle"))).toBeVisible();

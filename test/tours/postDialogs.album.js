@@ -1,13 +1,12 @@
 // Only `npm run screens` runs this file. Its dialogs reuse components that the other tours scan under `npm test`.
 import { paths } from "@citrine/core/paths";
-import { publish } from "@citrine/dev/kit/posts.js";
 
-import { createFollower } from "../support/feed.js";
+import { createFollower, publishDrawings } from "../support/feed.js";
 import { salonTour } from "../support/salonTour.js";
 import { expect, radio, tab, tap, tapPartialName, text } from "../support/tour.js";
 
 salonTour("dialogs of a post, for a client", async ({ server, salon, openPhone, look, t }) => {
-  const post = await publish(salon);
+  const post = await publishDrawings(salon, ["front"]);
   const page = await openPhone(await createFollower(server, salon), { link: `citrine:/${paths.post(post.id)}` });
 
   await tap(page, t("posts.options"));
@@ -35,7 +34,7 @@ salonTour("dialogs of a muted business", async ({ server, salon, openPhone, look
 });
 
 salonTour("dialog of a story's deletion", async ({ salon, openPhone, look, t, format }) => {
-  await publish(salon, { kind: "story" });
+  await publishDrawings(salon, ["front"], { kind: "story" });
   // With a screen reader, the story cannot end before its menu opens.
   const page = await openPhone(salon.owner, { handset: { screenReaderEnabled: true } });
   await tab(page, t("tabs.Showcase")).click();

@@ -1,18 +1,13 @@
-import { uploadDrawing } from "@citrine/dev/demo/pictures.js";
 import { reportBusiness, reportPost, signInModerator } from "@citrine/dev/kit/moderation.js";
 import { signUp } from "@citrine/dev/kit/people.js";
-import { publish } from "@citrine/dev/kit/posts.js";
 import { openSalon } from "@citrine/dev/kit/salon.js";
 import { getTranslator } from "@citrine/dev/kit/webStrings.js";
 
 import { signInToConsole } from "../support/console.js";
+import { publishDrawings } from "../support/feed.js";
 import { button, expect, tab, tap, text, tour } from "../support/tour.js";
 
-const publishDrawing = async (salon, seed) =>
-  publish(salon, {
-    caption: "10 000 followers = 20 € 🔥",
-    mediaUrls: [await uploadDrawing(salon.owner, "hair", seed)],
-  });
+const publishSpam = (salon, seed) => publishDrawings(salon, [seed], { caption: "10 000 followers = 20 € 🔥" });
 
 tour("sharing and suspension", async ({ server, openPhone, look, named, t }) => {
   const { owner, business } = await openSalon(server, { business: { name: named("Estudio Alba") } });
@@ -33,7 +28,7 @@ tour("public web pages", async ({ server, page, look, named, language }) => {
     business: { name: named("Estudio Alba") },
     service: { name: named("Balayage") },
   });
-  await Promise.all([0.1, 0.4, 0.7].map((seed) => publishDrawing(salon, seed)));
+  await Promise.all([0.1, 0.4, 0.7].map((seed) => publishSpam(salon, seed)));
   const openPath = async (path, expectedStatus = 200) => {
     const response = await page.goto(`${server.url}${path}?lang=${language}`);
     expect(response.status()).toBe(expectedStatus);
@@ -60,7 +55,7 @@ tour("moderation console", async ({ server, page, look, named, language }) => {
   const t = getTranslator(language);
   const salon = await openSalon(server, { business: { name: named("Estudio Alba") } });
   const [post, firstReporter, secondReporter] = await Promise.all([
-    publishDrawing(salon, 0.4),
+    publishSpam(salon, 0.4),
     signUp(server),
     signUp(server),
   ]);

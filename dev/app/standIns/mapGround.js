@@ -5,7 +5,7 @@ const LETTER_WIDTH = 6;
 const LINE_HEIGHT = 14;
 const LABEL_SPACING = [16, 14];
 const HALF_PIN = [16, 16];
-const SCALE_SIZE = [70, 28];
+const SCALE_SIZE = [110, 28];
 
 // Something has to move under the finger, or a drag looks like nothing.
 const Squares = leaflet.GridLayer.extend({
@@ -54,7 +54,7 @@ const legible = (map, places) => {
 /** Draws a plain ground with a scale and the names of towns and districts. Returns the function that stops. */
 export const drawGround = (map) => {
   new Squares().addTo(map);
-  leaflet.control.scale({ imperial: false, maxWidth: 60 }).addTo(map).getContainer().ariaHidden = true;
+  leaflet.control.scale({ imperial: false }).addTo(map).getContainer().ariaHidden = true;
   const labels = leaflet.layerGroup().addTo(map);
   let request;
 
