@@ -56,7 +56,7 @@ test("a request to a home shows the street and directions once it is approved", 
   const [salon, client] = await Promise.all([openSalon(server, { business: { hideAddress: true } }), signUp(server)]);
   const request = await salon.book(client, "10:00");
   const page = await openPhone(client, { link: linkToBooking(request) });
-  await expect(text(page, "The address shows once it’s confirmed")).toBeVisible();
+  await expect(text(page, "Address shown after confirmation")).toBeVisible();
   await expect(text(page, "Calle del Pez")).toHaveCount(0);
 
   await salon.owner.post(`/appointments/${request.id}/status`, { status: "confirmed" });

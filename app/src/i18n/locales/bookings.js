@@ -18,7 +18,7 @@ export default {
     addToCalendar: "Add to calendar",
     updateCalendar: "Update your calendar",
     directions: "Directions",
-    addressLater: "The address shows once it’s confirmed",
+    addressLater: "Address shown after confirmation",
     call: "Call",
     callNumber: "Call %{phone}",
     seeProfile: "See profile",

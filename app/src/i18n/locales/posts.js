@@ -26,8 +26,8 @@ export default {
     },
     emptyShowcase: {
       noPosts: { title: "No posts yet", message: "Their work will show up here." },
-      private: { title: "This profile is private", message: "Ask to follow it to see its posts and stories." },
-      pending: { title: "This profile is private", message: "You’ll see its work once your request is approved." },
+      private: { title: "This profile is private", message: "Ask to follow them to see their posts and stories." },
+      pending: { title: "This profile is private", message: "You’ll see their work once your request is approved." },
       unavailable: { title: "Nothing to show", message: "This business’s posts aren’t available to you." },
     },
     look: {

@@ -79,6 +79,7 @@ main {
 .centered {
   align-items: center;
   text-align: center;
+  text-wrap: balance;
 }
 .padded {
   padding: 14px;
@@ -212,6 +213,7 @@ footer [aria-current="true"] {
 .empty {
   padding: 48px 20px;
   text-align: center;
+  text-wrap: balance;
 }
 
 /* Images */
@@ -361,6 +363,13 @@ select {
 .qr-code {
   width: min(100%, 420px);
   aspect-ratio: 1;
+}
+
+@media (max-width: 540px) {
+  .tabs a {
+    flex: 1 1 40%;
+    justify-content: center;
+  }
 }
 
 @media print {

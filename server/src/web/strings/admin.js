@@ -40,13 +40,13 @@ export default {
       hidden: "Hidden. Only the business’s own team can see it.",
       photo: "Photo %{number}",
       thisReport: "This report",
-      otherReports: "Other reports on it",
+      otherReports: "Other reports",
       history: "History",
       publicPage: "Open its public page",
     },
     decision: {
       title: "Decision",
-      hint: "It settles every open report on this item and tells the reporters the outcome. You can undo it.",
+      hint: "Your decision settles every open report on this item and tells the reporters the outcome. You can undo it.",
       reason: "Reason given to the author",
       action: { post: "Hide the post", story: "Hide the story", business: "Suspend the business" },
       dismiss: "No action needed",
@@ -102,7 +102,7 @@ export default {
     },
     decision: {
       title: "Decisión",
-      hint: "Resuelve todas las denuncias pendientes sobre este contenido y avisa a quienes lo denunciaron. Puedes deshacerla.",
+      hint: "Tu decisión resuelve todas las denuncias pendientes sobre este contenido y avisa a quienes lo denunciaron. Puedes deshacerla.",
       reason: "Motivo que verá el autor",
       action: { post: "Ocultar la publicación", story: "Ocultar la historia", business: "Suspender el negocio" },
       dismiss: "No requiere medidas",
@@ -158,7 +158,7 @@ export default {
     },
     decision: {
       title: "Décision",
-      hint: "Elle clôt tous les signalements en attente sur ce contenu et en informe leurs auteurs. Vous pouvez l’annuler.",
+      hint: "Votre décision clôt tous les signalements en attente sur ce contenu et en informe leurs auteurs. Vous pouvez l’annuler.",
       reason: "Motif communiqué à l’auteur",
       action: { post: "Masquer la publication", story: "Masquer la story", business: "Suspendre l’établissement" },
       dismiss: "Classer sans suite",

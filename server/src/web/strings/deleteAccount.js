@@ -4,7 +4,7 @@ export default {
     sections: {
       inApp: {
         heading: "In the app",
-        body: "Open Profile, or Settings from Manage if you own a business. Choose to delete your account and confirm. It happens at once and can’t be undone, so download your data first if you want a copy.",
+        body: "Open Profile or, if you own a business, Manage and then Settings. Choose to delete your account and confirm. It happens at once and can’t be undone, so download your data first if you want a copy.",
       },
       byEmail: {
         heading: "Without the app",
@@ -25,7 +25,7 @@ export default {
     sections: {
       inApp: {
         heading: "Desde la app",
-        body: "Abre Perfil o, si tienes un negocio, Ajustes en Gestión. Elige eliminar tu cuenta y confirma. Es inmediato y no se puede deshacer, así que descarga antes tus datos si quieres una copia.",
+        body: "Abre Perfil o, si tienes un negocio, Gestión y luego Ajustes. Elige eliminar tu cuenta y confirma. Es inmediato y no se puede deshacer, así que descarga antes tus datos si quieres una copia.",
       },
       byEmail: {
         heading: "Sin la app",
@@ -46,7 +46,7 @@ export default {
     sections: {
       inApp: {
         heading: "Dans l’application",
-        body: "Ouvrez Profil ou, si vous gérez un établissement, Réglages dans Gestion. Choisissez de supprimer votre compte et confirmez. C’est immédiat et définitif, alors téléchargez d’abord vos données si vous en voulez une copie.",
+        body: "Ouvrez Profil ou, si vous gérez un établissement, Gestion puis Réglages. Choisissez de supprimer votre compte et confirmez. C’est immédiat et définitif, alors téléchargez d’abord vos données si vous en voulez une copie.",
       },
       byEmail: {
         heading: "Sans l’application",

@@ -8,6 +8,7 @@ export const DAY_STRIDE = DAY_WIDTH + space.tight;
 
 export const styles = StyleSheet.create({
   choice: { flexGrow: 1, justifyContent: "center" },
+  disabledChoice: { backgroundColor: colors.page },
   selectedChoice: { boxShadow: `0 0 0 2px ${colors.primary}`, backgroundColor: colors.tint },
   strip: { marginTop: -space.gap },
   days: { flexGrow: 0, marginHorizontal: -space.card },
