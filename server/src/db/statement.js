@@ -23,11 +23,13 @@ export const many = (sql) => {
   const parameters = [...new Set(sql.match(/(?<=\$)[a-z]\w*/gi))];
   const text = sql.replace(/\$([a-z]\w*)/gi, (_match, parameter) => `$${parameters.indexOf(parameter) + 1}`);
   const name = `citrine_${(statementCount += 1)}`;
+  // pg copies the descriptor of each own property of `config` for every query, so these properties are inherited.
+  const config = Object.create({ name, text, rowMode: "array" });
   let rowShape;
 
   return async (db, given = {}) => {
     const values = parameters.map((parameter) => serialiseValue(given[parameter]));
-    const { rows, fields } = await db.query({ name, text, values, rowMode: "array" }).catch(rethrowFromDatabase);
+    const { rows, fields } = await db.query(config, values).catch(rethrowFromDatabase);
     rowShape ??= createRowShape(fields);
     const { keys } = rowShape;
     return rows.map((cells) => {

@@ -6,8 +6,8 @@ import { many, one } from "./statement.js";
 const DEADLOCK = "40P01";
 const MAX_ATTEMPT_COUNT = 3;
 
+// pg corks its socket only for a prepared statement, so a plain BEGIN would cost a system call of its own.
 const beginTransaction = many("BEGIN");
-const commitTransaction = many("COMMIT");
 const lockSession = one(`SELECT FROM sessions WHERE id = $sessionId FOR KEY SHARE`);
 
 // Revoking a session waits for its lock, so no write of a user can commit after their account's deletion.
@@ -29,7 +29,7 @@ const runTransaction = async (context, work, saveResult) => {
   try {
     const [, , result] = await awaitPipeline([beginTransaction(db), requireSession(db, context.user), runWork()]);
     // PostgreSQL turns the COMMIT into a rollback if a statement before it fails.
-    await awaitPipeline([...deferredSteps, saveResult?.(db, result), commitTransaction(db)]);
+    await awaitPipeline([...deferredSteps, saveResult?.(db, result), db.query("COMMIT").catch(rethrowFromDatabase)]);
     events.forEach((event) => context.publish(event));
     return result;
   } catch (error) {

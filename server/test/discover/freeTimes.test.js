@@ -165,7 +165,7 @@ test("twenty cards take no more queries than one", async () => {
   await Promise.all(Array.from({ length: 20 }, () => open("Alba")));
 
   const queriesFor = async (search) => {
-    const query = mock.fn((statement) => server.db.query(statement));
+    const query = mock.fn((statement, values) => server.db.query(statement, values));
     const { items } = await searchNearby(
       { ...server.newContext(), db: { query } },
       { ...centre, radiusKm: 10, ...search },

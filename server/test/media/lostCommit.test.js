@@ -16,8 +16,8 @@ const loseCommitResponse = (pool) => {
   const rejectQuery = () => Promise.reject(new Error("Connection terminated unexpectedly"));
   const connect = async () => {
     const client = await pool.connect();
-    const query = (statement) =>
-      client.query(statement).then((result) => (statement === "COMMIT" ? rejectQuery() : result));
+    const query = (statement, values) =>
+      client.query(statement, values).then((result) => (statement === "COMMIT" ? rejectQuery() : result));
     return { query, release: client.release };
   };
   return { connect, query: rejectQuery };
