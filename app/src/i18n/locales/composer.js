@@ -74,13 +74,13 @@ export default {
   fr: {
     post: {
       title: "Nouvelle publication",
-      hint: "Jusqu’à 10 photos, qui restent dans votre vitrine",
+      hint: "Jusqu’à 10 photos qui restent dans votre vitrine",
       library: "Choisir des photos",
       published: "Votre publication est en ligne",
     },
     story: {
       title: "Nouvelle story",
-      hint: "Une photo, qui disparaît après 24 heures",
+      hint: "Une photo qui disparaît après 24 heures",
       library: "Choisir une photo",
       published: "Votre story est en ligne pour 24 heures",
     },

@@ -127,43 +127,49 @@ export default {
     personal: "Votre compte",
     effects: {
       business: {
-        title: "L’établissement est effacé",
+        title: "L’établissement sera effacé",
         detail:
-          "Avec son adresse, ses prestations, ses clients, sa caisse et ses photos. Seul son nom reste sur les rendez-vous des clients, sauf s’il contient le vôtre.",
+          "Avec son adresse, ses prestations, ses clients, sa caisse et ses photos. Seul son nom restera sur les rendez-vous des clients, sauf s’il contient le vôtre.",
       },
       cancelled: {
-        title: { one: "%{count} rendez-vous à venir est annulé", other: "%{count} rendez-vous à venir sont annulés" },
-        detail: "Nous prévenons les clients qui utilisent Citrine. Pensez à avertir les autres avant.",
+        title: {
+          one: "%{count} rendez-vous à venir sera annulé",
+          other: "%{count} rendez-vous à venir seront annulés",
+        },
+        detail: "Nous préviendrons les clients qui utilisent Citrine. Pensez à avertir les autres avant.",
       },
       team: {
         title: {
-          one: "%{count} membre de l’équipe perd son accès",
-          other: "%{count} membres de l’équipe perdent leur accès",
+          one: "%{count} membre de l’équipe perdra son accès",
+          other: "%{count} membres de l’équipe perdront leur accès",
         },
-        detail: "Les comptes personnels sont conservés.",
+        detail: "Les comptes personnels seront conservés.",
       },
-      membership: { title: "Vous quittez l’équipe", detail: "Votre nom disparaît de son agenda et de son historique." },
+      membership: {
+        title: "Vous quitterez l’équipe",
+        detail: "Votre nom disparaîtra de son agenda et de son historique.",
+      },
       reassigned: {
-        title: { one: "%{count} rendez-vous reste à réattribuer", other: "%{count} rendez-vous restent à réattribuer" },
-        detail: "Rien n’est annulé. Nous invitons l’établissement à vous remplacer.",
+        title: { one: "%{count} rendez-vous sera à réattribuer", other: "%{count} rendez-vous seront à réattribuer" },
+        detail: "Rien ne sera annulé. Nous inviterons l’établissement à vous remplacer.",
       },
       bookings: {
         title: {
-          one: "%{count} rendez-vous à venir est maintenu",
-          other: "%{count} rendez-vous à venir sont maintenus",
+          one: "%{count} rendez-vous à venir sera maintenu",
+          other: "%{count} rendez-vous à venir seront maintenus",
         },
         detail: "Vous ne recevrez plus de rappel. Si vous n’y allez pas, annulez d’abord depuis vos rendez-vous.",
       },
       profile: {
-        title: "Votre profil est effacé",
+        title: "Votre profil sera effacé",
         detail: "Nom, photos, e-mail, téléphone, abonnements et comptes en sourdine.",
       },
       history: {
-        title: "Les établissements voient « Utilisateur supprimé »",
-        detail: "Vos visites restent dans leur historique, sans vos coordonnées ni vos notes.",
+        title: "Les établissements verront « Utilisateur supprimé »",
+        detail: "Vos visites resteront dans leur historique, sans vos coordonnées ni vos notes.",
       },
       sessions: {
-        title: "Tous vos appareils sont déconnectés",
+        title: "Tous vos appareils seront déconnectés",
         detail: "Vous pourrez vous réinscrire, avec un compte vierge.",
       },
     },

@@ -47,7 +47,7 @@ export default {
     preferences: "Préférences",
     language: "Langue",
     account: "Compte",
-    signOut: "Se déconnecter",
+    signOut: "Déconnexion",
     signOutTitle: "Se déconnecter de ce téléphone ?",
     signOutMessage:
       "Vos rendez-vous restent dans votre compte. Les brouillons et rappels de ce téléphone seront effacés.",

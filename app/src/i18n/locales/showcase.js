@@ -67,7 +67,7 @@ export default {
     emptyHint: "Vos publications apparaissent sur votre profil et dans le fil de vos abonnés.",
     firstPost: "Créer ma première publication",
     draft: {
-      post: { one: "Publication · %{count} photo", other: "Publication · %{count} photos" },
+      post: { one: "Publication · %{count} photo", other: "Publication · %{count} photos" },
       story: "Story",
       uploading: "Envoi en cours… %{percent} %",
       saved: "Brouillon",
