@@ -50,7 +50,7 @@ export default {
     },
     add: { zero: "Nobody to add", one: "Add %{number} client", other: "Add %{number} clients" },
     added: { zero: "Nobody was added", one: "%{number} client added", other: "%{number} clients added" },
-    ready: "Your list is ready to search and book.",
+    ready: "Your client list is up to date.",
     finish: "Done",
   },
   es: {
@@ -104,12 +104,12 @@ export default {
     },
     add: { zero: "No hay nadie que añadir", one: "Añadir %{number} cliente", other: "Añadir %{number} clientes" },
     added: { zero: "No se ha añadido a nadie", one: "%{number} cliente añadido", other: "%{number} clientes añadidos" },
-    ready: "Ya puedes buscar en tu lista y dar citas.",
+    ready: "Tu lista de clientes está al día.",
     finish: "Listo",
   },
   fr: {
     title: "Importer des clients",
-    heading: "Reprenez votre fichier clients",
+    heading: "Importez votre fichier clients",
     lead: "Exportez-le depuis votre ancien logiciel, vos contacts ou un tableur, puis choisissez le fichier ici.",
     promises: {
       file: { title: "Un fichier CSV ou Excel (.xlsx)", detail: "Jusqu’à 20\u00a0000 lignes et 5 Mo." },
@@ -158,7 +158,7 @@ export default {
     },
     add: { zero: "Aucun client à ajouter", one: "Ajouter %{number} client", other: "Ajouter %{number} clients" },
     added: { zero: "Personne n’a été ajouté", one: "%{number} client ajouté", other: "%{number} clients ajoutés" },
-    ready: "Votre fichier est prêt pour les prochains rendez-vous.",
+    ready: "Votre fichier clients est à jour.",
     finish: "Terminé",
   },
 };

@@ -76,7 +76,7 @@ export default {
     invite: "Inviter sur l’appli",
     inviteHint: "Cette personne ne verra que son agenda",
     inviteAgain: "Créer une autre invitation",
-    validUntil: "La dernière est valable jusqu’au %{day}, %{time}",
+    validUntil: "La dernière expire le %{day} à %{time}",
     inviteName: "Inviter %{name}",
     howTo: "Dans Citrine, il suffit de choisir « Rejoindre une équipe », puis de scanner ou saisir ce code.",
     qr: "Code QR de l’invitation",

@@ -78,7 +78,7 @@ export default {
     settingsHint: "Tu perfil, idioma y avisos",
   },
   fr: {
-    editDetails: "Modifier les infos, la photo et le repère",
+    editDetails: "Modifier les informations",
     work: "Votre établissement",
     serviceCount: {
       zero: "Aucune pour l’instant",

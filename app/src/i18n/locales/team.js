@@ -97,7 +97,7 @@ export default {
       action: "Retirer de l’équipe",
       title: "Retirer %{name} ?",
       message:
-        "Son accès prend fin aussitôt. Ses rendez-vous passés sont conservés, et vous décidez du sort de ceux à venir.",
+        "Son accès prend fin aussitôt. Ses rendez-vous passés sont conservés, et vous choisissez que faire des prochains.",
       yes: "Oui, retirer",
       no: "Garder",
       done: "%{name} ne fait plus partie de l’équipe",

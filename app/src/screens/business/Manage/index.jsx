@@ -37,7 +37,7 @@ const Manage = () => {
           {business.data ? <BookingSection business={business.data} /> : null}
         </Column>
         <Column gap={space.card}>
-          <PrivacySection businessId={businessId} />
+          {business.data ? <PrivacySection businessId={businessId} /> : null}
           <AccountSection />
           <SidesSection />
         </Column>
