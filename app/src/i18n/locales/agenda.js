@@ -84,7 +84,7 @@ export default {
     bookAt: "Réserver à %{time}, %{column}",
     toApprove: "À valider",
     cleanUp: "Nettoyage",
-    timeOff: "Indisponible",
+    timeOff: "Absence",
     leftTeam: "Ex-membre",
     requests: "Demandes",
     noRequests: "Aucune demande en attente",

@@ -105,7 +105,7 @@ export default {
     clients: { title: "Clients reçus", newCount: "Nouveaux clients", returningCount: "Clients déjà venus" },
     noShows: {
       title: "RDV non honorés",
-      share: { one: "%{missed} sur %{count} rendez-vous", other: "%{missed} sur %{count} rendez-vous" },
+      share: { one: "%{missed} rendez-vous sur %{count}", other: "%{missed} rendez-vous sur %{count}" },
       lost: "%{amount} perdus",
     },
     posts: {

@@ -78,7 +78,7 @@ export default {
     nextVisits: "Dates suivantes",
     selectedCount: "%{selected} sur %{total}",
     chooseService: "Choisissez une prestation pour voir les dates.",
-    conflict: { overlap: "Déjà pris", past: "Date passée", time_off: "Indisponible", outside_hours: "Hors horaires" },
+    conflict: { overlap: "Déjà pris", past: "Date passée", time_off: "Absence", outside_hours: "Hors horaires" },
     skipped: { one: "%{count} date écartée : %{dates}", other: "%{count} dates écartées : %{dates}" },
     noneSelected: "Il ne reste aucune date. Cochez-en une ou changez la fréquence.",
     book: { one: "Réserver %{count} rendez-vous", other: "Réserver %{count} rendez-vous" },

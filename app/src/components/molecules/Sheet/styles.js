@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   top: { paddingLeft: space.card, paddingRight: space.tight, paddingTop: space.tight },
-  title: { paddingVertical: space.tight },
+  title: { marginVertical: space.tight },
   content: { padding: space.card, paddingTop: space.tight, gap: space.card },
 });

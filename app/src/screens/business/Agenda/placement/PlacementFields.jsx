@@ -2,7 +2,7 @@ import { dateIn, dayNumberOf, instantAt, MINUTE, minuteOfTime, minutesBetween, t
 import { useController } from "react-hook-form";
 
 import { Chip, ChipRow, DateField, Field, Row, TimeField, ZoneNote } from "../../../../components";
-import { useI18n, useToday } from "../../../../hooks";
+import { useI18n, useIsTablet, useToday } from "../../../../hooks";
 import { joinDetails } from "../../../../utils/joinDetails";
 import MemberField from "./MemberField";
 
@@ -11,6 +11,7 @@ const PlacementFields = ({ form, placement, serviceIds }) => {
   const { t, format } = useI18n();
   const { timezone, date, start, durationMin, freeStarts } = placement;
   const today = useToday(timezone);
+  const isTablet = useIsTablet();
   const starting = useController({ control: form.control, name: "start" });
   const lasting = useController({ control: form.control, name: "durationMin" });
 
@@ -20,6 +21,15 @@ const PlacementFields = ({ form, placement, serviceIds }) => {
   const startAt = (instant) => starting.field.onChange(toIso(instant));
   const endAt = (time) =>
     lasting.field.onChange(minutesBetween(start, at(time) > start ? at(time) : at(time, dayNumberOf(date) + 1)));
+
+  const freeTimeChips = freeStarts?.map((freeStart) => (
+    <Chip
+      key={freeStart}
+      title={format.time(freeStart, timezone)}
+      selected={freeStart === start}
+      onPress={() => startAt(freeStart)}
+    />
+  ));
 
   return (
     <>
@@ -54,16 +64,7 @@ const PlacementFields = ({ form, placement, serviceIds }) => {
       <ZoneNote timezone={timezone} />
       {freeStarts ? (
         <Field label={t("placement.freeTimes")} hint={freeStarts.length === 0 && t("placement.noFreeTimes")}>
-          <ChipRow>
-            {freeStarts.map((free) => (
-              <Chip
-                key={free}
-                title={format.time(free, timezone)}
-                selected={free === start}
-                onPress={() => startAt(free)}
-              />
-            ))}
-          </ChipRow>
+          {isTablet ? <Row wrap>{freeTimeChips}</Row> : <ChipRow>{freeTimeChips}</ChipRow>}
         </Field>
       ) : null}
     </>
