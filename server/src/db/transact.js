@@ -4,6 +4,7 @@ import { rethrowFromDatabase } from "./pool.js";
 import { many, one } from "./statement.js";
 
 const DEADLOCK = "40P01";
+const IN_FAILED_TRANSACTION = "25P02";
 const MAX_ATTEMPT_COUNT = 3;
 
 // pg corks its socket only for a prepared statement, so a plain BEGIN would cost a system call of its own.
@@ -34,8 +35,8 @@ const runTransaction = async (context, work, saveResult) => {
     return result;
   } catch (error) {
     await db.query("ROLLBACK").catch((rollbackError) => (connectionError = rollbackError));
-    // A deferred step that fails aborts the transaction, so its error is the cause of `error`.
-    await awaitPipeline(deferredSteps);
+    // This code only says that an earlier statement failed. If that was a deferred step, its error is the cause.
+    if (error.code === IN_FAILED_TRANSACTION) await awaitPipeline(deferredSteps);
     throw error;
   } finally {
     db.release(connectionError);

@@ -39,3 +39,13 @@ test("the error of a deferred statement is thrown instead of that of the next st
 
   await assert.rejects(transact(server.newContext(), work), DIVISION_BY_ZERO);
 });
+
+test("the error of a statement is thrown instead of that of a later deferred statement", async () => {
+  const work = ({ db, awaitAtCommit }) => {
+    const failingStatement = db.query("SELECT 1 / 0");
+    awaitAtCommit(db.query("SELECT 1"));
+    return failingStatement;
+  };
+
+  await assert.rejects(transact(server.newContext(), work), DIVISION_BY_ZERO);
+});
