@@ -64,8 +64,11 @@ export const createPool = (
   return pool;
 };
 
+// Connection exception, idle transaction timeout, insufficient resources, connections disallowed, and shutdown.
+const UNAVAILABLE_CODE = /^(08|25P03|53|55000|57P)/;
+
 /** Rethrows what pg threw, as a 503 if the database could not be reached or ended the connection. */
 export const rethrowFromDatabase = (error) => {
-  const answered = error instanceof pg.DatabaseError && !/^(08|53|57P|55000)/.test(error.code);
+  const answered = error instanceof pg.DatabaseError && !UNAVAILABLE_CODE.test(error.code);
   throw answered ? error : new Problem("unavailable", { cause: error });
 };

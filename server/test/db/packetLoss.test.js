@@ -65,6 +65,17 @@ test("PostgreSQL releases the row locks of a transaction whose connection is los
   assert.ok(rowCount > 0);
 });
 
+test("a statement sent just after the idle transaction timeout fails as unavailable", TEST_OPTIONS, async (t) => {
+  const pool = createPool(database.url, createLog("silent"), { idleTransactionTimeoutMs: 50 });
+  const client = await pool.connect();
+  t.after(() => client.release(true));
+  await client.query("BEGIN");
+  // Blocking the event loop keeps PostgreSQL's error unread until the next statement has been sent.
+  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 500);
+
+  await assert.rejects(pingDatabase(client), { code: "unavailable" });
+});
+
 test("ending the pool closes a connection that the database no longer answers", TEST_OPTIONS, async (t) => {
   const { proxy, pool } = await createProxiedPool(t);
   proxy.startOutage();
