@@ -1,18 +1,29 @@
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { Banner } from "../../../components";
 import { useAction, useGateways, useI18n } from "../../../hooks";
-import { requestNotificationPermission } from "../../../store/notificationPermission";
+import { requestNotificationPermission, selectNotificationPermission } from "../../../store/notificationPermission";
 
 /** Leads to the system prompt while it can still be shown, and to the system settings after a refusal. */
-const PermissionBanner = ({ isDenied }) => {
+const PermissionBanner = () => {
   const { t } = useI18n();
   const { links } = useGateways();
   const dispatch = useDispatch();
+  const permission = useSelector(selectNotificationPermission);
   const [requestPermission] = useAction(() => dispatch(requestNotificationPermission()));
   const [openSettings] = useAction(links.openSettings);
 
-  if (isDenied) {
+  if (permission === "requestable") {
+    return (
+      <Banner
+        icon="notifications"
+        title={t("notifications.permission.request")}
+        message={t("notifications.permission.requestHint")}
+        onPress={requestPermission}
+      />
+    );
+  }
+  if (permission === "denied") {
     return (
       <Banner
         tone="warning"
@@ -23,14 +34,7 @@ const PermissionBanner = ({ isDenied }) => {
       />
     );
   }
-  return (
-    <Banner
-      icon="notifications"
-      title={t("notifications.permission.request")}
-      message={t("notifications.permission.requestHint")}
-      onPress={requestPermission}
-    />
-  );
+  return null;
 };
 
 export default PermissionBanner;

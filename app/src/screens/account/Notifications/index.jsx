@@ -27,7 +27,7 @@ const Notifications = ({ navigation }) => {
   const needsPermission = permission === "requestable" || permission === "denied";
   const banners = (needsPermission || otherUnreadSides.length > 0) && (
     <>
-      {needsPermission ? <PermissionBanner isDenied={permission === "denied"} /> : null}
+      <PermissionBanner />
       {otherUnreadSides.map((side) => (
         <OtherSideBanner key={side.sideId} side={side} />
       ))}
