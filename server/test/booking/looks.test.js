@@ -12,6 +12,7 @@ import { openSalon } from "@citrine/dev/kit/salon.js";
 import { joinTeam, removeFromTeam } from "@citrine/dev/kit/team.js";
 import { START_OF_TESTS } from "@citrine/dev/kit/throwawayServer.js";
 
+import { waitUntilBlocked } from "../support/locks.js";
 import { serverForTests } from "../support/server.js";
 import { move, refusalOf } from "./steps.js";
 
@@ -124,6 +125,24 @@ test("hiding a post removes its photo from the appointments booked from it", asy
 
   assert.equal(await getLookPhotoUrl(client, appointment), null);
   assert.equal(await getStatus(client, photoUrl), 404);
+});
+
+test("hiding a post removes its photo from a concurrent booking", async (t) => {
+  const [salon, client] = await Promise.all([openSalon(server), signUp(server)]);
+  const post = await publish(salon);
+  const blocker = await server.db.connect();
+  t.after(() => blocker.release(true));
+  // The appointment's INSERT reads this table, so the booking blocks after it has read the post.
+  await blocker.query("BEGIN; LOCK TABLE waitlist_entries");
+  const booking = salon.book(client, "10:00", { postId: post.id });
+  await waitUntilBlocked(server, 1);
+
+  const hiding = hidePost(post);
+  await waitUntilBlocked(server, 2);
+  await blocker.query("COMMIT");
+  const [appointment] = await Promise.all([booking, hiding]);
+
+  assert.equal(await getLookPhotoUrl(client, appointment), null);
 });
 
 test("restoring a hidden post returns its photo to the appointment", async () => {

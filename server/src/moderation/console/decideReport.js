@@ -3,8 +3,13 @@ import { notify } from "../../notices/notify.js";
 import { saveSnapshot } from "../queries.js";
 import * as queries from "./queries.js";
 
+const setPostHidden = async (db, parameters) => {
+  await queries.lockPost(db, parameters);
+  return queries.updatePostHidden(db, parameters);
+};
+
 const setTargetHidden = async (context, { targetType, targetId, businessId, ownerId }, { isHidden, reason }) => {
-  const updateTarget = targetType === "business" ? queries.updateBusinessSuspended : queries.updatePostHidden;
+  const updateTarget = targetType === "business" ? queries.updateBusinessSuspended : setPostHidden;
   const changed = await updateTarget(context.db, { targetId, isHidden, now: context.now });
   if (!changed) return;
   // The id goes in `facts` rather than `postId`, so that the notice outlives the post.

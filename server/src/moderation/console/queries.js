@@ -65,6 +65,9 @@ export const updateStatuses = many(`
 
 export const deleteReportPhotos = many(`DELETE FROM report_photos WHERE report_id = ANY($reportIds)`);
 
+// Waits for bookings that have read the post, so that `updatePostHidden` sees their appointments.
+export const lockPost = many(`SELECT FROM posts WHERE id = $targetId FOR UPDATE`);
+
 // These two return a row only if the target exists and its state changed.
 export const updatePostHidden = one(`
   WITH changed AS (
