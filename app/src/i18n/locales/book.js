@@ -41,7 +41,7 @@ export default {
       time: "Elige una hora",
       confirm: "Revisa y confirma",
     },
-    severalHint: "Puedes combinar hasta %{limit} servicios en una cita.",
+    severalHint: "Puedes combinar hasta %{limit} servicios por cita.",
     serviceCount: { one: "%{count} servicio", other: "%{count} servicios" },
     separateVisit: "Necesita una cita aparte",
     serviceGone: "Un servicio que querías ya no está disponible.",
@@ -70,7 +70,7 @@ export default {
   fr: {
     title: "Réserver",
     steps: { service: "Vos prestations", member: "Avec qui ?", time: "Choisir un créneau", confirm: "Récapitulatif" },
-    severalHint: "Vous pouvez réunir jusqu’à %{limit} prestations en un rendez-vous.",
+    severalHint: "Jusqu’à %{limit} prestations par rendez-vous.",
     serviceCount: { one: "%{count} prestation", other: "%{count} prestations" },
     separateVisit: "À réserver séparément",
     serviceGone: "Une prestation demandée n’est plus proposée.",
@@ -91,7 +91,7 @@ export default {
     noteExample: "Une précision à apporter ?",
     mayChange: "Le paiement se fait sur place. Vous pouvez annuler ou déplacer jusqu’à %{hours} heures avant.",
     tooSoonToChange:
-      "Le paiement se fait sur place. À moins de %{hours} heures, tout changement se fait par téléphone.",
+      "Le paiement se fait sur place. À moins de %{hours} heures du rendez-vous, tout changement se fait par téléphone.",
     confirm: "Confirmer le rendez-vous",
     sendRequest: "Envoyer la demande",
     booked: "Votre rendez-vous est pris",

@@ -115,7 +115,7 @@ export default {
     call: "Appeler",
     callNumber: "Appeler le %{phone}",
     seeProfile: "Voir le profil",
-    tooLate: "À moins de %{hours} heures, tout changement se fait par téléphone.",
+    tooLate: "À moins de %{hours} heures du début, tout changement se fait par téléphone.",
     reschedule: "Déplacer",
     bookAgain: "Reprendre RDV",
     keep: "Le garder",

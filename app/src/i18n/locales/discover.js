@@ -70,7 +70,7 @@ export default {
     freeToday: "Libre aujourd’hui",
     otherDay: "Autre jour",
     freeWhen: "Quel jour vous convient ?",
-    freeAt: "Libre %{day} %{time}",
+    freeAt: "Libre %{day} à %{time}",
     new: "Nouveau",
     noRatings: "Nouveau, pas encore de note",
     rating: { one: "%{average} sur 5, d’après %{count} note", other: "%{average} sur 5, d’après %{count} notes" },

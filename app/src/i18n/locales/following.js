@@ -6,7 +6,7 @@ export default {
     unfollow: {
       active: { title: "Unfollow %{name}?", yes: "Unfollow", no: "Keep following" },
       pending: { title: "Withdraw your request to %{name}?", yes: "Withdraw", no: "Keep waiting" },
-      publicHint: "Their posts and stories will leave your feed.",
+      publicHint: "Their posts and stories will no longer appear in your feed.",
       privateHint: "This profile is private, so you would have to ask again to see their work.",
     },
     mutedTitle: "Muted accounts",
@@ -39,7 +39,7 @@ export default {
     unfollow: {
       active: { title: "Ne plus suivre %{name} ?", yes: "Ne plus suivre", no: "Continuer à suivre" },
       pending: { title: "Retirer votre demande à %{name} ?", yes: "Retirer", no: "La garder" },
-      publicHint: "Ses publications et ses stories quitteront votre fil.",
+      publicHint: "Ses publications et ses stories n’apparaîtront plus dans votre fil.",
       privateHint: "Ce profil est privé : il faudra refaire une demande pour voir ses réalisations.",
     },
     mutedTitle: "Comptes en sourdine",

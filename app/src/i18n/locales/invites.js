@@ -106,7 +106,7 @@ export default {
       settings: "Ouvrir les réglages",
       typeInstead: "Saisir le code",
     },
-    left: "%{business} : vous ne faites plus partie de l’équipe",
+    left: "Vous ne faites plus partie de l’équipe %{business}",
     leftHint: "Vous gardez votre compte, pour réserver ou rejoindre une autre équipe.",
   },
 };

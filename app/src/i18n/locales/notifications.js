@@ -76,8 +76,8 @@ export default {
       "Vous retrouverez ici vos rappels, les changements de rendez-vous et les nouveautés des établissements que vous suivez.",
     emptyWork: "Vous retrouverez ici les nouveaux rendez-vous, les changements et les annulations.",
     openAgenda: "Ouvrir l’agenda",
-    unreadAsClient: { one: "%{count} non lue côté client", other: "%{count} non lues côté client" },
-    unreadAtWorkplace: { one: "%{count} non lue chez %{name}", other: "%{count} non lues chez %{name}" },
+    unreadAsClient: { one: "%{count} alerte non lue côté client", other: "%{count} alertes non lues côté client" },
+    unreadAtWorkplace: { one: "%{count} alerte non lue chez %{name}", other: "%{count} alertes non lues chez %{name}" },
     channels: {
       appointment: "Vos rendez-vous",
       business: "Votre établissement",

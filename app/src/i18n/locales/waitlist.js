@@ -27,7 +27,7 @@ export default {
   },
   fr: {
     title: "Liste d’attente",
-    offer: "Nous pouvons vous prévenir si un créneau se libère ce jour-là.",
+    offer: "Recevez une alerte si un créneau se libère.",
     join: "Rejoindre la liste d’attente",
     joined: "Vous êtes sur la liste d’attente",
     promise: "Nous vous préviendrons si un créneau se libère. Premier arrivé, premier servi.",

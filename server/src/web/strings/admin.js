@@ -121,7 +121,7 @@ export default {
     reasons: { spam: "Spam", offensive: "Choquant", fake: "Trompeur", other: "Autre" },
     signIn: {
       title: "Accès à la modération",
-      hint: "Vous recevrez un code à six chiffres par e-mail.",
+      hint: "Vous recevrez par e-mail un code à six chiffres.",
       email: "Adresse e-mail",
       sendCode: "Recevoir un code",
       codeSent: "Un code a été envoyé à %{email}.",

@@ -21,10 +21,10 @@ const HeaderCard = ({ business, opening, stories }) => {
 
   return (
     <Card>
+      {business.name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{business.name}</Text> : null}
       <Row gap={12}>
         <ProfileAvatar business={business} stories={stories} />
         <Column fill gap={3}>
-          {business.name.length > MAX_HEADER_NAME_LENGTH ? <Text variant="heading">{business.name}</Text> : null}
           <Row wrap rowGap={0}>
             <RatingSummary business={business} variant="strong" />
             {count > 0 ? (

@@ -22,12 +22,12 @@ const BusinessCard = ({ business, selected }) => {
           <Text variant="heading" lines={2}>
             {name}
           </Text>
-          <Row wrap gap={6}>
+          <Row wrap gap={6} rowGap={3}>
             <Text variant="small">{joinDetails(t(`categories.${category}`), format.distance(distanceKm))}</Text>
             <RatingSummary business={business} />
           </Row>
           {service ? (
-            <Text variant="label" color={colors.body} lines={2}>
+            <Text variant="label" color={colors.body}>
               {joinDetails(service.name, format.money(service.price, business.currency))}
             </Text>
           ) : null}
