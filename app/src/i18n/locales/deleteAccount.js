@@ -71,40 +71,40 @@ export default {
     personal: "Tu cuenta",
     effects: {
       business: {
-        title: "Se borra el negocio",
+        title: "Se borrará el negocio",
         detail:
           "Con su dirección, servicios, clientes, caja y fotos. En las citas de tus clientes solo quedará el nombre del negocio, salvo que incluya el tuyo.",
       },
       cancelled: {
-        title: { one: "Se cancela %{count} cita futura", other: "Se cancelan %{count} citas futuras" },
-        detail: "Avisamos a los clientes que usan Citrine. A los demás, avísales tú antes.",
+        title: { one: "Se cancelará %{count} cita futura", other: "Se cancelarán %{count} citas futuras" },
+        detail: "Avisaremos a los clientes que usan Citrine. A los demás, avísales tú antes.",
       },
       team: {
         title: {
-          one: "%{count} persona del equipo pierde el acceso",
-          other: "%{count} personas del equipo pierden el acceso",
+          one: "%{count} persona del equipo perderá el acceso",
+          other: "%{count} personas del equipo perderán el acceso",
         },
-        detail: "Las cuentas personales no se eliminan.",
+        detail: "Las cuentas personales no se eliminarán.",
       },
-      membership: { title: "Sales del equipo", detail: "Tu nombre desaparece de su agenda y su historial." },
+      membership: { title: "Saldrás del equipo", detail: "Tu nombre desaparecerá de su agenda y su historial." },
       reassigned: {
-        title: { one: "Queda %{count} cita por reasignar", other: "Quedan %{count} citas por reasignar" },
-        detail: "No se cancela nada. Avisamos al negocio para que busque a otra persona.",
+        title: { one: "Quedará %{count} cita por reasignar", other: "Quedarán %{count} citas por reasignar" },
+        detail: "No se cancelará nada. Avisaremos al negocio para que busque a otra persona.",
       },
       bookings: {
-        title: { one: "Tienes %{count} cita que no se cancela", other: "Tienes %{count} citas que no se cancelan" },
+        title: { one: "Tienes %{count} cita que no se cancelará", other: "Tienes %{count} citas que no se cancelarán" },
         detail: "No recibirás recordatorios. Si no vas a ir, cancela antes desde tus citas.",
       },
       profile: {
-        title: "Se borra tu perfil",
+        title: "Se borrará tu perfil",
         detail: "Nombre, fotos, correo, móvil y cuentas seguidas o silenciadas.",
       },
       history: {
         title: "Los negocios verán «Usuario eliminado»",
-        detail: "Tus visitas siguen en su historial, sin tus datos ni tus notas.",
+        detail: "Tus visitas seguirán en su historial, sin tus datos ni tus notas.",
       },
       sessions: {
-        title: "Se cierran todas tus sesiones",
+        title: "Se cerrarán todas tus sesiones",
         detail: "Podrás registrarte de nuevo, con una cuenta vacía.",
       },
     },
