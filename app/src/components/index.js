@@ -29,6 +29,7 @@ export { default as CountryPicker } from "./molecules/CountryPicker/CountryPicke
 export { default as CrashBoundary } from "./molecules/CrashBoundary/CrashBoundary";
 export { default as DateField } from "./molecules/DateField/DateField";
 export { default as Dialog } from "./molecules/Dialog/Dialog";
+export { default as EditableList } from "./molecules/EditableList/EditableList";
 export { default as EmptyState } from "./molecules/EmptyState/EmptyState";
 export { default as Field } from "./molecules/Field/Field";
 export { default as FormScreen } from "./molecules/FormScreen/FormScreen";
@@ -40,6 +41,7 @@ export { default as Loaded } from "./molecules/Loaded/Loaded";
 export { default as LoadedScreen } from "./molecules/LoadedScreen/LoadedScreen";
 export { default as Menu } from "./molecules/Menu/Menu";
 export { default as OfflineBar } from "./molecules/OfflineBar/OfflineBar";
+export { default as OfflineHint } from "./molecules/OfflineHint/OfflineHint";
 export { default as PagedList } from "./molecules/PagedList/PagedList";
 export { default as PickerField } from "./molecules/PickerField/PickerField";
 export { default as PictureField } from "./molecules/PictureField/PictureField";

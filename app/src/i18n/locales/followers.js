@@ -5,7 +5,6 @@ export default {
     emptyHint: "Post your work and share your profile. People who follow you will appear here.",
     followedAgo: "Followed you %{ago}",
     options: "Options for %{name}",
-    needsNetwork: "You need a connection to change who follows you.",
     requests: {
       title: "Follow requests",
       tab: "Requests",
@@ -74,7 +73,6 @@ export default {
     emptyHint: "Publica tus trabajos y comparte tu perfil. Quien te siga aparecerá aquí.",
     followedAgo: "Te sigue desde %{ago}",
     options: "Opciones de %{name}",
-    needsNetwork: "Necesitas conexión para cambiar quién te sigue.",
     requests: {
       title: "Solicitudes de seguimiento",
       tab: "Solicitudes",
@@ -143,7 +141,6 @@ export default {
     emptyHint: "Publiez vos réalisations et partagez votre profil. Vos abonnés apparaîtront ici.",
     followedAgo: "A commencé à vous suivre %{ago}",
     options: "Options pour %{name}",
-    needsNetwork: "Une connexion est nécessaire pour gérer vos abonnés.",
     requests: {
       title: "Demandes d’abonnement",
       tab: "Demandes",

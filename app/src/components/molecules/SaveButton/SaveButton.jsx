@@ -2,7 +2,7 @@ import { useI18n, useIsOnline } from "../../../hooks";
 import { space } from "../../../theme";
 import Button from "../../atoms/Button/Button";
 import Column from "../../atoms/Column/Column";
-import Text from "../../atoms/Text/Text";
+import OfflineHint from "../OfflineHint/OfflineHint";
 
 /** The button of anything that writes to the server. Offline, it is disabled and says why. */
 const SaveButton = ({ disabled, ...props }) => {
@@ -10,11 +10,7 @@ const SaveButton = ({ disabled, ...props }) => {
   const isOnline = useIsOnline();
   return (
     <Column gap={space.tight}>
-      {isOnline ? null : (
-        <Text variant="small" centered>
-          {t("common.needsNetwork")}
-        </Text>
-      )}
+      <OfflineHint message={t("common.needsNetwork")} />
       <Button disabled={disabled || !isOnline} {...props} />
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useMutedBusinessesInfiniteQuery } from "../../../api/follows";
-import { EmptyState, PagedList, Screen, Text } from "../../../components";
-import { useI18n, useIsOnline } from "../../../hooks";
+import { EditableList, Screen } from "../../../components";
+import { useI18n } from "../../../hooks";
 import AccountCard from "../Following/AccountCard";
 import UnmuteButton from "./UnmuteButton";
 
@@ -13,21 +13,13 @@ const renderAccount = (account) => (
 const MutedAccounts = () => {
   const { t } = useI18n();
   const query = useMutedBusinessesInfiniteQuery();
-  const offlineReason = useIsOnline() ? null : (
-    <Text variant="small" centered>
-      {t("common.needsNetworkToEdit")}
-    </Text>
-  );
   return (
     <Screen title={t("following.mutedTitle")} scroll={false}>
-      <PagedList
+      <EditableList
         query={query}
-        header={offlineReason}
         keyOf={({ businessId }) => businessId}
         renderItem={renderAccount}
-        empty={
-          <EmptyState icon="volume-mute-outline" title={t("following.mutedEmpty")} message={t("following.mutedHint")} />
-        }
+        empty={{ icon: "volume-mute-outline", title: t("following.mutedEmpty"), message: t("following.mutedHint") }}
       />
     </Screen>
   );

@@ -1,23 +1,18 @@
 import { displayPhone } from "@citrine/core/contact";
 
-import { Screen, Section, Text } from "../../../components";
-import { useI18n, useIsOnline, useUser } from "../../../hooks";
+import { OfflineHint, Screen, Section, Text } from "../../../components";
+import { useI18n, useUser } from "../../../hooks";
 import PermissionBanner from "../Notifications/PermissionBanner";
 import PreferenceToggle from "./PreferenceToggle";
 
 const NotificationSettings = () => {
   const { t } = useI18n();
-  const isOnline = useIsOnline();
   const { email, phone, workplaces } = useUser();
 
   return (
     <Screen title={t("notifications.settings.title")} narrow>
       <PermissionBanner />
-      {isOnline ? null : (
-        <Text variant="small" centered>
-          {t("common.needsNetworkToEdit")}
-        </Text>
-      )}
+      <OfflineHint message={t("common.needsNetworkToEdit")} />
       <Section title={t("notifications.settings.inApp")}>
         <PreferenceToggle
           name="reminders"

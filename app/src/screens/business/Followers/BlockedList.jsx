@@ -1,7 +1,6 @@
 import { useBlockedUsersInfiniteQuery } from "../../../api/followers";
-import { Avatar, Button, ListCard } from "../../../components";
+import { Avatar, Button, EditableList, ListCard } from "../../../components";
 import { useAction, useI18n, useIsOnline } from "../../../hooks";
-import PeopleList from "./PeopleList";
 import { useBlocking } from "./useBlocking";
 
 const BlockedCard = ({ businessId, user: { userId, name, avatarUrl } }) => {
@@ -28,7 +27,7 @@ const BlockedCard = ({ businessId, user: { userId, name, avatarUrl } }) => {
 const BlockedList = ({ businessId }) => {
   const { t } = useI18n();
   return (
-    <PeopleList
+    <EditableList
       query={useBlockedUsersInfiniteQuery(businessId)}
       keyOf={({ userId }) => userId}
       renderItem={(user) => <BlockedCard businessId={businessId} user={user} />}

@@ -1,7 +1,6 @@
 import { useFollowersInfiniteQuery, useRemoveFollowerMutation } from "../../../api/followers";
-import { Avatar, IconButton, ListCard } from "../../../components";
+import { Avatar, EditableList, IconButton, ListCard } from "../../../components";
 import { useAction, useI18n, useIsOnline, useNow, useOverlays } from "../../../hooks";
-import PeopleList from "./PeopleList";
 import { useBlocking } from "./useBlocking";
 
 const FollowerCard = ({ follow, now }) => {
@@ -57,7 +56,7 @@ const FollowerList = ({ businessId }) => {
   const { t } = useI18n();
   const now = useNow();
   return (
-    <PeopleList
+    <EditableList
       query={useFollowersInfiniteQuery({ businessId, status: "active" })}
       keyOf={({ followerId }) => followerId}
       renderItem={(follow) => <FollowerCard follow={follow} now={now} />}

@@ -3,10 +3,9 @@ import {
   useFollowersInfiniteQuery,
   useRemoveFollowerMutation,
 } from "../../../api/followers";
-import { Avatar, Button, Card, Column, IconButton, Row, Text } from "../../../components";
+import { Avatar, Button, Card, Column, EditableList, IconButton, Row, Text } from "../../../components";
 import { useAction, useI18n, useIsOnline, useNow, useOverlays } from "../../../hooks";
 import { space } from "../../../theme";
-import PeopleList from "./PeopleList";
 import { useBlocking } from "./useBlocking";
 
 const RequestCard = ({ request, now }) => {
@@ -69,7 +68,7 @@ const RequestList = ({ businessId }) => {
   const { t } = useI18n();
   const now = useNow();
   return (
-    <PeopleList
+    <EditableList
       query={useFollowersInfiniteQuery({ businessId, status: "pending" })}
       keyOf={({ followerId }) => followerId}
       renderItem={(request) => <RequestCard request={request} now={now} />}
