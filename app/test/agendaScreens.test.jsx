@@ -67,7 +67,7 @@ test("a column heading opens that member's week", async () => {
 
 test("a series whose only repeat overlaps cannot be saved", async () => {
   await renderAgenda();
-  await fireEventAsync.press(screen.getByText("Elena Ruiz"));
+  await fireEventAsync.press(screen.getByRole("button", { name: /^Elena Ruiz/ }));
   await fireEventAsync.press(await screen.findByText("Repeat this appointment"));
   await screen.findByText("Already booked");
   expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();

@@ -30,28 +30,23 @@ const AppointmentBlock = ({ appointment, origin, columnIndex, isCompact, isDragg
   const time = format.timeRange(appointment, timezone);
 
   const block = (
-    <View style={[styles.block, { top }]}>
-      <Touchable
-        label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
-        disabled={isDragged}
-        onPress={() => onOpen(appointment)}
-      >
-        <View
-          style={[
-            styles.visit,
-            isCompact && styles.compactVisit,
-            { height: height - 1, backgroundColor: ground, borderLeftColor: ink },
-          ]}
-        >
-          <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
+    <Touchable
+      label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
+      onPress={isDragged ? undefined : () => onOpen(appointment)}
+      style={[
+        styles.visit,
+        isCompact && styles.compactVisit,
+        isDragged && styles.draggedVisit,
+        { top: top + 1, height: height - 1, backgroundColor: ground, borderLeftColor: ink },
+      ]}
+    >
+      <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
+      {cleanUpHeight > 0 ? (
+        <View style={[styles.cleanUp, isCompact && styles.compactCleanUp, { top: height - 1, height: cleanUpHeight }]}>
+          {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
         </View>
-        {cleanUpHeight > 0 ? (
-          <View style={[styles.cleanUp, { height: cleanUpHeight }]}>
-            {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
-          </View>
-        ) : null}
-      </Touchable>
-    </View>
+      ) : null}
+    </Touchable>
   );
 
   if (!dragHandlers) return block;

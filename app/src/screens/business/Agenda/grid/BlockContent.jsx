@@ -39,16 +39,22 @@ const BlockContent = ({ appointment, lineCount, isCompact }) => {
 
   const statusLabel = STATUS_LABEL_KEYS[status] && t(STATUS_LABEL_KEYS[status]);
   const details = [statusLabel, visitName(lines), format.timeRange(appointment, timezone)].filter(Boolean);
+  const title = (
+    <BlockLine variant="label" color={color}>
+      {renderIcon(icon)} {wordClient(appointment)}
+    </BlockLine>
+  );
   return (
     <>
-      <Row gap={3}>
-        {renderIcon(icon)}
-        <BlockLine variant="label" color={color}>
-          {wordClient(appointment)}
-        </BlockLine>
-        {note ? renderIcon("chatbox-ellipses-outline") : null}
-        {series ? renderIcon("repeat") : null}
-      </Row>
+      {note || series ? (
+        <Row gap={3}>
+          {title}
+          {note ? renderIcon("chatbox-ellipses-outline") : null}
+          {series ? renderIcon("repeat") : null}
+        </Row>
+      ) : (
+        title
+      )}
       {details.slice(0, lineCount - 1).map((detail, index) => (
         <BlockLine key={index} color={color}>
           {detail}

@@ -93,7 +93,6 @@ const SizedGrid = ({
           bounces={false}
           showsHorizontalScrollIndicator={false}
           scrollEnabled={!drag}
-          onScrollBeginDrag={viewport.widenOverscan}
           onScroll={onScrollAcross}
           scrollEventThrottle={SCROLL_THROTTLE_MS}
           contentContainerStyle={{ width: contentSize.x }}

@@ -10,6 +10,8 @@ export const MAX_FONT_SCALE = 1.3;
 export const HEADING_HEIGHT = sizes.control;
 
 const BLOCK_RADIUS = 8;
+const EDGE_WIDTH = 4;
+const COMPACT_EDGE_WIDTH = 2;
 const across = { position: "absolute", left: 0, right: 0 };
 const down = { position: "absolute", top: 0, bottom: 0 };
 
@@ -33,15 +35,16 @@ export const styles = StyleSheet.create({
   shadingIcon: { padding: space.tight, alignItems: "center" },
   pressedCell: { borderRadius: BLOCK_RADIUS, backgroundColor: colors.outline },
 
-  block: { position: "absolute", left: space.hair, right: space.hair, paddingTop: 1 },
   visit: {
+    ...across,
+    marginHorizontal: space.hair,
     paddingVertical: BLOCK_PADDING,
     paddingHorizontal: 4,
-    borderLeftWidth: 4,
+    borderLeftWidth: EDGE_WIDTH,
     borderRadius: BLOCK_RADIUS,
-    overflow: "hidden",
   },
-  compactVisit: { paddingLeft: space.hair, paddingRight: 0, borderLeftWidth: 2, borderRadius: 5 },
+  compactVisit: { paddingLeft: space.hair, paddingRight: 0, borderLeftWidth: COMPACT_EDGE_WIDTH, borderRadius: 5 },
+  draggedVisit: { opacity: 0.5 },
   dropPreview: {
     position: "absolute",
     minHeight: LINE_HEIGHT + 2 * BLOCK_PADDING,
@@ -52,6 +55,8 @@ export const styles = StyleSheet.create({
   dropPreviewContent: { flex: 1, paddingVertical: BLOCK_PADDING, paddingHorizontal: space.tight, overflow: "hidden" },
   dropTime: { ...across, borderRadius: BLOCK_RADIUS, backgroundColor: colors.night },
   cleanUp: {
+    ...across,
+    left: -EDGE_WIDTH,
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: 7,
@@ -61,4 +66,5 @@ export const styles = StyleSheet.create({
     borderRadius: BLOCK_RADIUS,
     backgroundColor: colors.card,
   },
+  compactCleanUp: { left: -COMPACT_EDGE_WIDTH },
 });
