@@ -52,7 +52,12 @@ const PagedList = ({
   const more = isError ? (
     <Button variant="link" title={t("common.retry")} onPress={fetchNextPage} />
   ) : (
-    <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} style={styles.more} />
+    <ActivityIndicator
+      animating={isFetching}
+      aria-label={t("common.loading")}
+      color={colors.primary}
+      style={styles.more}
+    />
   );
 
   return (

@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { Card, CrashBoundary } from "../../../components";
@@ -14,7 +14,7 @@ const FRAMED_PIN_COUNT = 6;
 const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId, onSelect }) => {
   const { map } = useGateways();
   const isTablet = useIsTablet();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [works, setWorks] = useState(map.isAvailable);
   if (hidden || !works) return null;
 
@@ -29,7 +29,7 @@ const ResultsMap = ({ hidden, area: { point, radiusKm }, businesses, selectedId,
 
   // Android loads no tiles under another screen, as after a launch from a notification, so that timeout is no failure.
   const handleError = () => {
-    if (isFocused) setWorks(false);
+    if (navigation.isFocused()) setWorks(false);
   };
 
   return (

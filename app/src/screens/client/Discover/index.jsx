@@ -79,6 +79,7 @@ const Discover = () => {
         query={{ ...query, refetch, currentData: isWaiting ? undefined : { items } }}
         header={header}
         renderItem={renderBusiness}
+        initialNumToRender={5}
         empty={query.hasNextPage && !query.isError ? <Skeleton /> : noResults}
         keyboardDismissMode="on-drag"
       />
