@@ -1,3 +1,5 @@
+import "./standIns/inactiveTabs.css";
+
 import App from "@citrine/app/src/App";
 import { device } from "@citrine/app/src/gateways/device";
 import { files } from "@citrine/app/src/gateways/files";
