@@ -2,6 +2,7 @@ import { getInitials } from "@citrine/core/format";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { useIsOnline } from "../../../hooks";
 import { colors, radii } from "../../../theme";
 import Gradient from "../Gradient/Gradient";
 import Icon from "../Icon/Icon";
@@ -11,15 +12,17 @@ import { styles } from "./styles";
 
 /** The picture at `url`, or initials if there is none or it fails to load. It is decoration: put the name beside it. */
 const Avatar = ({ name, url, size = 44, square }) => {
-  const [failedUrl, setFailedUrl] = useState();
+  const [failedLoadKey, setFailedLoadKey] = useState();
+  // A picture that failed is loaded again when the connection returns.
+  const loadKey = `${url} ${useIsOnline()}`;
   const initials = getInitials(name ?? "");
   return (
     <View
       aria-hidden
       style={[styles.frame, { width: size, height: size, borderRadius: square ? radii.tile : size / 2 }]}
     >
-      {url && url !== failedUrl ? (
-        <Photo url={url} thumbnail style={styles.face} onError={() => setFailedUrl(url)} />
+      {url && loadKey !== failedLoadKey ? (
+        <Photo url={url} thumbnail style={styles.face} onError={() => setFailedLoadKey(loadKey)} />
       ) : (
         <Gradient style={styles.face}>
           {initials ? (
