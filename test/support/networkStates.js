@@ -56,6 +56,7 @@ const visitOffline = async (page, t, visit) => {
   await clonedPage.context().setOffline(true);
   await healthCheck;
   await visit(clonedPage, "offline");
+  await clonedPage.unrouteAll({ behavior: "ignoreErrors" });
   await clonedPage.close();
 };
 
