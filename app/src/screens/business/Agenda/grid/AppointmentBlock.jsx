@@ -2,9 +2,8 @@ import { heldSpanOf } from "@citrine/core/agenda";
 import { visitName } from "@citrine/core/appointments";
 import { spanOf } from "@citrine/core/hours";
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
-import { Touchable } from "../../../../components";
 import { useI18n } from "../../../../hooks";
 import { tones } from "../../../../theme";
 import { STATUS_LOOKS } from "../../../../theme/looks";
@@ -30,14 +29,15 @@ const AppointmentBlock = ({ appointment, origin, columnIndex, isCompact, isDragg
   const time = format.timeRange(appointment, timezone);
 
   const block = (
-    <Touchable
-      label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
+    <Pressable
+      role="button"
+      aria-label={[wordClient(appointment), visitName(lines), time, t(`common.status.${status}`)].join(", ")}
       onPress={isDragged ? undefined : () => onOpen(appointment)}
-      style={[
+      style={({ pressed }) => [
         styles.visit,
         isCompact && styles.compactVisit,
-        isDragged && styles.draggedVisit,
         { top: top + 1, height: height - 1, backgroundColor: ground, borderLeftColor: ink },
+        isDragged ? styles.draggedVisit : pressed && styles.pressedVisit,
       ]}
     >
       <BlockContent appointment={appointment} lineCount={lineCount} isCompact={isCompact} />
@@ -46,7 +46,7 @@ const AppointmentBlock = ({ appointment, origin, columnIndex, isCompact, isDragg
           {!isCompact && cleanUpHeight >= lineHeight - 1 ? <BlockLine>{t("agenda.cleanUp")}</BlockLine> : null}
         </View>
       ) : null}
-    </Touchable>
+    </Pressable>
   );
 
   if (!dragHandlers) return block;

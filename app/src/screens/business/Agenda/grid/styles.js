@@ -44,7 +44,8 @@ export const styles = StyleSheet.create({
     borderRadius: BLOCK_RADIUS,
   },
   compactVisit: { paddingLeft: space.hair, paddingRight: 0, borderLeftWidth: COMPACT_EDGE_WIDTH, borderRadius: 5 },
-  draggedVisit: { opacity: 0.5 },
+  pressedVisit: { opacity: 0.7 },
+  draggedVisit: { borderLeftColor: colors.outline, backgroundColor: colors.page },
   dropPreview: {
     position: "absolute",
     minHeight: LINE_HEIGHT + 2 * BLOCK_PADDING,
