@@ -7,6 +7,9 @@ const EXAMPLE = "  DATABASE_URL=postgres://user:password@localhost:5432/citrine_
 const DUPLICATE_DATABASE = "42P04";
 const NO_SUCH_DATABASE = "3D000";
 
+const TERMINATE_OWN_CONNECTIONS = `
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = session_user`;
+
 /** Something that the developer has to put right; its message says how. */
 export class SetupError extends Error {}
 
@@ -50,8 +53,12 @@ export const createDatabase = (url, template = "template0") =>
     ),
   );
 
+// Not `WITH (FORCE)`, which fails for a user who is no superuser while autovacuum is running in the database.
 export const dropDatabase = (url) =>
-  onServerOf(url, (client) => client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameOf(url))} WITH (FORCE)`));
+  onServerOf(url, async (client) => {
+    await client.query(TERMINATE_OWN_CONNECTIONS, [nameOf(url)]);
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameOf(url))}`);
+  });
 
 const claim = async (client) => {
   const { rows } = await client.query(`
